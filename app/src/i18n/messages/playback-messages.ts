@@ -1,0 +1,7 @@
+import { defineMessages } from '../define-messages';
+
+export const playbackMessages = defineMessages({
+  en: { play: 'Play' },
+  es: { play: 'Reproducir' },
+  ca: { play: 'Reprodueix' },
+});
