@@ -1,0 +1,3 @@
+export const CREATE_PREFERENCE_TABLES = [
+  `create table preferences (key text primary key, value text not null) strict, without rowid`,
+];

@@ -1,0 +1,7 @@
+export interface PreferenceTables {
+  preferences: {
+    key: string;
+    /** JSON. */
+    value: string;
+  };
+}

@@ -1,0 +1,3 @@
+export interface QueueTables {
+  queueItems: { uid: number; trackRowId: number };
+}

@@ -1,0 +1,41 @@
+import { sql, type Transaction } from 'kysely';
+import type { ServerItem } from '../media-server/server-item';
+import { type ItemRow, toItemRow } from './item-row';
+import type { ServerSchema } from './server-database';
+
+/** The number of items whose conversion keeps one JavaScript task well under 50 ms. */
+export const UPSERT_BATCH_SIZE = 100;
+
+/**
+ * Inserts or updates `items`, and clears their `removedAtMs`. Returns their row ids, keyed by item id.
+ * `requestedAtMs` is when the request that returned them was sent: a favorite changed since then is kept.
+ */
+export async function upsertItems(
+  transaction: Transaction<ServerSchema>,
+  items: ServerItem[],
+  requestedAtMs: number,
+): Promise<Map<string, number>> {
+  const itemRows = items.map(toItemRow);
+  if (!itemRows[0]) {
+    return new Map();
+  }
+  const columns = Object.keys(itemRows[0]) as (keyof ItemRow)[];
+  const overwrittenColumns = columns.filter((column) => column !== 'id' && column !== 'isFavorite');
+  const idsWithoutUserData = items.filter((item) => item.userData === null).map((item) => item.id);
+
+  // One JSON parameter is much faster to compile and bind than one parameter for each value.
+  const { rows } = await sql<{ id: string; rowId: number }>`
+    insert into items (${sql.raw(columns.join(', '))})
+    select ${sql.raw(columns.map((_column, index) => `value ->> ${index}`).join(', '))}
+    from json_each(${JSON.stringify(itemRows.map((row) => Object.values(row)))}) where true
+    on conflict (id) do update set
+      ${sql.raw(overwrittenColumns.map((column) => `${column} = excluded.${column}`).join(', '))},
+      removedAtMs = null,
+      isFavorite = case
+        when items.favoriteLockedUntilMs >= ${requestedAtMs} then items.isFavorite
+        when items.id in (select value from json_each(${JSON.stringify(idsWithoutUserData)})) then items.isFavorite
+        else excluded.isFavorite
+      end
+    returning id, rowId`.execute(transaction);
+  return new Map(rows.map((row) => [row.id, row.rowId]));
+}
