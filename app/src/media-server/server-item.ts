@@ -42,6 +42,9 @@ export interface ServerItem {
 }
 
 export interface PlaylistEntry {
+  /** Valid only until the next edit. From Jellyfin 10.10.2 it is the track's id, so copies of a track share it. */
   entryId: string;
+  /** The index among all of the playlist's entries, including those that are not audio. */
+  serverIndex: number;
   track: ServerItem;
 }

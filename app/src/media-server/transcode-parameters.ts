@@ -1,0 +1,19 @@
+import type { QueryParameters } from './api-request';
+import type { ProgressiveFormat } from './media-server-api';
+
+/** Without the two limits, a 192 kHz source gives 96 kHz AAC, and a 5.1 source six channels. */
+export function getAacParameters(bitrateKbps: number): QueryParameters {
+  return { AudioCodec: 'aac', AudioBitRate: bitrateKbps * 1000, AudioSampleRate: 44_100, MaxAudioChannels: 2 };
+}
+
+interface ProgressiveTranscode {
+  fileExtension: string;
+  parameters: QueryParameters;
+}
+
+export const PROGRESSIVE_TRANSCODES: Record<ProgressiveFormat['type'], ProgressiveTranscode> = {
+  // ADTS, because Jellyfin sends no byte of an M4A until the whole transcode has ended.
+  progressiveAac: { fileExtension: 'aac', parameters: getAacParameters(256) },
+  progressiveFlac: { fileExtension: 'flac', parameters: { AudioCodec: 'flac' } },
+  progressiveMp3: { fileExtension: 'mp3', parameters: { AudioCodec: 'mp3', AudioBitRate: 320_000 } },
+};
