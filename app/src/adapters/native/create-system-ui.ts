@@ -1,0 +1,34 @@
+import { impactAsync, ImpactFeedbackStyle, selectionAsync } from 'expo-haptics';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { Alert, Linking, Share } from 'react-native';
+import type { Adapters } from '../adapters';
+import type { SystemUi } from '../system-ui';
+
+const KEEP_AWAKE_TAG = 'SystemUi';
+
+export function createSystemUi(logError: Adapters['logError']): SystemUi {
+  return {
+    showDialog: ({ title, message, buttons }) =>
+      new Promise((resolve) => {
+        const alertButtons = buttons.map(({ value, label, style }) => ({
+          text: label,
+          style,
+          onPress: () => resolve(value),
+        }));
+        Alert.alert(title, message, alertButtons, { cancelable: true, onDismiss: () => resolve(null) });
+      }),
+    async shareText(text) {
+      await Share.share({ message: text });
+    },
+    async openUrl(url) {
+      await Linking.openURL(url);
+    },
+    openAppSettings: () => Linking.openSettings(),
+    setDisplayKeptAwake: (isKeptAwake) =>
+      isKeptAwake ? activateKeepAwakeAsync(KEEP_AWAKE_TAG) : deactivateKeepAwake(KEEP_AWAKE_TAG),
+    playHaptic(kind) {
+      const feedback = kind === 'selection' ? selectionAsync() : impactAsync(ImpactFeedbackStyle.Medium);
+      feedback.catch(logError);
+    },
+  };
+}
