@@ -1,0 +1,55 @@
+import { shallow } from 'zustand/vanilla/shallow';
+import type { PlaybackContext } from './playback-context';
+import { type StoredPlayback, writeStoredPlayback } from './stored-playback';
+
+/** The most listening that a kill can lose. */
+const POSITION_SAVE_INTERVAL_MS = 5000;
+
+export interface PlaybackPersistence {
+  /** Resolves when the present state is stored, or when its write has failed and been logged. */
+  saveState: () => Promise<void>;
+}
+
+/** Stores each change at once. Changes that are made during a write share the next one. */
+export function startPlaybackPersistence(context: PlaybackContext, restored: StoredPlayback): PlaybackPersistence {
+  const { adapters, progressStore, session, store } = context;
+  let storedState = restored;
+  let requestedState = restored;
+  let latestWrite = Promise.resolve();
+
+  function getSnapshot(): StoredPlayback {
+    const { queue, repeatMode, isRadioEnabled } = store.getState();
+    return { queue, repeatMode, isRadioEnabled, positionMs: progressStore.getState().positionMs };
+  }
+
+  async function writeChanges(): Promise<void> {
+    const snapshot = getSnapshot();
+    if (!shallow(snapshot, storedState)) {
+      await session.database.runTransaction([], (transaction) =>
+        writeStoredPlayback(transaction, snapshot, storedState.queue),
+      );
+      storedState = snapshot;
+    }
+  }
+
+  function saveState(): Promise<void> {
+    requestedState = getSnapshot();
+    latestWrite = latestWrite.then(writeChanges).catch(adapters.logError);
+    return latestWrite;
+  }
+
+  function saveIfChanged(): void {
+    const { positionMs, ...settings } = getSnapshot();
+    const { positionMs: requestedPositionMs, ...requestedSettings } = requestedState;
+    const minDistanceMs = store.getState().status === 'playing' ? POSITION_SAVE_INTERVAL_MS : 1;
+    if (!shallow(settings, requestedSettings) || Math.abs(positionMs - requestedPositionMs) >= minDistanceMs) {
+      void saveState();
+    }
+  }
+
+  context.addDisposer(store.subscribe(saveIfChanged));
+  context.addDisposer(progressStore.subscribe(saveIfChanged));
+  // Leaving the foreground is the last event before the user can kill the app.
+  context.addDisposer(adapters.appStateMonitor.subscribe(() => void saveState()));
+  return { saveState };
+}

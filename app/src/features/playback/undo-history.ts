@@ -1,0 +1,76 @@
+import type { PlaybackContext } from './playback-context';
+import type { PlaybackController } from './playback-controller';
+import type { PlaybackState, UndoableEdit } from './playback-service';
+import { findItemIndex, getNextUid } from './queue/queue';
+
+/** Holds the state before the latest undoable edit. */
+export interface UndoHistory {
+  /** Runs `applyEdit`, and offers to undo it if it changed a queue that was not empty. */
+  recordEdit: (edit: UndoableEdit, applyEdit: () => void) => void;
+  /** Called for an edit that an undo would revert too. */
+  discardEdit: () => void;
+  undoEdit: () => void;
+}
+
+interface Snapshot {
+  edit: UndoableEdit;
+  state: PlaybackState;
+  positionMs: number;
+  hasChangedCurrentItem: boolean;
+}
+
+export function createUndoHistory(context: PlaybackContext, controller: PlaybackController): UndoHistory {
+  const { emitNotice, progressStore, store, updateState } = context;
+  let snapshot: Snapshot | null = null;
+
+  function setSnapshot(newSnapshot: Snapshot | null): void {
+    snapshot = newSnapshot;
+    updateState({ undoableEdit: newSnapshot?.edit ?? null });
+  }
+
+  function restoreReplacedQueue({ state, positionMs }: Snapshot): void {
+    const restoredQueue = { ...state.queue, firstUid: getNextUid(store.getState().queue) };
+    if (controller.startQueue(restoredQueue, state.playWhenReady, positionMs)) {
+      updateState({ repeatMode: state.repeatMode, isRadioEnabled: state.isRadioEnabled });
+    }
+  }
+
+  function restoreRemovedItems({ state, positionMs, hasChangedCurrentItem }: Snapshot): void {
+    const { queue, currentItem } = store.getState();
+    // The present entries are kept, so that the uids of tracks that radio has added since are not reused.
+    const restoredQueue = { ...state.queue, trackRowIds: queue.trackRowIds, radioFlags: queue.radioFlags };
+    const currentIndex = currentItem && findItemIndex(restoredQueue, currentItem.uid);
+    if (hasChangedCurrentItem || currentIndex === null) {
+      controller.startQueue(restoredQueue, state.playWhenReady, positionMs);
+    } else {
+      updateState({ queue: { ...restoredQueue, currentIndex } });
+    }
+  }
+
+  return {
+    recordEdit(edit, applyEdit) {
+      const state = store.getState();
+      const { positionMs } = progressStore.getState();
+      applyEdit();
+      const { queue, currentItem } = store.getState();
+      if (queue === state.queue) {
+        return;
+      }
+      if (state.currentItem) {
+        setSnapshot({ edit, state, positionMs, hasChangedCurrentItem: currentItem !== state.currentItem });
+        emitNotice({ type: 'undoableEdit', edit });
+      } else {
+        setSnapshot(null);
+      }
+    },
+    discardEdit: () => setSnapshot(null),
+    undoEdit() {
+      if (snapshot?.edit === 'replace') {
+        restoreReplacedQueue(snapshot);
+      } else if (snapshot) {
+        restoreRemovedItems(snapshot);
+      }
+      setSnapshot(null);
+    },
+  };
+}
