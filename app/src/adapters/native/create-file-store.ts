@@ -6,7 +6,7 @@ const FULL_DISK_FREE_BYTES = 200_000_000;
 
 export interface FileSystem extends Pick<FS, 'exists' | 'mkdir' | 'mv' | 'unlink' | 'df'> {
   /** Lists a directory, or describes one file. `size` arrives as a string, unlike its declared type. */
-  lstat: (path: string) => Promise<{ filename: string; size: number | string; type: string }[]>;
+  lstat: (path: string) => Promise<{ filename: string; size: number | string }[]>;
 }
 
 interface FileStoreOptions {
@@ -77,8 +77,8 @@ export function createFileStore({
       return entry ? Number(entry.size) : null;
     },
     async listFiles(directory) {
-      const files = (await listEntries(directory)).filter((entry) => entry.type === 'file');
-      return files.map((file) => ({ name: file.filename, sizeBytes: Number(file.size) }));
+      const entries = await listEntries(directory);
+      return entries.map((entry) => ({ name: entry.filename, sizeBytes: Number(entry.size) }));
     },
     async moveFile(sourcePath, destinationPath) {
       if (!(await fileSystem.exists(resolvePath(sourcePath)))) {
