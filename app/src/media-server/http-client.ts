@@ -55,7 +55,7 @@ export function createHttpClient(options: HttpClientOptions): HttpClient {
   };
 }
 
-/** Expo's `AbortSignal.any` would leave one listener per request on a signal that lasts the whole session. */
+/** React Native's `AbortSignal.any` would leave one listener per request on the session's signal. */
 async function fetchWithSignals(fetch: Fetch, request: HttpRequest, signals: AbortSignal[]): Promise<HttpResponse> {
   if (signals.some((signal) => signal.aborted)) {
     throw new AbortError();
