@@ -9,6 +9,7 @@ export interface ConnectionState {
   status: ServerStatus;
   /** The address that answered as this server on the current network, or `null` while none has. */
   address: ServerAddress | null;
+  version: string;
   /** `null` until the server has confirmed the token. */
   policy: UserPolicy | null;
   latencyMs: number | null;
@@ -20,4 +21,6 @@ export interface ConnectionMonitor extends EndpointProvider {
   store: StoreApi<ConnectionState>;
   /** Probes the server now, or joins the probe that is running, and resolves with the resulting status. */
   checkConnection: () => Promise<ServerStatus>;
+  /** Forgets the verified address and checks again. Call it when the network, an address or a token changes. */
+  resetConnection: () => Promise<ServerStatus>;
 }
