@@ -32,7 +32,7 @@ export interface LibraryItem {
 }
 
 /** A `LibraryItem` as JSON: one column crosses the native boundary faster than twenty. */
-const ITEM_JSON = sql<string>`json_object(
+export const ITEM_JSON = sql<string>`json_object(
   'rowId', items.rowId, 'id', items.id, 'type', items.type, 'name', items.name,
   'albumId', items.albumId, 'albumName', items.albumName,
   'artistName', items.artistName, 'albumArtistName', items.albumArtistName,

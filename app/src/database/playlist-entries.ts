@@ -1,0 +1,25 @@
+import { sql } from 'kysely';
+import { type LibraryItem, selectLibraryItems, toLibraryItem } from './library-item';
+import type { ServerConnection } from './server-database';
+
+export async function replacePlaylistEntries(
+  transaction: ServerConnection,
+  playlistId: string,
+  entries: { entryId: string; trackId: string }[],
+): Promise<void> {
+  await transaction.deleteFrom('playlistEntries').where('playlistId', '=', playlistId).execute();
+  await sql`
+    insert into playlistEntries (playlistId, entryIndex, entryId, trackId)
+    select ${playlistId}, key, value ->> 'entryId', value ->> 'trackId' from json_each(${JSON.stringify(entries)})
+  `.execute(transaction);
+}
+
+/** Returns the track of each entry, in order. A track that is in the playlist twice is returned twice. */
+export async function queryPlaylistTracks(connection: ServerConnection, playlistId: string): Promise<LibraryItem[]> {
+  const rows = await selectLibraryItems(connection)
+    .innerJoin('playlistEntries', 'playlistEntries.trackId', 'items.id')
+    .where('playlistId', '=', playlistId)
+    .orderBy('entryIndex')
+    .execute();
+  return rows.map(toLibraryItem);
+}

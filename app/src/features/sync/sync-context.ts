@@ -1,0 +1,13 @@
+import type { Clock } from '../../adapters/clock';
+import type { ServerDatabase } from '../../database/server-database';
+import type { MediaServerApi } from '../../media-server/media-server-api';
+
+/** What each step of a sync needs. */
+export interface SyncContext {
+  api: MediaServerApi;
+  database: ServerDatabase;
+  clock: Clock;
+  signal: AbortSignal;
+  /** Resolves when no request of the user's is waiting for the network. */
+  waitForIdleNetwork: () => Promise<void>;
+}

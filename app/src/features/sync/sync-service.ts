@@ -1,0 +1,183 @@
+import * as v from 'valibot';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { Adapters } from '../../adapters/adapters';
+import { type CancelTimer, waitForDelay } from '../../adapters/clock';
+import { loadPreferenceStore } from '../../database/preference-store';
+import { ITEM_TYPES, type ItemType } from '../../media-server/server-item';
+import { createTaskQueue, type EnqueueTask } from '../../utilities/task-queue';
+import { isServerFailure } from '../connectivity/is-server-failure';
+import type { ServerSession } from '../servers/server-session';
+import { type ContentRequest, fetchContent } from './fetch-content';
+import { syncCatalog, type SyncProgress, type SyncRun, syncTracks } from './run-sync';
+
+const MIN_FOREGROUND_INTERVAL_MS = 30_000;
+const RETRY_DELAYS_MS = [5000, 30_000, 120_000, 600_000];
+const IDLE_POLL_INTERVAL_MS = 100;
+/** A sync that yields still makes progress at this interval, so that a stuck player cannot block it. */
+const MAX_IDLE_WAIT_MS = 5000;
+
+export interface SyncState {
+  activity: 'idle' | 'syncing' | 'waitingForUnmeteredNetwork' | 'failed';
+  /** Set during a pass over all albums or all tracks. */
+  progress: SyncProgress | null;
+  /** The types whose first sync has finished. A list of any other type is partial. */
+  completeTypes: ItemType[];
+  lastSyncedAtMs: number | null;
+}
+
+export interface SyncService {
+  store: StoreApi<SyncState>;
+  /** Restarts the sync. Resolves when all but a long pass over the tracks is done, or the sync has failed. */
+  refreshLibrary: () => Promise<void>;
+  /** Lets the bulk track pass use the current metered network. */
+  allowMeteredSync: () => void;
+  /** Requests and stores what a screen shows. The sync pauses meanwhile. */
+  fetchContent: (request: ContentRequest, signal: AbortSignal) => Promise<void>;
+  /** Serializes playlist edits with the sync's playlist refreshes, so that a stale response never follows an edit. */
+  enqueuePlaylistTask: EnqueueTask;
+  dispose: () => Promise<void>;
+}
+
+interface SyncServiceOptions {
+  session: ServerSession;
+  adapters: Pick<Adapters, 'appStateMonitor' | 'clock' | 'logError' | 'networkMonitor'>;
+  /** Returns true while audio is waiting for the network. */
+  isPlaybackBuffering: () => boolean;
+}
+
+const summarySchema = v.object({
+  completeTypes: v.fallback(v.array(v.picklist(ITEM_TYPES)), []),
+  lastSyncedAtMs: v.fallback(v.nullable(v.number()), null),
+});
+
+/** Syncs now, and again on foreground, when the server returns and when the network stops being metered. */
+export async function createSyncService({
+  session,
+  adapters,
+  isPlaybackBuffering,
+}: SyncServiceOptions): Promise<SyncService> {
+  const { api, connection, database } = session;
+  const { appStateMonitor, clock, networkMonitor } = adapters;
+  const summary = await loadPreferenceStore(database, 'sync', summarySchema);
+  const store = createStore<SyncState>(() => ({ activity: 'idle', progress: null, ...summary.store.getState() }));
+  const enqueueRun = createTaskQueue();
+  const enqueuePlaylistTask = createTaskQueue();
+  let runController = new AbortController();
+  let cancelRetry: CancelTimer | undefined;
+  let lastStartedAtMs = 0;
+  let failureCount = 0;
+  let userRequestCount = 0;
+  let isMeteredSyncAllowed = false;
+
+  async function waitForIdleNetwork(signal: AbortSignal): Promise<void> {
+    const deadlineMs = clock.getMonotonicMs() + MAX_IDLE_WAIT_MS;
+    while ((userRequestCount > 0 || isPlaybackBuffering()) && clock.getMonotonicMs() < deadlineMs) {
+      await waitForDelay(clock, IDLE_POLL_INTERVAL_MS, signal);
+    }
+  }
+
+  function createRun(signal: AbortSignal): SyncRun {
+    return {
+      api,
+      clock,
+      database,
+      signal,
+      enqueuePlaylistTask,
+      canFetchBulk: isMeteredSyncAllowed || !networkMonitor.getState().isMetered,
+      waitForIdleNetwork: () => waitForIdleNetwork(signal),
+      reportProgress: (progress) => store.setState({ progress }),
+      reportComplete: (itemTypes) =>
+        summary.updateValues({ completeTypes: [...new Set([...store.getState().completeTypes, ...itemTypes])] }),
+    };
+  }
+
+  async function executeRun(signal: AbortSignal, onCatalogSynced: () => void): Promise<void> {
+    const run = createRun(signal);
+    signal.throwIfAborted();
+    await syncCatalog(run);
+    onCatalogSynced();
+    const isComplete = await syncTracks(run);
+    await summary.updateValues({ lastSyncedAtMs: clock.getNowMs() });
+    signal.throwIfAborted();
+    failureCount = 0;
+    store.setState({ activity: isComplete ? 'idle' : 'waitingForUnmeteredNetwork' });
+  }
+
+  function handleFailure(error: unknown): void {
+    if (!isServerFailure(error)) {
+      adapters.logError(error);
+    }
+    store.setState({ activity: 'failed', progress: null });
+    const delayMs = RETRY_DELAYS_MS[failureCount];
+    failureCount += 1;
+    if (delayMs !== undefined && appStateMonitor.getState() === 'foreground') {
+      cancelRetry = clock.setTimer(() => void refreshLibrary(), delayMs);
+    }
+  }
+
+  function stopRun(): void {
+    cancelRetry?.();
+    runController.abort();
+  }
+
+  function refreshLibrary(): Promise<void> {
+    stopRun();
+    runController = new AbortController();
+    lastStartedAtMs = clock.getNowMs();
+    store.setState({ activity: 'syncing' });
+    const { signal } = runController;
+    return new Promise((resolve) => {
+      enqueueRun(() => executeRun(signal, resolve)).catch((error: unknown) => {
+        if (!signal.aborted) {
+          handleFailure(error);
+        }
+        resolve();
+      });
+    });
+  }
+
+  const subscriptions = [
+    summary.store.subscribe((values) => store.setState(values)),
+    connection.store.subscribe(({ status }, previousState) => {
+      if (status === 'online' && previousState.status !== 'online' && store.getState().activity !== 'syncing') {
+        void refreshLibrary();
+      }
+    }),
+    networkMonitor.subscribe(() => {
+      isMeteredSyncAllowed = false;
+      if (store.getState().activity !== 'idle') {
+        void refreshLibrary();
+      }
+    }),
+    appStateMonitor.subscribe((appState) => {
+      const isDue = Math.abs(clock.getNowMs() - lastStartedAtMs) >= MIN_FOREGROUND_INTERVAL_MS;
+      if (appState === 'foreground' && isDue && store.getState().activity !== 'syncing') {
+        void refreshLibrary();
+      }
+    }),
+  ];
+  void refreshLibrary();
+
+  return {
+    store,
+    refreshLibrary,
+    enqueuePlaylistTask,
+    allowMeteredSync() {
+      isMeteredSyncAllowed = true;
+      void refreshLibrary();
+    },
+    async fetchContent(request, signal) {
+      userRequestCount += 1;
+      try {
+        await fetchContent({ api, clock, database, signal }, request);
+      } finally {
+        userRequestCount -= 1;
+      }
+    },
+    async dispose() {
+      subscriptions.forEach((unsubscribe) => unsubscribe());
+      stopRun();
+      await enqueueRun(() => Promise.resolve());
+    },
+  };
+}
