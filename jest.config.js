@@ -11,8 +11,8 @@ function createNodeProject(displayName, testMatch) {
     testEnvironment: 'node',
     ...SHARED_OPTIONS,
     transform: { '\\.m?[jt]s$': ['@swc/jest', { jsc: { target: 'es2024' } }] },
-    // Kysely ships only ES modules.
-    transformIgnorePatterns: ['/node_modules/(?!kysely/)'],
+    // These packages ship only ES modules.
+    transformIgnorePatterns: ['/node_modules/(?!(kysely|fast-check|pure-rand)/)'],
   };
 }
 
