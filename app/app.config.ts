@@ -2,7 +2,9 @@ import type { ExpoConfig } from 'expo/config';
 import englishStrings from './locales/en.json';
 import { version } from './package.json';
 
-const APPLICATION_ID = process.env.APPLICATION_ID || 'com.example.selfhostedmusic';
+const environment: Record<string, string | undefined> = process.env;
+
+const APPLICATION_ID = environment.APPLICATION_ID || 'com.example.selfhostedmusic';
 const LANGUAGES = ['en', 'es', 'ca'];
 const ACCENT_COLOR = '#C8371A';
 
@@ -16,14 +18,14 @@ const config: ExpoConfig = {
   primaryColor: ACCENT_COLOR,
   icon: './assets/icon.png',
   locales: Object.fromEntries(LANGUAGES.map((language) => [language, `./locales/${language}.json`])),
-  extra: { eas: { projectId: process.env.EAS_PROJECT_ID } },
+  extra: { eas: { projectId: environment.EAS_PROJECT_ID } },
   ios: {
     bundleIdentifier: APPLICATION_ID,
     supportsTablet: true,
     icon: { light: './assets/icon.png', dark: './assets/icon-dark.png' },
     config: { usesNonExemptEncryption: false },
     // Apple grants these on request, and signing fails until it has. See docs/building.md.
-    entitlements: process.env.OMIT_MANAGED_ENTITLEMENTS
+    entitlements: environment.OMIT_MANAGED_ENTITLEMENTS
       ? {}
       : { 'com.apple.developer.carplay-audio': true, 'com.apple.developer.networking.multicast': true },
     infoPlist: {

@@ -7,6 +7,7 @@ import type { SystemUi } from '../system-ui';
 const KEEP_AWAKE_TAG = 'SystemUi';
 
 export function createSystemUi(logError: Adapters['logError']): SystemUi {
+  let isDisplayKeptAwake = false;
   return {
     showDialog: ({ title, message, buttons }) =>
       new Promise((resolve) => {
@@ -24,8 +25,13 @@ export function createSystemUi(logError: Adapters['logError']): SystemUi {
       await Linking.openURL(url);
     },
     openAppSettings: () => Linking.openSettings(),
-    setDisplayKeptAwake: (isKeptAwake) =>
-      isKeptAwake ? activateKeepAwakeAsync(KEEP_AWAKE_TAG) : deactivateKeepAwake(KEEP_AWAKE_TAG),
+    async setDisplayKeptAwake(isKeptAwake) {
+      // Android rejects even a redundant call when the car has started the app without an activity.
+      if (isKeptAwake !== isDisplayKeptAwake) {
+        isDisplayKeptAwake = isKeptAwake;
+        await (isKeptAwake ? activateKeepAwakeAsync(KEEP_AWAKE_TAG) : deactivateKeepAwake(KEEP_AWAKE_TAG));
+      }
+    },
     playHaptic(kind) {
       const feedback = kind === 'selection' ? selectionAsync() : impactAsync(ImpactFeedbackStyle.Medium);
       feedback.catch(logError);
