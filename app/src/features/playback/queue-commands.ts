@@ -1,4 +1,4 @@
-import { type PlaybackContext, refuseOfflineCommand } from './playback-context';
+import { getNavigationState, type PlaybackContext, refuseOfflineCommand } from './playback-context';
 import type { PlaybackController } from './playback-controller';
 import type { PlayOptions, QueueCommands } from './playback-service';
 import { createQueue, findItemIndex, getNextUid, getQueueLength, type Queue } from './queue/queue';
@@ -10,7 +10,7 @@ import {
   removeOtherItems,
   removeQueueItem,
 } from './queue/queue-edits';
-import { findAvailableIndex } from './queue/queue-navigation';
+import { findAvailableIndex, findNextIndex } from './queue/queue-navigation';
 import { disableShuffle, enableShuffle, shuffleWholeQueue } from './queue/queue-shuffle';
 import { createUndoHistory } from './undo-history';
 
@@ -53,14 +53,13 @@ export function createQueueCommands(context: PlaybackContext, controller: Playba
   }
 
   function removeItemAtIndex(index: number): void {
-    const { queue: previousQueue, playWhenReady, repeatMode } = store.getState();
+    const { queue: previousQueue, playWhenReady } = store.getState();
     const queue = removeQueueItem(previousQueue, index);
     if (index !== previousQueue.currentIndex) {
       updateState({ queue });
       return;
     }
-    const availableRowIds = availability.getAvailableRowIds();
-    const nextIndex = findAvailableIndex({ queue, repeatMode, availableRowIds }, index);
+    const nextIndex = findNextIndex({ ...getNavigationState(context), queue }, index);
     if (nextIndex === null) {
       controller.startQueue(queue, false);
     } else {

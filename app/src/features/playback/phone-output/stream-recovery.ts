@@ -81,16 +81,16 @@ export function createStreamRecovery(
     }
     previousPositionMs = positionMs;
 
-    if (stream && kind === 'network') {
+    const trackStatus = kind === 'network' ? 'unknown' : await fetchTrackStatus(signal);
+    if (trackStatus === 'gone') {
+      return 'gone';
+    }
+    if (stream && trackStatus === 'exists' && recordConfirmedFailure(kind, stream)) {
+      return 'retry';
+    }
+    if (stream && trackStatus === 'unknown') {
+      // The probe can find the server at its other address. Without a stream, a probe has just failed.
       connection.checkConnection().catch(adapters.logError);
-    } else if (stream) {
-      const trackStatus = await fetchTrackStatus(signal);
-      if (trackStatus === 'gone') {
-        return 'gone';
-      }
-      if (trackStatus === 'exists' && recordConfirmedFailure(kind, stream)) {
-        return 'retry';
-      }
     }
     const delayMs = Math.min(FIRST_RETRY_DELAY_MS * 2 ** retryCount, MAX_RETRY_DELAY_MS);
     retryCount++;

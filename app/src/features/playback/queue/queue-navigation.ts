@@ -17,8 +17,7 @@ export function findIndexAfterTrackEnd(state: NavigationState): number | null {
  * Returns the index of the next available track. Without one it returns the next index, where playback waits for
  * the server, so that a dropout between two tracks does not end the queue.
  */
-export function findNextIndex(state: NavigationState): number | null {
-  const firstIndex = state.queue.currentIndex + 1;
+export function findNextIndex(state: NavigationState, firstIndex = state.queue.currentIndex + 1): number | null {
   return findAvailableIndex(state, firstIndex) ?? findAvailableIndex({ ...state, availableRowIds: null }, firstIndex);
 }
 
