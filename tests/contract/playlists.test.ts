@@ -101,6 +101,15 @@ describe.each(CONTRACT_TARGETS)('playlists on $name', (target) => {
     expect(isMoveExact ? [targetIndex] : [targetIndex, targetIndex + 1]).toContain(actualIndex);
   });
 
+  it('moves an entry past a duplicate to the end', async () => {
+    const id = await createPlaylist([0, 3, 1, 0, 2]);
+    const lastIndex = (await fetchTrackIndexes(id)).length - 1;
+
+    await server.api.movePlaylistEntry(id, await fetchEntryId(id, 1), lastIndex);
+
+    expect((await fetchTrackIndexes(id)).at(-1)).toBe(3);
+  });
+
   it('replaces all items or none, as its capabilities say', async () => {
     const { canReplaceItems } = await server.api.getPlaylistCapabilities();
     const id = await createPlaylist([0, 1]);

@@ -7,7 +7,7 @@ export const API_TIMEOUT_MS = 10_000;
 export const MAX_IDS_PER_REQUEST = 100;
 
 /** Emby does not URL-decode this field, so it has no character that needs escaping. */
-const CLIENT_NAME = 'MusicPlayer';
+const CLIENT_NAME = 'SelfHostedMusic';
 
 /** A parameter whose value is `undefined` is omitted. */
 export type QueryParameters = Record<string, string | number | boolean | undefined>;

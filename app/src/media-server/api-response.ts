@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { InvalidResponseError } from './media-server-errors';
+import { HttpError, InvalidResponseError } from './media-server-errors';
 
 export function isSuccessStatus(status: number): boolean {
   return status >= 200 && status < 300;
@@ -7,6 +7,18 @@ export function isSuccessStatus(status: number): boolean {
 
 export function isRedirectStatus(status: number): boolean {
   return status >= 300 && status < 400;
+}
+
+/** Resolves to `null` when the server answers 404. */
+export async function ignoreNotFound<Result>(pendingResult: Promise<Result>): Promise<Result | null> {
+  try {
+    return await pendingResult;
+  } catch (error) {
+    if (error instanceof HttpError && error.status === 404) {
+      return null;
+    }
+    throw error;
+  }
 }
 
 /** Returns `undefined` for invalid JSON. The parser's own error is dropped because it quotes the text. */

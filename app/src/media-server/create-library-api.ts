@@ -1,17 +1,30 @@
 import type { Clock } from '../adapters/clock';
 import { splitIntoBatches } from '../utilities/split-into-batches';
 import { encodePath, MAX_IDS_PER_REQUEST } from './api-request';
+import { ignoreNotFound } from './api-response';
 import { getFieldParameters, getItemsRoute, getListingRoute, LISTING_ITEM_TYPES } from './item-routes';
 import { readDateMs } from './json-values';
 import type { ItemPage, LibraryApi, RequestOptions } from './media-server-api';
 import { parseItem, parseMusicLibrary } from './parse-item';
 import { parseItemList } from './parse-item-list';
 import type { ItemType, ServerItem } from './server-item';
-import type { GetCallContext } from './server-kind-api';
+import type { CallContext, GetCallContext } from './server-kind-api';
 
 export function createLibraryApi(getCallContext: GetCallContext, clock: Clock): LibraryApi {
   function parsePage(body: unknown, type: ItemType, options?: RequestOptions): Promise<ItemPage> {
     return parseItemList(body, (value) => parseItem(value, type), clock, options?.signal);
+  }
+
+  async function fetchItemBatch(type: ItemType, itemIds: string[], options?: RequestOptions): Promise<ServerItem[]> {
+    const context = await getCallContext(options);
+    if (type === 'playlist' && context.kindApi.doesIdQueryIgnoreVisibility) {
+      return fetchPlaylistsIndividually(context, itemIds);
+    }
+    // Jellyfin drops ids that it cannot parse, and lists the whole library when none is left.
+    const route = getItemsRoute(context, type, { Ids: itemIds.join(','), Limit: itemIds.length });
+    const { body } = await context.sendRequest(route);
+    const { items } = await parsePage(body, type, options);
+    return items.filter((item) => itemIds.includes(item.id));
   }
 
   return {
@@ -45,12 +58,7 @@ export function createLibraryApi(getCallContext: GetCallContext, clock: Clock): 
     async fetchItemsByIds(type, itemIds, options) {
       const batches: ServerItem[][] = [];
       for (const batchIds of splitIntoBatches([...new Set(itemIds)], MAX_IDS_PER_REQUEST)) {
-        const context = await getCallContext(options);
-        // Jellyfin drops ids that it cannot parse, and lists the whole library when none is left.
-        const route = getItemsRoute(context, type, { Ids: batchIds.join(','), Limit: batchIds.length });
-        const { body } = await context.sendRequest(route);
-        const { items } = await parsePage(body, type, options);
-        batches.push(items.filter((item) => batchIds.includes(item.id)));
+        batches.push(await fetchItemBatch(type, batchIds, options));
       }
       return batches.flat();
     },
@@ -66,4 +74,16 @@ export function createLibraryApi(getCallContext: GetCallContext, clock: Clock): 
       return [...new Map(items.map((item) => [item.id, item])).values()].slice(0, limit);
     },
   };
+}
+
+async function fetchPlaylistsIndividually({ kindApi, sendRequest }: CallContext, ids: string[]): Promise<ServerItem[]> {
+  const playlists: ServerItem[] = [];
+  for (const id of ids) {
+    const response = await ignoreNotFound(sendRequest({ path: kindApi.getItemPath(id) }));
+    const playlist = parseItem(response?.body, 'playlist');
+    if (playlist !== null) {
+      playlists.push(playlist);
+    }
+  }
+  return playlists;
 }

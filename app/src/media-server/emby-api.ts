@@ -27,6 +27,7 @@ export function createEmbyApi({ userId, version }: ServerEndpoint, { sendRequest
     // The container arrives only with MediaSources.
     trackFields: `${ITEM_FIELDS},MediaSources,MediaStreams`,
     isAlbumQueryRecursive: true,
+    doesIdQueryIgnoreVisibility: false,
     getChangedSinceParameters: (isoDate) => ({ MinDateLastSaved: isoDate }),
 
     getFavoritePath: (itemId) => encodePath`/Users/${userId}/FavoriteItems/${itemId}`,

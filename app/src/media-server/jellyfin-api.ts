@@ -1,7 +1,6 @@
 import { encodePath, type QueryParameters } from './api-request';
-import { parseResponseBody } from './api-response';
+import { ignoreNotFound, parseResponseBody } from './api-response';
 import type { HttpClient } from './http-client';
-import { HttpError } from './media-server-errors';
 import { CreatedPlaylistSchema, PlaylistDetailSchema, PlaylistUserSchema } from './playlist-schemas';
 import type { ServerEndpoint } from './server-endpoint';
 import type { ServerKindApi } from './server-kind-api';
@@ -19,16 +18,9 @@ export function createJellyfinApi({ userId, version }: ServerEndpoint, { sendReq
   }
 
   async function fetchEditPermission(playlistId: string): Promise<boolean> {
-    try {
-      const { body } = await sendRequest({ path: encodePath`/Playlists/${playlistId}/Users/${userId}` });
-      return parseResponseBody(PlaylistUserSchema, body).CanEdit;
-    } catch (error) {
-      // Another user's public playlist has no permission record for this user.
-      if (error instanceof HttpError && error.status === 404) {
-        return false;
-      }
-      throw error;
-    }
+    // Another user's public playlist has no permission record for this user.
+    const response = await ignoreNotFound(sendRequest({ path: encodePath`/Playlists/${playlistId}/Users/${userId}` }));
+    return response !== null && parseResponseBody(PlaylistUserSchema, response.body).CanEdit;
   }
 
   return {
@@ -40,6 +32,7 @@ export function createJellyfinApi({ userId, version }: ServerEndpoint, { sendReq
     trackFields: `${ITEM_FIELDS},MediaStreams`,
     // On 12.4 the plain query covers disc directories, and the recursive one is about 35 times slower.
     isAlbumQueryRecursive: !isVersionAtLeast(version, '12.4'),
+    doesIdQueryIgnoreVisibility: true,
     // Both parameters compare the metadata date, and 10.9 and 10.10 answer 500 to the first one alone.
     getChangedSinceParameters: (isoDate) => ({ MinDateLastSaved: isoDate, MinDateLastSavedForUser: isoDate }),
 

@@ -32,7 +32,7 @@ export interface LibraryApi {
   fetchMusicLibraries: (options?: RequestOptions) => Promise<MusicLibraryList>;
   /** A timeout is not reported as a connection failure, because a large page can be slow on a healthy server. */
   fetchItemPage: (query: ItemQuery, options?: PageRequestOptions) => Promise<ItemPage>;
-  /** Returns the tracks in disc and track order. */
+  /** Returns the tracks in disc and track order. Jellyfin answers 400 for an unknown album. */
   fetchAlbumTracks: (albumId: string, options?: RequestOptions) => Promise<ServerItem[]>;
   /** Returns those of `itemIds` that exist. */
   fetchItemsByIds: (type: ItemType, itemIds: string[], options?: RequestOptions) => Promise<ServerItem[]>;
@@ -69,7 +69,7 @@ export interface AudioRequest {
 }
 
 export interface RendererAudioRequest extends AudioRequest {
-  format: { type: 'original' } | ProgressiveFormat;
+  format: Extract<AudioFormat, { type: 'original' | 'progressiveFlac' | 'progressiveMp3' }>;
 }
 
 export interface AudioApi {

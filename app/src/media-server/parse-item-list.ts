@@ -21,7 +21,8 @@ export async function parseItemList<Item>(
   const { Items: values, TotalRecordCount: totalCount } = parseResponseBody(ItemListSchema, body);
   const items: Item[] = [];
   for (let index = 0; index < values.length; index += 1) {
-    if (index > 0 && index % PARSE_BATCH_SIZE === 0) {
+    // A long list also yields before its first batch, because JSON.parse has just run in this task.
+    if (values.length > PARSE_BATCH_SIZE && index % PARSE_BATCH_SIZE === 0) {
       await waitForDelay(clock, 0, signal);
     }
     const item = parseElement(values[index], index);

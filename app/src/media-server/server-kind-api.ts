@@ -21,6 +21,8 @@ export interface ServerKindApi extends Pick<PlaylistApi, 'createPlaylist' | 'ren
   itemFields: string;
   /** Whether listing an album needs `Recursive` to reach tracks in disc directories. */
   isAlbumQueryRecursive: boolean;
+  /** Whether a query by `Ids` also returns playlists that the user may no longer see. */
+  doesIdQueryIgnoreVisibility: boolean;
   getChangedSinceParameters: (isoDate: string) => QueryParameters;
 
   getFavoritePath: (itemId: string) => string;

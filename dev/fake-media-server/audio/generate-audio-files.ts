@@ -9,6 +9,7 @@ import { BUNDLED_AUDIO_DIRECTORY, BUNDLED_DURATION_MS, SEGMENT_DURATION_MS } fro
 const SAMPLE_RATE_HZ = 22_050;
 const DURATION_SECONDS = BUNDLED_DURATION_MS / 1000;
 const SEGMENT_SECONDS = SEGMENT_DURATION_MS / 1000;
+const SEGMENT_COUNT = DURATION_SECONDS / SEGMENT_SECONDS;
 const NOTE_SECONDS = 5;
 
 /** MIDI note numbers: a bass note, then four chord tones. */
@@ -51,10 +52,7 @@ function synthesizePiece(): Float32Array {
 }
 
 const AAC_OPTIONS = '-ar 44100 -c:a aac -b:a 40k';
-const segmentTimes = Array.from(
-  { length: DURATION_SECONDS / SEGMENT_SECONDS - 1 },
-  (_, index) => (index + 1) * SEGMENT_SECONDS,
-);
+const segmentTimes = Array.from({ length: SEGMENT_COUNT - 1 }, (_, index) => (index + 1) * SEGMENT_SECONDS);
 const OUTPUT_OPTIONS = [
   '-c:a flac -sample_fmt s16 -compression_level 8 flac.flac',
   '-c:a alac -sample_fmt s16p -movflags +faststart alac.m4a',
@@ -73,4 +71,7 @@ for (const outputOptions of OUTPUT_OPTIONS) {
   const options = `-v error -f f32le -ar ${SAMPLE_RATE_HZ} -ac 1 -i - -map 0 -bitexact ${outputOptions}`;
   execFileSync('ffmpeg', options.split(' '), { cwd: BUNDLED_AUDIO_DIRECTORY, input });
 }
-rmSync(path.join(BUNDLED_AUDIO_DIRECTORY, 'hls', 'unused.m3u8'));
+// The server writes its own playlists, and FFmpeg's last fragment is empty.
+for (const fileName of ['unused.m3u8', `${SEGMENT_COUNT}.mp4`]) {
+  rmSync(path.join(BUNDLED_AUDIO_DIRECTORY, 'hls', fileName), { force: true });
+}

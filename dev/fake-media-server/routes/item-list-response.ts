@@ -6,18 +6,18 @@ import type { SerializationContext } from './serialize-item';
 
 export function createListContext(state: FakeServerState, request: FakeRequest, user: FakeUser): SerializationContext {
   const fields = new Set(getListParameter(request, 'Fields'));
-  return { state, user, hasField: (name) => fields.has(name) };
+  const isJellyfinGenreRoute = state.kind === 'jellyfin' && request.path.endsWith('Genres');
+  return { state, user, hasField: (name) => fields.has(name), hasUserData: !isJellyfinGenreRoute };
 }
 
 /** Answers with the page of `elements` that `StartIndex` and `Limit` select. */
 export function createListResponse<Element>(
   request: FakeRequest,
   elements: Element[],
-  serializeElement: (element: Element, index: number) => object,
+  serializeElement: (element: Element) => object,
   totalCount = elements.length,
 ): FakeResponse {
   const startIndex = getIntegerParameter(request, 'StartIndex') ?? 0;
   const page = elements.slice(startIndex, startIndex + (getIntegerParameter(request, 'Limit') ?? Infinity));
-  const items = page.map((element, index) => serializeElement(element, startIndex + index));
-  return { json: { Items: items, TotalRecordCount: totalCount } };
+  return { json: { Items: page.map(serializeElement), TotalRecordCount: totalCount } };
 }

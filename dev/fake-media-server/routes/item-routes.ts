@@ -73,7 +73,7 @@ export function createItemRoutes(state: FakeServerState): Routes {
 
     [`GET ${itemsPath}/:itemId`]: (request) => {
       const { user, item } = authorizeItem(state, request);
-      return { json: serializeItem({ state, user, hasField: () => true }, item) };
+      return { json: serializeItem({ state, user, hasField: () => true, hasUserData: true }, item) };
     },
 
     'GET /Artists': (request) => listCredits(request, 'artistNames'),

@@ -62,7 +62,10 @@ export function createItemSelector(state: FakeServerState): ItemSelector {
 
   function filterAndSort(request: FakeRequest, user: FakeUser, candidates: FakeItem[]): FakeItem[] {
     const predicates = createPredicates(state, request, user);
-    const items = candidates.filter((item) => predicates.every((matches) => matches(item)) && isListed(user, item));
+    // Jellyfin's query by Ids skips the visibility check of playlists.
+    const exposesPlaylists = state.kind === 'jellyfin' && getParameter(request, 'Ids') !== undefined;
+    predicates.push((item) => isListed(user, item) || (exposesPlaylists && item.type === 'playlist'));
+    const items = candidates.filter((item) => predicates.every((matches) => matches(item)));
     const isDescending = getParameter(request, 'SortOrder') === 'Descending';
     const getUserData = (item: FakeItem) => state.getUserData(item.id, user.id);
     return sortItems(items, getListParameter(request, 'SortBy'), isDescending, getUserData);
@@ -114,6 +117,15 @@ function createPredicates(state: FakeServerState, request: FakeRequest, user: Fa
     return names.length > 0 && ((item) => fields.some((field) => item[field].some((name) => names.includes(name))));
   }
 
+  /** The filter matches every id of a favorite artist, although only one of them has the flag in its user data. */
+  function isFavorite(item: FakeItem): boolean {
+    const sameNameItems =
+      item.type === 'artist'
+        ? state.getLibraries().flatMap(({ id }) => state.findCredit('artist', item.name, id) ?? [])
+        : [item];
+    return sameNameItems.some(({ id }) => state.getUserData(id, user.id).isFavorite);
+  }
+
   const searchTerm = normalizeText(getParameter(request, 'SearchTerm') ?? '');
   const minSavedDate = getParameter(request, 'MinDateLastSaved');
   const minSavedAtMs = Date.parse(minSavedDate ?? '');
@@ -121,7 +133,7 @@ function createPredicates(state: FakeServerState, request: FakeRequest, user: Fa
   const hasDateFilter = minSavedDate !== undefined && (state.kind === 'emby' || request.path === '/Items');
   const predicates: (ItemPredicate | false)[] = [
     hasDateFilter && ((item) => item.savedAtMs >= minSavedAtMs),
-    isParameterTrue(request, 'IsFavorite') && ((item) => state.getUserData(item.id, user.id).isFavorite),
+    isParameterTrue(request, 'IsFavorite') && isFavorite,
     isParameterTrue(request, 'IsPlayed') && ((item) => state.getUserData(item.id, user.id).isPlayed),
     createCreditPredicate('GenreIds', ['genreNames']),
     createCreditPredicate('ArtistIds', ['artistNames', 'albumArtistNames']),

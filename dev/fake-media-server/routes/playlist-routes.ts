@@ -64,8 +64,11 @@ export function createPlaylistRoutes(state: FakeServerState): Routes {
     if (movedId === undefined || oldIndex === newIndex) {
       return itemIds;
     }
-    // Jellyfin locates the preceding entry by its id, which finds the first copy.
-    const precedingId = itemIds[newIndex - 1];
+    if (newIndex > itemIds.length) {
+      throw new RequestError(500, `newIndex ${newIndex} is out of range for ${itemIds.length} entries`);
+    }
+    // Except in a move to the end, Jellyfin locates the preceding entry by its id, which finds the first copy.
+    const precedingId = newIndex < itemIds.length - 1 ? itemIds[newIndex - 1] : undefined;
     const targetIndex = isJellyfin && precedingId !== undefined ? itemIds.indexOf(precedingId) + 1 : newIndex;
     return itemIds.toSpliced(oldIndex, 1).toSpliced(targetIndex, 0, movedId);
   }

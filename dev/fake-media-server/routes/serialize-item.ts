@@ -14,6 +14,7 @@ export interface SerializationContext {
   user: FakeUser;
   /** Whether the request's `Fields` parameter names this optional field. */
   hasField: (name: string) => boolean;
+  hasUserData: boolean;
 }
 
 /** Formats a date with seven decimals, as .NET does. */
@@ -43,14 +44,14 @@ export function serializeItem(context: SerializationContext, item: FakeItem): ob
       isEmbyPlaylist && hasField('CanEditItems') ? canEditPlaylist(user, state.getPlaylist(item.id)) : undefined,
     Genres: hasField('Genres') ? item.genreNames : undefined,
     GenreItems: hasField('Genres') ? serializeCredits(state, 'genre', item.genreNames) : undefined,
-    RunTimeTicks: item.durationMs === null ? undefined : Math.round(item.durationMs * TICKS_PER_MS),
+    RunTimeTicks: Math.round(getDurationMs(state, item) * TICKS_PER_MS) || undefined,
     ProductionYear: isJellyfin || hasField('ProductionYear') ? (item.year ?? undefined) : undefined,
     IndexNumber: item.trackNumber ?? undefined,
     ParentIndexNumber: item.discNumber ?? undefined,
     IsFolder:
       item.type === 'artist' || item.type === 'genre' ? undefined : item.type === 'album' || item.type === 'playlist',
     Type: TYPE_NAMES[item.type],
-    UserData: serializeListedUserData(context, item),
+    UserData: context.hasUserData ? serializeListedUserData(context, item) : undefined,
     Artists: hasArtists ? item.artistNames : undefined,
     ArtistItems: hasArtists ? serializeCredits(state, 'artist', item.artistNames) : undefined,
     Album: item.albumName ?? undefined,
@@ -80,7 +81,7 @@ export function serializeUserData(state: FakeServerState, itemId: string, userDa
 function serializeListedUserData({ state, user, hasField }: SerializationContext, item: FakeItem): object | undefined {
   const userData = state.getUserData(item.id, user.id);
   if (state.kind === 'jellyfin') {
-    return item.type === 'genre' && !hasField('UserData') ? undefined : serializeUserData(state, item.id, userData);
+    return serializeUserData(state, item.id, userData);
   }
   return serializeUserData(state, item.id, {
     ...userData,
@@ -94,6 +95,11 @@ function serializeCredits(state: FakeServerState, type: CreditType, names: reado
     const id = state.findCredit(type, name)?.id;
     return { Name: name, Id: state.kind === 'emby' && type === 'genre' ? Number(id) : id };
   });
+}
+
+function getDurationMs(state: FakeServerState, { id, type, durationMs }: FakeItem): number {
+  const children = type === 'playlist' ? state.getPlaylist(id).itemIds.map(state.getItem) : state.getAlbumTracks(id);
+  return durationMs ?? children.reduce((totalMs, child) => totalMs + (child.durationMs ?? 0), 0);
 }
 
 function getMediaType(state: FakeServerState, item: FakeItem): string | undefined {
