@@ -73,6 +73,17 @@ it('undoes a replaced queue at its track and position', async () => {
   expect([getQueuedNames(), engine.getPlayingTitle(), engine.positionMs]).toEqual([['a1', 'a2'], 'a2', 42_000]);
 });
 
+it('keeps a later change of repeat when a replaced queue is undone', async () => {
+  const { getState, playback, playTracks } = await startPlaybackTest();
+  await playTracks(['a1']);
+  await playTracks(['a2']);
+  playback.setRepeatMode('all');
+
+  playback.undoEdit();
+
+  expect(getState().repeatMode).toBe('all');
+});
+
 it('withdraws an undo that would also revert a later edit', async () => {
   const { getQueuedNames, getRowIds, playback, playTracks } = await startPlaybackTest();
   await playTracks(['a1', 'a2']);

@@ -129,6 +129,18 @@ describe('start radio', () => {
     expect(getState()).toMatchObject({ isRadioEnabled: true, repeatMode: 'off' });
   });
 
+  it('is undone together with its change of radio and repeat', async () => {
+    const app = await startPlaybackTest({ albums });
+    app.playback.setRepeatMode('all');
+    await app.playTracks(['c1']);
+    await app.runAction(() => app.playback.startRadio(app.getItem('a1'), app.getRowIds(['a1'])));
+
+    await app.runAction(app.playback.undoEdit);
+
+    expect(app.getQueuedNames()).toEqual(['c1']);
+    expect(app.getState()).toMatchObject({ isRadioEnabled: false, repeatMode: 'all' });
+  });
+
   it('plays related tracks for a seed without tracks of its own', async () => {
     const { engine, getItem, playback, runAction } = await startPlaybackTest({ albums });
 

@@ -43,7 +43,8 @@ function startToneServer(codec: LosslessCodec): Promise<TestAccount> {
 }
 
 function getRealAccount(): TestAccount | null {
-  const { MEDIA_SERVER_URL: url, MEDIA_SERVER_USER: userName = '', MEDIA_SERVER_PASSWORD: password = '' } = process.env;
+  const environment = process.env as Partial<Record<string, string>>;
+  const { MEDIA_SERVER_URL: url, MEDIA_SERVER_USER: userName = '', MEDIA_SERVER_PASSWORD: password = '' } = environment;
   return url ? { url, userName, password } : null;
 }
 

@@ -59,15 +59,17 @@ export async function createPlaybackService(options: PlaybackServiceOptions): Pr
   };
 
   const controller = createPlaybackController(context, createPhoneOutput(context, settings), entitlement);
-  const commands = { ...createQueueCommands(context, controller), ...createTransportCommands(context, controller) };
+  const { playWithRadio, ...queueCommands } = createQueueCommands(context, controller);
+  const transportCommands = createTransportCommands(context, controller);
   const persistence = startPlaybackPersistence(context, restored);
   startCurrentTrackRefresh(context);
   startBufferingBackgroundTask(context, controller.pause);
   startMediaSession(context, i18n);
 
   const playback: PlaybackService = {
-    ...commands,
-    ...createRadio(context, commands),
+    ...queueCommands,
+    ...transportCommands,
+    ...createRadio(context, { play: transportCommands.play, playWithRadio }),
     ...createSleepTimer(context, controller.pause),
     store: context.store,
     progressStore: context.progressStore,

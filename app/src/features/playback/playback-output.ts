@@ -48,6 +48,7 @@ export interface PlaybackOutput extends EventSource<OutputEvent> {
   loadTrack: (track: OutputTrack, positionMs: number, playWhenReady: boolean) => void;
   /** An output that cannot preload ignores it. */
   setNextTrack: (track: OutputTrack | null) => void;
+  /** Can be called with `false` while no track is loaded. */
   setPlayWhenReady: (playWhenReady: boolean) => void;
   seekToPosition: (positionMs: number) => void;
   /** Stops audio and releases both tracks. */

@@ -115,7 +115,7 @@ export interface PlaybackService extends QueueCommands, TransportCommands {
   startRadio: (seed: LibraryItem, seedTrackRowIds: readonly number[]) => void;
   /** `null` cancels the timer. */
   setSleepTimer: (request: SleepTimerRequest | null) => void;
-  /** Continues the current track on `output` at the same position. `null` selects the phone. */
+  /** Continues on `output` at the same position; a paused track loads at the next `play`. `null` is the phone. */
   setOutput: (output: PlaybackOutput | null) => void;
   /** Stores the position and stops audio. */
   dispose: () => Promise<void>;

@@ -14,7 +14,15 @@ import { findAvailableIndex, findNextIndex } from './queue/queue-navigation';
 import { disableShuffle, enableShuffle, shuffleWholeQueue } from './queue/queue-shuffle';
 import { createUndoHistory } from './undo-history';
 
-export function createQueueCommands(context: PlaybackContext, controller: PlaybackController): QueueCommands {
+export interface RadioQueueCommands {
+  /** Replaces the queue, turns radio on and repeat off, as one undoable edit. Returns false if that is refused. */
+  playWithRadio: (trackRowIds: readonly number[]) => boolean;
+}
+
+export function createQueueCommands(
+  context: PlaybackContext,
+  controller: PlaybackController,
+): QueueCommands & RadioQueueCommands {
   const { adapters, availability, store, updateState } = context;
   const history = createUndoHistory(context, controller);
 
@@ -32,9 +40,10 @@ export function createQueueCommands(context: PlaybackContext, controller: Playba
     }
   }
 
-  function playTracks(trackRowIds: readonly number[], options: PlayOptions = {}): void {
+  /** Returns false, and changes nothing, if `trackRowIds` is empty or playback is refused. */
+  function replaceQueue(trackRowIds: readonly number[], options: PlayOptions = {}): boolean {
     if (trackRowIds.length === 0) {
-      return;
+      return false;
     }
     const isShuffleEnabled = options.isShuffleEnabled ?? store.getState().isShuffleEnabled;
     const defaultIndex = isShuffleEnabled ? Math.floor(adapters.getRandom() * trackRowIds.length) : 0;
@@ -45,11 +54,11 @@ export function createQueueCommands(context: PlaybackContext, controller: Playba
     );
     if (currentIndex === null) {
       refuseOfflineCommand(context);
-      return;
+      return false;
     }
     const orderedQueue = { ...queue, currentIndex };
     const newQueue = isShuffleEnabled ? shuffleWholeQueue(orderedQueue, adapters.getRandom) : orderedQueue;
-    history.recordEdit('replace', () => controller.startQueue(newQueue, true));
+    return controller.startQueue(newQueue, true);
   }
 
   function removeItemAtIndex(index: number): void {
@@ -68,7 +77,16 @@ export function createQueueCommands(context: PlaybackContext, controller: Playba
   }
 
   return {
-    playTracks,
+    playTracks: (trackRowIds, options) => history.recordEdit('replace', () => replaceQueue(trackRowIds, options)),
+    playWithRadio(trackRowIds) {
+      const previousQueue = getQueue();
+      history.recordEdit('replace', () => {
+        if (replaceQueue(trackRowIds, { isShuffleEnabled: false })) {
+          updateState({ isRadioEnabled: true, repeatMode: 'off' });
+        }
+      });
+      return getQueue() !== previousQueue;
+    },
     playNext(trackRowIds) {
       if (trackRowIds.length > 0) {
         applyEdit(insertNextTracks(getQueue(), trackRowIds));

@@ -14,9 +14,11 @@ export interface UndoHistory {
 
 interface Snapshot {
   edit: UndoableEdit;
+  /** The state and the position before the edit. */
   state: PlaybackState;
   positionMs: number;
-  hasChangedCurrentItem: boolean;
+  /** The state directly after the edit. */
+  editedState: PlaybackState;
 }
 
 export function createUndoHistory(context: PlaybackContext, controller: PlaybackController): UndoHistory {
@@ -28,19 +30,21 @@ export function createUndoHistory(context: PlaybackContext, controller: Playback
     updateState({ undoableEdit: newSnapshot?.edit ?? null });
   }
 
-  function restoreReplacedQueue({ state, positionMs }: Snapshot): void {
+  function restoreReplacedQueue({ state, positionMs, editedState }: Snapshot): void {
     const restoredQueue = { ...state.queue, firstUid: getNextUid(store.getState().queue) };
-    if (controller.startQueue(restoredQueue, state.playWhenReady, positionMs)) {
+    const hasStartedRadio =
+      editedState.repeatMode !== state.repeatMode || editedState.isRadioEnabled !== state.isRadioEnabled;
+    if (controller.startQueue(restoredQueue, state.playWhenReady, positionMs) && hasStartedRadio) {
       updateState({ repeatMode: state.repeatMode, isRadioEnabled: state.isRadioEnabled });
     }
   }
 
-  function restoreRemovedItems({ state, positionMs, hasChangedCurrentItem }: Snapshot): void {
+  function restoreRemovedItems({ state, positionMs, editedState }: Snapshot): void {
     const { queue, currentItem } = store.getState();
     // The present entries are kept, so that the uids of tracks that radio has added since are not reused.
     const restoredQueue = { ...state.queue, trackRowIds: queue.trackRowIds, radioFlags: queue.radioFlags };
     const currentIndex = currentItem && findItemIndex(restoredQueue, currentItem.uid);
-    if (hasChangedCurrentItem || currentIndex === null) {
+    if (editedState.currentItem !== state.currentItem || currentIndex === null) {
       controller.startQueue(restoredQueue, state.playWhenReady, positionMs);
     } else {
       updateState({ queue: { ...restoredQueue, currentIndex } });
@@ -52,12 +56,12 @@ export function createUndoHistory(context: PlaybackContext, controller: Playback
       const state = store.getState();
       const { positionMs } = progressStore.getState();
       applyEdit();
-      const { queue, currentItem } = store.getState();
-      if (queue === state.queue) {
+      const editedState = store.getState();
+      if (editedState.queue === state.queue) {
         return;
       }
       if (state.currentItem) {
-        setSnapshot({ edit, state, positionMs, hasChangedCurrentItem: currentItem !== state.currentItem });
+        setSnapshot({ edit, state, positionMs, editedState });
         emitNotice({ type: 'undoableEdit', edit });
       } else {
         setSnapshot(null);

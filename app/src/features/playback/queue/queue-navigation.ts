@@ -1,5 +1,5 @@
 import type { RepeatMode } from '../../../adapters/audio-engine';
-import type { Queue } from './queue';
+import { getQueueLength, type Queue } from './queue';
 
 export interface NavigationState {
   queue: Queue;
@@ -27,14 +27,22 @@ export function findPreviousIndex(state: NavigationState): number | null {
 
 /** Searches from `firstIndex` in the direction of `step`, and wraps around unless repeat is off. */
 export function findAvailableIndex(state: NavigationState, firstIndex: number, step: 1 | -1 = 1): number | null {
+  const startIndex = step === 1 ? 0 : getQueueLength(state.queue) - 1;
+  const endIndex = step === 1 ? getQueueLength(state.queue) : -1;
+  const index = searchRange(state, firstIndex, endIndex, step);
+  return index === null && state.repeatMode !== 'off' ? searchRange(state, startIndex, firstIndex, step) : index;
+}
+
+/** Searches from `startIndex` up to but excluding `endIndex`. */
+function searchRange(state: NavigationState, startIndex: number, endIndex: number, step: 1 | -1): number | null {
   const { playOrder, trackRowIds } = state.queue;
-  const { availableRowIds, repeatMode } = state;
-  const { length } = playOrder;
-  const countUntilBoundary = step === 1 ? length - firstIndex : firstIndex + 1;
-  const candidateCount = repeatMode === 'off' ? countUntilBoundary : length;
-  for (let offset = 0; offset < candidateCount; offset++) {
-    const index = (firstIndex + offset * step + length) % length;
-    if (availableRowIds === null || availableRowIds.has(trackRowIds[playOrder[index] ?? 0] ?? 0)) {
+  const { availableRowIds } = state;
+  for (let index = startIndex; index !== endIndex; index += step) {
+    const entryIndex = playOrder[index];
+    if (entryIndex === undefined) {
+      break;
+    }
+    if (availableRowIds === null || availableRowIds.has(trackRowIds[entryIndex] ?? 0)) {
       return index;
     }
   }

@@ -1,6 +1,7 @@
 import type { LibraryItem } from '../../../database/library-item';
 import { getNavigationState, type PlaybackContext, refuseOfflineCommand } from '../playback-context';
 import type { PlaybackService, PlaybackState } from '../playback-service';
+import type { RadioQueueCommands } from '../queue-commands';
 import { getQueueItems, getQueueLength } from '../queue/queue';
 import { appendTracks } from '../queue/queue-edits';
 import { findAvailableIndex, type NavigationState } from '../queue/queue-navigation';
@@ -13,7 +14,7 @@ const RECENT_TRACK_COUNT = 200;
 /** Appends related tracks whenever radio is on, repeat is off and the queue is about to end. */
 export function createRadio(
   context: PlaybackContext,
-  commands: Pick<PlaybackService, 'play' | 'playTracks'>,
+  commands: Pick<PlaybackService, 'play'> & RadioQueueCommands,
 ): Pick<PlaybackService, 'setRadioEnabled' | 'startRadio'> {
   const { adapters, availability, session, store, updateState } = context;
   let activeRequest: AbortController | null = null;
@@ -60,20 +61,9 @@ export function createRadio(
     }
   }
 
-  /** Returns false if playback was refused. */
-  function playWithRadio(trackRowIds: readonly number[]): boolean {
-    const previousQueue = store.getState().queue;
-    commands.playTracks(trackRowIds, { isShuffleEnabled: false });
-    const hasStarted = store.getState().queue !== previousQueue;
-    if (hasStarted) {
-      updateState({ isRadioEnabled: true, repeatMode: 'off' });
-    }
-    return hasStarted;
-  }
-
   async function startRadio(seed: LibraryItem, seedTrackRowIds: readonly number[]): Promise<void> {
     if (seedTrackRowIds.length > 0) {
-      if (playWithRadio(seedTrackRowIds)) {
+      if (commands.playWithRadio(seedTrackRowIds)) {
         await extendQueue(seed.rowId);
       }
       return;
@@ -82,7 +72,7 @@ export function createRadio(
     if (relatedRowIds?.length === 0 && availability.getAvailableRowIds()) {
       refuseOfflineCommand(context);
     } else if (relatedRowIds) {
-      playWithRadio(relatedRowIds);
+      commands.playWithRadio(relatedRowIds);
     }
   }
 
