@@ -8,6 +8,30 @@ const APPLICATION_ID = environment.APPLICATION_ID || 'com.example.selfhostedmusi
 const LANGUAGES = ['en', 'es', 'ca'];
 const ACCENT_COLOR = '#C8371A';
 
+const STORE_BUILD_PROFILES = ['preview', 'production'];
+const HTTPS_URL = { pattern: /^https:\/\/[^\s/]+\S*$/, description: 'an https URL' };
+const SUBSCRIPTION_SETTINGS = {
+  EXPO_PUBLIC_BACKEND_URL: HTTPS_URL,
+  EXPO_PUBLIC_PRODUCT_ID: { pattern: /^[\w.]+$/, description: 'a store product id' },
+  EXPO_PUBLIC_TERMS_URL: HTTPS_URL,
+  EXPO_PUBLIC_PRIVACY_URL: HTTPS_URL,
+};
+
+/** A store build needs every setting. Any other build has all of them or none. */
+function validateSubscriptionSettings(): void {
+  const settings = Object.entries(SUBSCRIPTION_SETTINGS);
+  const isStoreBuild = STORE_BUILD_PROFILES.includes(environment.EAS_BUILD_PROFILE ?? '');
+  const isRequired = isStoreBuild || settings.some(([name]) => environment[name]);
+  const problems = settings
+    .filter(([name, { pattern }]) => !pattern.test(environment[name]?.trim() ?? ''))
+    .map(([name, { description }]) => `${name} must be ${description}, but is "${environment[name] ?? ''}"`);
+  if (isRequired && problems.length > 0) {
+    throw new Error(`Invalid subscription settings (see docs/building.md):\n${problems.join('\n')}`);
+  }
+}
+
+validateSubscriptionSettings();
+
 const config: ExpoConfig = {
   name: 'Self Hosted Music',
   slug: 'self-hosted-music',

@@ -1,0 +1,59 @@
+import type { Adapters } from '../../adapters/adapters';
+import type { CancelTimer } from '../../adapters/clock';
+
+const CHECK_INTERVAL_MS = 15 * 60_000;
+const FIRST_RETRY_DELAY_MS = 15_000;
+
+interface CheckSchedulerOptions {
+  adapters: Pick<Adapters, 'clock' | 'logError'>;
+  runCheck: () => Promise<void>;
+  getMaxDelayMs: () => number;
+}
+
+export interface CheckScheduler {
+  /** Runs a check now, or once after the running one. */
+  requestCheck: () => void;
+}
+
+/** Runs one check at a time, and repeats it: periodically after a success, and with backoff after a failure. */
+export function createCheckScheduler({ adapters, runCheck, getMaxDelayMs }: CheckSchedulerOptions): CheckScheduler {
+  let cancelTimer: CancelTimer | undefined;
+  let retryDelayMs = FIRST_RETRY_DELAY_MS;
+  let isRunning = false;
+  let isRequested = false;
+
+  /** Returns the delay to the next check. */
+  async function attemptCheck(): Promise<number> {
+    try {
+      await runCheck();
+      retryDelayMs = FIRST_RETRY_DELAY_MS;
+      return CHECK_INTERVAL_MS;
+    } catch (error) {
+      adapters.logError(error);
+      const delayMs = retryDelayMs;
+      retryDelayMs = Math.min(retryDelayMs * 2, CHECK_INTERVAL_MS);
+      return delayMs;
+    }
+  }
+
+  async function runRequestedChecks(): Promise<void> {
+    isRunning = true;
+    cancelTimer?.();
+    let delayMs: number;
+    do {
+      isRequested = false;
+      delayMs = await attemptCheck();
+    } while (isRequested);
+    isRunning = false;
+    cancelTimer = adapters.clock.setTimer(requestCheck, Math.min(delayMs, getMaxDelayMs()));
+  }
+
+  function requestCheck(): void {
+    isRequested = true;
+    if (!isRunning) {
+      void runRequestedChecks();
+    }
+  }
+
+  return { requestCheck };
+}
