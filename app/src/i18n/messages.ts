@@ -1,7 +1,21 @@
 import { commonMessages } from './messages/common-messages';
+import { connectionErrorMessages } from './messages/connection-error-messages';
+import { libraryMessages } from './messages/library-messages';
+import { mediaSessionMessages } from './messages/media-session-messages';
 import { playbackMessages } from './messages/playback-messages';
+import { searchMessages } from './messages/search-messages';
+import { serversMessages } from './messages/servers-messages';
+import { settingsMessages } from './messages/settings-messages';
+import { subscriptionMessages } from './messages/subscription-messages';
 
 export const MESSAGES = {
   common: commonMessages,
+  connectionError: connectionErrorMessages,
+  library: libraryMessages,
+  mediaSession: mediaSessionMessages,
   playback: playbackMessages,
+  search: searchMessages,
+  servers: serversMessages,
+  settings: settingsMessages,
+  subscription: subscriptionMessages,
 };

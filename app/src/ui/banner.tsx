@@ -1,0 +1,47 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from './app-text';
+import { Button } from './button';
+import { ProgressBar } from './progress-bar';
+import { MIN_TARGET_SIZE, RADIUS, SPACING, usePalette } from './theme';
+
+export interface LabeledAction {
+  label: string;
+  onPress: () => void;
+}
+
+interface BannerProps {
+  icon: LucideIcon;
+  message: string;
+  action?: LabeledAction;
+  progressFraction?: number;
+}
+
+export function Banner({ icon: Icon, message, action, progressFraction }: BannerProps) {
+  const palette = usePalette();
+  return (
+    <View style={[styles.banner, { backgroundColor: palette.surface }]}>
+      <Icon size={18} color={palette.accent} />
+      <View style={styles.content}>
+        <AppText variant="caption">{message}</AppText>
+        {progressFraction !== undefined && <ProgressBar fraction={progressFraction} height={3} />}
+      </View>
+      {action && <Button variant="text" style={styles.action} {...action} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    minHeight: MIN_TARGET_SIZE,
+    marginHorizontal: SPACING.lg,
+    marginVertical: SPACING.xs,
+    paddingHorizontal: SPACING.md,
+    borderRadius: RADIUS.md,
+  },
+  content: { flex: 1, gap: SPACING.xs, paddingVertical: SPACING.sm },
+  action: { maxWidth: '40%' },
+});
