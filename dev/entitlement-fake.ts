@@ -1,7 +1,8 @@
 import type { Entitlement, EntitlementService, PurchaseResult } from '../app/src/adapters/entitlement-service';
 import { createEventEmitter } from '../app/src/utilities/event-emitter';
 
-export type FakeEntitlementState = 'none' | 'trial' | 'active' | 'expired';
+export const FAKE_ENTITLEMENT_STATES = ['none', 'trial', 'active', 'expired'] as const;
+export type FakeEntitlementState = (typeof FAKE_ENTITLEMENT_STATES)[number];
 
 export interface FakeEntitlementService extends EntitlementService {
   setState: (state: FakeEntitlementState) => void;
@@ -37,6 +38,11 @@ export function createFakeEntitlementService(initialState: FakeEntitlementState)
 
   return {
     setState,
+    links: {
+      termsUrl: 'https://example.com/terms',
+      privacyUrl: 'https://example.com/privacy',
+      manageUrl: 'https://example.com/subscription',
+    },
     getOffer: () => Promise.resolve({ localizedPrice: '€14.99', trialPeriod: { count: TRIAL_DAY_COUNT, unit: 'day' } }),
     startTrial: () => completePurchase('trial'),
     restore: () => completePurchase('active'),

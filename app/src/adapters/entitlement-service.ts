@@ -21,6 +21,8 @@ export type PurchaseResult =
   | { type: 'refused'; storeMessage: string };
 
 export interface EntitlementService {
+  /** The pages that store review requires, and the store's page for cancelling or changing the subscription. */
+  links: { termsUrl: string; privacyUrl: string; manageUrl: string };
   /** Rejects when the store is unavailable. */
   getOffer: () => Promise<Offer>;
   startTrial: () => Promise<PurchaseResult>;

@@ -24,6 +24,24 @@ const CAROUSEL_ITEM_COUNT = 18;
 const RECENT_TRACK_COUNT = 300;
 const HASH_MODULUS = 2_147_483_647;
 
+export interface CarouselSetting {
+  key: CarouselKey;
+  isEnabled: boolean;
+}
+
+/** Returns the enabled carousels that have items, in the order of `layout`. */
+export async function queryCarousels(
+  connection: ServerConnection,
+  layout: CarouselSetting[],
+  scope: CarouselScope,
+): Promise<{ key: CarouselKey; items: LibraryItem[] }[]> {
+  const enabledKeys = layout.filter((setting) => setting.isEnabled).map((setting) => setting.key);
+  const carousels = await Promise.all(
+    enabledKeys.map(async (key) => ({ key, items: await queryCarouselItems(connection, key, scope) })),
+  );
+  return carousels.filter((carousel) => carousel.items.length > 0);
+}
+
 export function queryCarouselItems(
   connection: ServerConnection,
   key: CarouselKey,

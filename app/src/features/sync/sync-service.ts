@@ -1,14 +1,12 @@
-import * as v from 'valibot';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Adapters } from '../../adapters/adapters';
 import { type CancelTimer, waitForDelay } from '../../adapters/clock';
-import { loadPreferenceStore } from '../../database/preference-store';
-import { ITEM_TYPES, type ItemType } from '../../media-server/server-item';
 import { createTaskQueue, type EnqueueTask } from '../../utilities/task-queue';
 import { isServerFailure } from '../connectivity/is-server-failure';
 import type { ServerSession } from '../servers/server-session';
 import { type ContentRequest, fetchContent } from './fetch-content';
 import { syncCatalog, type SyncProgress, type SyncRun, syncTracks } from './run-sync';
+import { loadSyncSummary, type SyncSummary } from './sync-summary';
 
 const MIN_FOREGROUND_INTERVAL_MS = 30_000;
 const RETRY_DELAYS_MS = [5000, 30_000, 120_000, 600_000];
@@ -16,13 +14,10 @@ const IDLE_POLL_INTERVAL_MS = 100;
 /** A sync that yields still makes progress at this interval, so that a stuck player cannot block it. */
 const MAX_IDLE_WAIT_MS = 5000;
 
-export interface SyncState {
+export interface SyncState extends SyncSummary {
   activity: 'idle' | 'syncing' | 'waitingForUnmeteredNetwork' | 'failed';
   /** Set during a pass over all albums or all tracks. */
   progress: SyncProgress | null;
-  /** The types whose first sync has finished. A list of any other type is partial. */
-  completeTypes: ItemType[];
-  lastSyncedAtMs: number | null;
 }
 
 export interface SyncService {
@@ -45,11 +40,6 @@ interface SyncServiceOptions {
   isPlaybackBuffering: () => boolean;
 }
 
-const summarySchema = v.object({
-  completeTypes: v.fallback(v.array(v.picklist(ITEM_TYPES)), []),
-  lastSyncedAtMs: v.fallback(v.nullable(v.number()), null),
-});
-
 /** Syncs now, and again on foreground, when the server returns and when the network stops being metered. */
 export async function createSyncService({
   session,
@@ -58,7 +48,7 @@ export async function createSyncService({
 }: SyncServiceOptions): Promise<SyncService> {
   const { api, connection, database } = session;
   const { appStateMonitor, clock, networkMonitor } = adapters;
-  const summary = await loadPreferenceStore(database, 'sync', summarySchema);
+  const summary = await loadSyncSummary(database);
   const store = createStore<SyncState>(() => ({ activity: 'idle', progress: null, ...summary.store.getState() }));
   const enqueueRun = createTaskQueue();
   const enqueuePlaylistTask = createTaskQueue();

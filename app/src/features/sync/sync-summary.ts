@@ -1,0 +1,16 @@
+import * as v from 'valibot';
+import { loadPreferenceStore, type PreferenceStore } from '../../database/preference-store';
+import type { ServerDatabase } from '../../database/server-database';
+import { ITEM_TYPES } from '../../media-server/server-item';
+
+const syncSummarySchema = v.object({
+  /** The types whose first sync has finished. A list of any other type is partial. */
+  completeTypes: v.fallback(v.array(v.picklist(ITEM_TYPES)), () => []),
+  lastSyncedAtMs: v.fallback(v.nullable(v.number()), null),
+});
+
+export type SyncSummary = v.InferOutput<typeof syncSummarySchema>;
+
+export function loadSyncSummary(database: ServerDatabase): Promise<PreferenceStore<SyncSummary>> {
+  return loadPreferenceStore(database, 'sync', syncSummarySchema);
+}

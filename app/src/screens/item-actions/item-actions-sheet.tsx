@@ -1,0 +1,103 @@
+import Disc3 from 'lucide-react-native/icons/disc-3';
+import ListEnd from 'lucide-react-native/icons/list-end';
+import ListStart from 'lucide-react-native/icons/list-start';
+import MicVocal from 'lucide-react-native/icons/mic-vocal';
+import Radio from 'lucide-react-native/icons/radio';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { type LibraryItem, queryItem } from '../../database/library-item';
+import { getItemArtist, getItemTitle } from '../../features/library/item-text';
+import { joinDetails } from '../../i18n/format-values';
+import { AppText } from '../../ui/app-text';
+import { ListRow } from '../../ui/list-row';
+import { Sheet } from '../../ui/sheet';
+import { SPACING } from '../../ui/theme';
+import { useShowToast } from '../../ui/toast';
+import { type RootScreenProps, useAppNavigation } from '../routes';
+import { Artwork } from '../shared/artwork';
+import { useActiveServer } from '../shared/services-context';
+import { useCreditedArtists } from '../shared/use-credited-artists';
+import { useDatabaseQuery } from '../shared/use-database-query';
+import { useItemNavigation } from '../shared/use-item-navigation';
+import { useTrackAction } from '../shared/use-track-action';
+
+export function ItemActionsSheet({ route }: RootScreenProps<'ItemActions'>) {
+  const { itemId } = route.params;
+  const item = useDatabaseQuery(['item', itemId], (connection) => queryItem(connection, itemId)).data;
+  return <Sheet header={item && <ItemSummary item={item} />}>{item && <ItemActions item={item} />}</Sheet>;
+}
+
+function ItemSummary({ item }: { item: LibraryItem }) {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.summary}>
+      <Artwork item={item} size={56} />
+      <View style={styles.texts}>
+        <AppText role="heading" variant="headline">
+          {getItemTitle(t, item)}
+        </AppText>
+        <AppText variant="caption" color="secondaryText">
+          {joinDetails([t(`library.${item.type}`), getItemArtist(t, item)])}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+function ItemActions({ item }: { item: LibraryItem }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { library, playback } = useActiveServer();
+  const { openItem } = useItemNavigation();
+  const artists = useCreditedArtists(item);
+  const runTrackAction = useTrackAction();
+  const showToast = useShowToast();
+  const { albumId } = item;
+
+  function closeWithTracks(action: (trackRowIds: number[]) => void, message?: string): void {
+    navigation.goBack();
+    runTrackAction(library.loadTrackRowIds(item), (trackRowIds) => {
+      action(trackRowIds);
+      if (message) {
+        showToast({ message });
+      }
+    });
+  }
+
+  return (
+    <>
+      <ListRow
+        icon={ListStart}
+        title={t('playback.playNext')}
+        onPress={() => closeWithTracks(playback.playNext, t('playback.addedNext'))}
+      />
+      <ListRow
+        icon={ListEnd}
+        title={t('playback.addToQueue')}
+        onPress={() => closeWithTracks(playback.addToQueue, t('playback.addedToQueue'))}
+      />
+      <ListRow
+        icon={Radio}
+        title={t('playback.startRadio')}
+        onPress={() => closeWithTracks((trackRowIds) => playback.startRadio(item, trackRowIds))}
+      />
+      {item.type === 'track' && albumId !== null && (
+        <ListRow icon={Disc3} title={t('library.goToAlbum')} onPress={() => openItem({ id: albumId, type: 'album' })} />
+      )}
+      {artists.map((artist) => (
+        <ListRow
+          key={artist.id}
+          icon={MicVocal}
+          title={t('library.goToArtist')}
+          subtitle={artists.length > 1 ? artist.name : undefined}
+          onPress={() => openItem(artist)}
+        />
+      ))}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  texts: { flex: 1 },
+});

@@ -1,0 +1,57 @@
+import { useTranslation } from 'react-i18next';
+import type { LibraryItem } from '../../database/library-item';
+import { getCreditAlbumsQuery, getCreditTracksQuery, queryCreditOverview } from '../../features/library/detail-queries';
+import { queryListCount } from '../../features/library/list-queries';
+import { SectionHeading } from '../../ui/section-heading';
+import { useAppNavigation } from '../routes';
+import { ItemCarousel } from '../shared/item-carousel';
+import { ItemList } from '../shared/item-list';
+import { ItemSection } from '../shared/item-section';
+import { useIsDownloadedOnly } from '../shared/services-context';
+import { useDatabaseQuery } from '../shared/use-database-query';
+import { useListItems } from '../shared/use-list-items';
+import { DetailHeader } from './detail-header';
+import { NoTracksState } from './no-tracks-state';
+
+/** An artist or a genre. */
+export function CreditDetail({ credit, isFetching }: { credit: LibraryItem; isFetching: boolean }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const isDownloadedOnly = useIsDownloadedOnly();
+  const { type, name } = credit;
+  const tracksQuery = getCreditTracksQuery(credit, isDownloadedOnly);
+  const overview = useDatabaseQuery(['creditOverview', tracksQuery], (connection) =>
+    queryCreditOverview(connection, credit, isDownloadedOnly),
+  );
+  const albums = useListItems(getCreditAlbumsQuery(credit, isDownloadedOnly));
+  const trackCount = useDatabaseQuery(['count', tracksQuery], (connection) =>
+    queryListCount(connection, tracksQuery),
+  ).data;
+  const { topTracks = [], appearances = [], hasPlays } = overview.data ?? {};
+
+  const header = (
+    <>
+      <DetailHeader
+        item={{ ...credit, image: credit.image ?? topTracks[0]?.image ?? null }}
+        details={trackCount ? t('library.trackCount', { count: trackCount }) : ''}
+      />
+      {topTracks.length > 0 ? (
+        <ItemSection
+          title={t(hasPlays ? 'library.mostPlayed' : 'library.trackPlural')}
+          items={topTracks}
+          onSeeAll={() => navigation.push('CreditTracks', { type, name })}
+        />
+      ) : (
+        <NoTracksState query={overview} isFetching={isFetching} />
+      )}
+      {albums.items.length > 0 && <SectionHeading title={t('library.albumPlural')} />}
+    </>
+  );
+  const footer = (
+    <>
+      <SectionHeading title={t('library.appearsOn')} />
+      <ItemCarousel items={appearances} />
+    </>
+  );
+  return <ItemList list={albums} layout="grid" header={header} footer={appearances.length > 0 ? footer : undefined} />;
+}

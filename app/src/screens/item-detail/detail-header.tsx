@@ -1,0 +1,117 @@
+import type { TFunction } from 'i18next';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Play from 'lucide-react-native/icons/play';
+import Shuffle from 'lucide-react-native/icons/shuffle';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { LibraryItem } from '../../database/library-item';
+import { getItemArtist, getItemTitle } from '../../features/library/item-text';
+import { formatDuration, joinDetails } from '../../i18n/format-values';
+import { AppText } from '../../ui/app-text';
+import { Button } from '../../ui/button';
+import { IconButton } from '../../ui/icon-button';
+import { MAX_CONTENT_WIDTH, SPACING } from '../../ui/theme';
+import { Touchable } from '../../ui/touchable';
+import { Artwork } from '../shared/artwork';
+import { useActiveServer } from '../shared/services-context';
+import { useCreditedArtists } from '../shared/use-credited-artists';
+import { useItemNavigation } from '../shared/use-item-navigation';
+import { useTrackAction } from '../shared/use-track-action';
+
+const MAX_ARTWORK_SIZE = 224;
+const ARTWORK_HEIGHT_FRACTION = 0.3;
+
+/** Returns "12 tracks · 48 min". */
+export function describeTracks(t: TFunction, tracks: LibraryItem[]): string {
+  const durationMs = tracks.reduce((sum, track) => sum + (track.durationMs ?? 0), 0);
+  return joinDetails([
+    t('library.trackCount', { count: tracks.length }),
+    durationMs > 0 && formatDuration(t, durationMs),
+  ]);
+}
+
+interface DetailHeaderProps {
+  item: LibraryItem;
+  details: string;
+  /** The tracks on screen, which play without another query. */
+  tracks?: LibraryItem[];
+}
+
+export function DetailHeader({ item, details, tracks }: DetailHeaderProps) {
+  const { t } = useTranslation();
+  const { library, playback } = useActiveServer();
+  const { showItemActions } = useItemNavigation();
+  const runTrackAction = useTrackAction();
+  const artworkSize = Math.min(useWindowDimensions().height * ARTWORK_HEIGHT_FRACTION, MAX_ARTWORK_SIZE);
+
+  function playItem(isShuffleEnabled: boolean): void {
+    const rowIds = tracks?.length ? Promise.resolve(tracks.map((track) => track.rowId)) : library.loadTrackRowIds(item);
+    runTrackAction(rowIds, (trackRowIds) => playback.playTracks(trackRowIds, { isShuffleEnabled }));
+  }
+
+  return (
+    <View style={styles.header}>
+      <Artwork item={item} size={artworkSize} />
+      <AppText role="heading" variant="title" isCentered style={styles.title}>
+        {getItemTitle(t, item)}
+      </AppText>
+      {item.type === 'album' && <ArtistLink album={item} />}
+      <View style={styles.row}>
+        <AppText variant="caption" color="secondaryText" style={styles.details}>
+          {details}
+        </AppText>
+        <IconButton
+          icon={Ellipsis}
+          color="accent"
+          label={t('common.moreActionsFor', { name: item.name })}
+          onPress={() => showItemActions(item)}
+        />
+      </View>
+      <View style={[styles.row, styles.buttons]}>
+        <Button icon={Play} label={t('playback.play')} onPress={() => playItem(false)} style={styles.button} />
+        <Button
+          icon={Shuffle}
+          variant="tonal"
+          label={t('playback.shuffle')}
+          onPress={() => playItem(true)}
+          style={styles.button}
+        />
+      </View>
+    </View>
+  );
+}
+
+/** With several artists, the action sheet lists each of them. */
+function ArtistLink({ album }: { album: LibraryItem }) {
+  const { t } = useTranslation();
+  const { openItem, showItemActions } = useItemNavigation();
+  const [artist, secondArtist] = useCreditedArtists(album);
+  return (
+    <Touchable
+      role="link"
+      onPress={() => (artist && !secondArtist ? openItem(artist) : showItemActions(album))}
+      style={styles.artist}
+    >
+      <AppText variant="headline" color="accent" isCentered>
+        {getItemArtist(t, album)}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    alignItems: 'center',
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    padding: SPACING.lg,
+    paddingTop: SPACING.sm,
+  },
+  title: { marginTop: SPACING.lg + SPACING.xs },
+  artist: { justifyContent: 'center', marginVertical: -SPACING.sm },
+  row: { flexDirection: 'row', alignItems: 'center', alignSelf: 'stretch', marginTop: SPACING.sm },
+  details: { flex: 1 },
+  buttons: { flexWrap: 'wrap', gap: SPACING.md },
+  button: { flexGrow: 1, minWidth: '45%' },
+});

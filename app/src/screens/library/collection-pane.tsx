@@ -1,0 +1,116 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { type ListQuery, PAGE_SIZE } from '../../features/library/list-queries';
+import { getServerQueries } from '../../features/library/server-queries';
+import { ITEM_TYPES } from '../../media-server/server-item';
+import { SegmentedControl } from '../../ui/segmented-control';
+import { EmptyState, LoadingState } from '../../ui/state-view';
+import { TYPE_ICONS } from '../shared/artwork';
+import { ItemList } from '../shared/item-list';
+import { NotDownloadedState, StatusBanner } from '../shared/status-banner';
+import { useLibraryScope } from '../shared/use-library-scope';
+import { useListItems } from '../shared/use-list-items';
+import { useIsSynced, useServerContent } from '../shared/use-server-content';
+import { CollectionToolbar, isFiltered } from './collection-toolbar';
+import { LetterIndex } from './letter-index';
+import { useCollectionView } from './use-collection-view';
+
+/** A shorter list is quicker to scroll than to index. */
+const MIN_INDEXED_ITEM_COUNT = 20;
+
+export function CollectionPane() {
+  const { t } = useTranslation();
+  const { type, view, updatePreferences } = useCollectionView();
+  const { sort, isDescending, isFavoritesOnly } = view;
+  const query = { ...useLibraryScope(), type, sort, isDescending, isFavoritesOnly, genreName: view.genre?.name };
+  return (
+    <View style={styles.pane}>
+      <SegmentedControl
+        segments={ITEM_TYPES.map((value) => ({ value, label: t(`library.${value}Plural`) }))}
+        selectedValue={type}
+        onChange={(selectedType) => updatePreferences({ selectedType })}
+      />
+      <StatusBanner itemType={type} />
+      <Collection key={JSON.stringify(query)} query={query} />
+    </View>
+  );
+}
+
+function Collection({ query }: { query: ListQuery }) {
+  const { view } = useCollectionView();
+  // `count` makes a second jump to the same letter scroll again.
+  const [jump, setJump] = useState<{ letter: string | null; count: number }>({ letter: null, count: 0 });
+  const list = useListItems(query, jump.letter);
+  const hasLetterIndex =
+    (query.sort === 'name' || query.sort === 'artist') &&
+    (jump.letter !== null || list.items.length >= MIN_INDEXED_ITEM_COUNT);
+
+  const lastPageIndex = Math.floor(Math.max(list.offset + list.items.length, 0) / PAGE_SIZE);
+  const queries = [...new Set([0, lastPageIndex])].flatMap((pageIndex) =>
+    getServerQueries(query.type, {
+      libraryId: query.libraryId ?? undefined,
+      sort: query.sort,
+      isDescending: query.isDescending,
+      genreId: view.genre?.id,
+      isFavorite: query.isFavoritesOnly || undefined,
+      startIndex: pageIndex * PAGE_SIZE,
+      limit: PAGE_SIZE,
+    }),
+  );
+  useServerContent(query.type, { type: 'queries', queries });
+
+  return (
+    <>
+      <CollectionToolbar query={query} onPlayAll={list.playAll} />
+      <View style={styles.listRow}>
+        <ItemList
+          key={`${view.layout}/${jump.count}`}
+          list={list}
+          layout={view.layout}
+          onPressTrack={list.playFromTrack}
+          emptyState={<EmptyCollection query={query} />}
+        />
+        {hasLetterIndex && (
+          <LetterIndex
+            letter={jump.letter}
+            isDescending={query.isDescending}
+            onSelect={(letter) => setJump({ letter, count: jump.count + 1 })}
+          />
+        )}
+      </View>
+    </>
+  );
+}
+
+function EmptyCollection({ query }: { query: ListQuery }) {
+  const { t } = useTranslation();
+  const { updateView, updatePreferences } = useCollectionView();
+  const isSynced = useIsSynced(query.type);
+  const icon = TYPE_ICONS[query.type];
+
+  function clearFilters(): void {
+    updateView({ genre: null, isFavoritesOnly: false });
+    updatePreferences({ libraryId: null });
+  }
+
+  if (!isSynced && !query.isDownloadedOnly) {
+    return <LoadingState />;
+  }
+  if (isFiltered(query)) {
+    const action = { label: t('library.clearFilters'), onPress: clearFilters };
+    return (
+      <EmptyState icon={icon} title={t('library.noMatchTitle')} message={t('library.noMatchMessage')} action={action} />
+    );
+  }
+  return query.isDownloadedOnly ? (
+    <NotDownloadedState />
+  ) : (
+    <EmptyState icon={icon} title={t('library.emptyTitle')} message={t('library.emptyMessage')} />
+  );
+}
+
+const styles = StyleSheet.create({
+  pane: { flex: 1 },
+  listRow: { flex: 1, flexDirection: 'row' },
+});

@@ -1,0 +1,19 @@
+import { useStore } from 'zustand';
+import type { CollectionView, ViewPreferences } from '../../features/library/view-preferences';
+import { useActiveServer } from '../shared/services-context';
+import { useRunAction } from '../shared/use-run-action';
+
+/** The type that the Library shows, with its layout, sort and filters. */
+export function useCollectionView() {
+  const { views } = useActiveServer().library;
+  const runAction = useRunAction();
+  const type = useStore(views.store, (state) => state.selectedType);
+  const view = useStore(views.store, (state) => state[type]);
+  const updatePreferences = (changes: Partial<ViewPreferences>) => runAction(views.updateValues(changes));
+  return {
+    type,
+    view,
+    updatePreferences,
+    updateView: (changes: Partial<CollectionView>) => updatePreferences({ [type]: { ...view, ...changes } }),
+  };
+}

@@ -1,0 +1,73 @@
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { getItemArtist, getItemTitle } from '../../features/library/item-text';
+import { AppText } from '../../ui/app-text';
+import { ProgressBar } from '../../ui/progress-bar';
+import { RADIUS, SPACING, usePalette } from '../../ui/theme';
+import { Touchable } from '../../ui/touchable';
+import { useAppNavigation } from '../routes';
+import { Artwork } from '../shared/artwork';
+import { useActiveServer } from '../shared/services-context';
+import { useItemNavigation } from '../shared/use-item-navigation';
+import { NextButton, PlayButton } from './transport-controls';
+
+export function MiniPlayer() {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const palette = usePalette();
+  const { showItemActions } = useItemNavigation();
+  const { currentTrack, status } = useStore(useActiveServer().playback.store);
+  if (!currentTrack) {
+    return null;
+  }
+  const title = getItemTitle(t, currentTrack);
+  return (
+    <View style={[styles.player, { backgroundColor: palette.elevated }]}>
+      <View style={styles.row}>
+        <Touchable
+          aria-label={t('playback.openNowPlaying', { title })}
+          onPress={() => navigation.navigate('NowPlaying')}
+          onLongPress={() => showItemActions(currentTrack)}
+          style={styles.track}
+        >
+          <Artwork item={currentTrack} size={42} />
+          <View style={styles.texts}>
+            <AppText variant="label" numberOfLines={1}>
+              {title}
+            </AppText>
+            <AppText variant="caption" color={status === 'reconnecting' ? 'accent' : 'secondaryText'} numberOfLines={1}>
+              {status === 'reconnecting' ? t('playback.reconnecting') : getItemArtist(t, currentTrack)}
+            </AppText>
+          </View>
+          {(status === 'buffering' || status === 'reconnecting') && <ActivityIndicator color={palette.secondaryText} />}
+        </Touchable>
+        <PlayButton />
+        <NextButton />
+      </View>
+      <MiniProgress />
+    </View>
+  );
+}
+
+function MiniProgress() {
+  const { positionMs, durationMs } = useStore(useActiveServer().playback.progressStore);
+  return (
+    <View style={styles.progress}>
+      <ProgressBar fraction={durationMs ? positionMs / durationMs : 0} height={2} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  player: {
+    marginHorizontal: SPACING.sm,
+    marginBottom: SPACING.xs,
+    borderRadius: RADIUS.md,
+    boxShadow: '0 2px 14px #00000029',
+  },
+  row: { flexDirection: 'row', paddingRight: SPACING.xs },
+  track: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: SPACING.sm },
+  texts: { flex: 1 },
+  progress: { paddingHorizontal: SPACING.md },
+});

@@ -1,0 +1,130 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StatusBar, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+import { AppText } from '../../ui/app-text';
+import { IconButton } from '../../ui/icon-button';
+import { ARTWORK_PALETTE, ARTWORK_SCRIM } from '../../ui/palette';
+import { MAX_CONTENT_WIDTH, PaletteContext, SPACING } from '../../ui/theme';
+import type { RootScreenProps } from '../routes';
+import { Artwork, ItemImage } from '../shared/artwork';
+import { useActiveServer } from '../shared/services-context';
+import { useItemNavigation } from '../shared/use-item-navigation';
+import { PlaybackOptions } from './playback-options';
+import { SeekBar } from './seek-bar';
+import { TrackTitles } from './track-titles';
+import { TransportControls } from './transport-controls';
+import { useSwipeToClose } from './use-swipe-to-close';
+
+/** The height of everything but the artwork in portrait, at the default text size. */
+const CONTROLS_HEIGHT = 400;
+const HEADER_HEIGHT = 84;
+const MIN_ARTWORK_SIZE = 140;
+const BACKDROP_IMAGE_SIZE = 32;
+
+export function NowPlayingScreen({ navigation }: RootScreenProps<'NowPlaying'>) {
+  const { t } = useTranslation();
+  const track = useStore(useActiveServer().playback.store, (state) => state.currentTrack);
+  const { showItemActions } = useItemNavigation();
+  const closeScreen = () => navigation.goBack();
+  const swipe = useSwipeToClose(closeScreen);
+  const insets = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
+  const isLandscape = width > height;
+  const availableWidth = Math.min((width - insets.left - insets.right) / (isLandscape ? 2 : 1), MAX_CONTENT_WIDTH);
+  const availableHeight = height - insets.top - insets.bottom - (isLandscape ? HEADER_HEIGHT : CONTROLS_HEIGHT);
+  const artworkSize = Math.max(Math.min(availableWidth - 2 * SPACING.xl, availableHeight), MIN_ARTWORK_SIZE);
+  const safeArea = {
+    paddingTop: insets.top,
+    paddingBottom: insets.bottom,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+  };
+
+  return (
+    <PaletteContext value={ARTWORK_PALETTE}>
+      <StatusBar barStyle="light-content" />
+      <Animated.View
+        onAccessibilityEscape={closeScreen}
+        style={[styles.screen, safeArea, isLandscape && styles.landscape, swipe.style]}
+      >
+        {track?.image && (
+          <View aria-hidden style={StyleSheet.absoluteFill}>
+            <ItemImage
+              image={track.image}
+              size={BACKDROP_IMAGE_SIZE}
+              blurRadius={60}
+              transition={400}
+              recyclingKey={null}
+              style={styles.backdrop}
+            />
+            <View style={styles.scrim} />
+          </View>
+        )}
+        <GestureDetector gesture={swipe.gesture}>
+          <View collapsable={false} style={[styles.artworkPane, isLandscape && styles.half]}>
+            <View style={styles.header}>
+              <IconButton icon={ChevronDown} size={26} label={t('common.close')} onPress={closeScreen} />
+              <AppText
+                role="heading"
+                variant="label"
+                color="secondaryText"
+                isCentered
+                numberOfLines={1}
+                style={styles.half}
+              >
+                {t('playback.nowPlaying')}
+              </AppText>
+              <IconButton
+                icon={Ellipsis}
+                label={t('common.moreActions')}
+                disabled={!track}
+                onPress={() => track && showItemActions(track)}
+              />
+            </View>
+            <View style={styles.artwork}>
+              <Artwork item={track ?? { type: 'track', image: null }} size={artworkSize} />
+            </View>
+          </View>
+        </GestureDetector>
+        <ScrollView
+          alwaysBounceVertical={false}
+          style={isLandscape ? styles.half : styles.controlsPane}
+          contentContainerStyle={styles.controls}
+        >
+          {track && <TrackTitles track={track} />}
+          <SeekBar />
+          <TransportControls />
+          <PlaybackOptions />
+        </ScrollView>
+      </Animated.View>
+    </PaletteContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, overflow: 'hidden', backgroundColor: ARTWORK_PALETTE.background },
+  landscape: { flexDirection: 'row' },
+  half: { flex: 1 },
+  // Enlarged, because a blur fades towards the image's edges.
+  backdrop: { flex: 1, transform: [{ scale: 1.5 }] },
+  scrim: { position: 'absolute', inset: 0, backgroundColor: ARTWORK_SCRIM },
+  header: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: SPACING.md, paddingTop: SPACING.sm },
+  artworkPane: { flexGrow: 1 },
+  artwork: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingVertical: SPACING.sm },
+  controlsPane: { flexGrow: 0.6 },
+  controls: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: SPACING.md,
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    alignSelf: 'center',
+    paddingHorizontal: SPACING.xl,
+    paddingVertical: SPACING.md,
+  },
+});

@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { LibraryItem } from '../../database/library-item';
+import { getItemArtist, getItemTitle } from '../../features/library/item-text';
+import { joinDetails } from '../../i18n/format-values';
+import { AppText } from '../../ui/app-text';
+import { SPACING } from '../../ui/theme';
+import { Touchable } from '../../ui/touchable';
+import { useItemNavigation } from '../shared/use-item-navigation';
+
+export function TrackTitles({ track }: { track: LibraryItem }) {
+  const { t } = useTranslation();
+  const { openItem, showItemActions } = useItemNavigation();
+  const { albumId } = track;
+  return (
+    <View style={styles.row}>
+      <Touchable
+        role="link"
+        onPress={() => (albumId === null ? showItemActions(track) : openItem({ id: albumId, type: 'album' }))}
+        onLongPress={() => showItemActions(track)}
+        style={styles.titles}
+      >
+        <AppText variant="title" numberOfLines={3}>
+          {getItemTitle(t, track)}
+        </AppText>
+        <AppText color="secondaryText" numberOfLines={2}>
+          {joinDetails([getItemArtist(t, track), track.albumName])}
+        </AppText>
+      </Touchable>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, marginRight: -SPACING.sm },
+  titles: { flex: 1, gap: 2 },
+});

@@ -1,0 +1,98 @@
+import ListMusic from 'lucide-react-native/icons/list-music';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+import { queryItemsByRowId } from '../../database/library-item';
+import { getQueueItems, getQueueLength } from '../../features/playback/queue/queue';
+import { Button } from '../../ui/button';
+import { DragList } from '../../ui/drag-list';
+import { EmptyState } from '../../ui/state-view';
+import { SPACING } from '../../ui/theme';
+import { EditableTrackRow } from '../shared/editable-track-row';
+import { useActiveServer, useIsDownloadedOnly } from '../shared/services-context';
+import { useDatabaseQuery } from '../shared/use-database-query';
+import { QueueToolbar } from './queue-toolbar';
+
+/** The rows that are in memory at once, whatever the queue's length. */
+const WINDOW_SIZE = 200;
+/** Successive windows overlap, so that a track can be dragged from one into the next. */
+const WINDOW_STEP = WINDOW_SIZE - 10;
+
+/** The current and the upcoming tracks. It is the Queue screen, and the tablet's queue pane. */
+export function QueueList() {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const { playback } = useActiveServer();
+  const queue = useStore(playback.store, (state) => state.queue);
+  const isDownloadedOnly = useIsDownloadedOnly();
+  // The window follows the current track until the user moves it, and again when the queue is replaced.
+  const [movedWindow, setMovedWindow] = useState<{ firstUid: number; startIndex: number } | null>(null);
+  const queueLength = getQueueLength(queue);
+  const isWindowMoved = movedWindow?.firstUid === queue.firstUid && movedWindow.startIndex < queueLength;
+  const startIndex = isWindowMoved ? movedWindow.startIndex : queue.currentIndex;
+  const items = getQueueItems(queue, startIndex, startIndex + WINDOW_SIZE);
+  const rowIds = items.map((item) => item.trackRowId).sort();
+  const tracks = useDatabaseQuery(['queueTracks', rowIds], (connection) => queryItemsByRowId(connection, rowIds), {
+    shouldKeepPrevious: true,
+  }).data;
+
+  function moveWindow(step: number): void {
+    setMovedWindow({ firstUid: queue.firstUid, startIndex: Math.max(startIndex + step, 0) });
+  }
+
+  function moveItem(fromIndex: number, toIndex: number): void {
+    const item = items[fromIndex];
+    if (item) {
+      playback.moveItem(item.uid, startIndex + toIndex);
+    }
+  }
+
+  if (queueLength === 0) {
+    return (
+      <EmptyState icon={ListMusic} title={t('playback.queueEmptyTitle')} message={t('playback.queueEmptyMessage')} />
+    );
+  }
+  return (
+    <>
+      <QueueToolbar queue={queue} />
+      {tracks && (
+        <DragList
+          key={isWindowMoved ? startIndex : 'current'}
+          data={items}
+          keyExtractor={(item) => String(item.uid)}
+          onReorder={({ from, to }) => moveItem(from, to)}
+          contentContainerStyle={{ paddingBottom: insets.bottom + SPACING.lg }}
+          ListHeaderComponent={
+            startIndex > 0 ? (
+              <Button variant="text" label={t('playback.showEarlier')} onPress={() => moveWindow(-WINDOW_STEP)} />
+            ) : undefined
+          }
+          ListFooterComponent={
+            startIndex + WINDOW_SIZE < queueLength ? (
+              <Button variant="text" label={t('playback.showLater')} onPress={() => moveWindow(WINDOW_STEP)} />
+            ) : undefined
+          }
+          renderItem={({ item, index }) => {
+            const track = tracks.get(item.trackRowId);
+            return track ? (
+              <EditableTrackRow
+                item={track}
+                index={index}
+                rowCount={items.length}
+                note={item.source === 'radio' ? t('playback.radio') : undefined}
+                isCurrent={startIndex + index === queue.currentIndex}
+                isDimmed={isDownloadedOnly && track.downloadState !== 'done'}
+                onPress={() => playback.jumpToItem(item.uid)}
+                onMove={(targetIndex) => moveItem(index, targetIndex)}
+                onRemove={() => playback.removeItem(item.uid)}
+              />
+            ) : (
+              <></>
+            );
+          }}
+        />
+      )}
+    </>
+  );
+}

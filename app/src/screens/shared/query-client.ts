@@ -1,0 +1,46 @@
+import { QueryCache, QueryClient } from '@tanstack/react-query';
+import type { ChangeTopic } from '../../database/database';
+import type { EventSource, Unsubscribe } from '../../utilities/event-emitter';
+
+/** A sync or a large download commits many times a second, and screens query again at most this often. */
+const MIN_INVALIDATION_INTERVAL_MS: Record<ChangeTopic, number> = {
+  library: 700,
+  downloads: 400,
+  userData: 0,
+  playlists: 0,
+};
+
+export function createQueryClient(logError: (error: unknown) => void): QueryClient {
+  return new QueryClient({
+    queryCache: new QueryCache({ onError: (error) => logError(error) }),
+    // Queries read SQLite, so they run offline and stay fresh until a write invalidates them.
+    defaultOptions: { queries: { networkMode: 'always', staleTime: Infinity, gcTime: 30_000, retry: false } },
+  });
+}
+
+/** Invalidates the queries whose key starts with `database` after each change. */
+export function invalidateOnChanges(queryClient: QueryClient, changes: EventSource<ChangeTopic>): Unsubscribe {
+  const filters = { queryKey: ['database'] };
+  const pendingTopics = new Set<ChangeTopic>();
+  const runningTopics = new Set<ChangeTopic>();
+
+  async function invalidateWhilePending(topic: ChangeTopic): Promise<void> {
+    runningTopics.add(topic);
+    while (pendingTopics.delete(topic)) {
+      // A query that is already running may have read before the write, so it finishes first and then runs again.
+      if (queryClient.isFetching(filters) > 0) {
+        await queryClient.refetchQueries({ ...filters, fetchStatus: 'fetching' }, { cancelRefetch: false });
+      }
+      await queryClient.invalidateQueries(filters, { cancelRefetch: false });
+      await new Promise((resolve) => setTimeout(resolve, MIN_INVALIDATION_INTERVAL_MS[topic]));
+    }
+    runningTopics.delete(topic);
+  }
+
+  return changes.subscribe((topic) => {
+    pendingTopics.add(topic);
+    if (!runningTopics.has(topic)) {
+      void invalidateWhilePending(topic);
+    }
+  });
+}

@@ -1,0 +1,17 @@
+import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { ServerConnection } from '../../database/server-database';
+import { useActiveServer } from './services-context';
+
+/** Runs `query` on the active server's database, and again after each write. `key` must cover its inputs. */
+export function useDatabaseQuery<Result>(
+  key: readonly unknown[],
+  query: (connection: ServerConnection) => Promise<Result>,
+  { shouldKeepPrevious = false } = {},
+): UseQueryResult<Result> {
+  const { reader } = useActiveServer().session.database;
+  return useQuery<Result>({
+    queryKey: ['database', ...key],
+    queryFn: () => query(reader),
+    placeholderData: shouldKeepPrevious ? keepPreviousData : undefined,
+  });
+}
