@@ -1,0 +1,16 @@
+import { registerRootComponent } from 'expo';
+import { launchApp } from '../../app/src/launch-app';
+import { createFakeEntitlementService, FAKE_ENTITLEMENT_STATES } from '../entitlement-fake';
+import { createBrowserAdapters } from './create-browser-adapters';
+
+/** Starts at the Paywall and remembers a purchase. `?entitlement=expired` selects a state. */
+function createEntitlementService() {
+  const stateName = new URLSearchParams(location.search).get('entitlement') ?? localStorage.getItem('entitlement');
+  const service = createFakeEntitlementService(FAKE_ENTITLEMENT_STATES.find((state) => state === stateName) ?? 'none');
+  service.subscribe(
+    ({ active, inTrial }) => active && localStorage.setItem('entitlement', inTrial ? 'trial' : 'active'),
+  );
+  return service;
+}
+
+registerRootComponent(launchApp({ adapters: createBrowserAdapters(), createEntitlementService }));

@@ -1,0 +1,77 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <meta name="color-scheme" content="light dark" />
+    <link rel="icon" href="data:," />
+    <title>Self Hosted Music</title>
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        overflow: hidden;
+        user-select: none;
+        font-family: system-ui, sans-serif;
+      }
+      #root {
+        display: flex;
+      }
+      * {
+        scrollbar-width: none;
+      }
+      input:focus {
+        outline: none;
+      }
+
+      /* The reorderable list's gesture would otherwise block touch scrolling. */
+      [style*='touch-action'] {
+        touch-action: pan-y !important;
+      }
+      [data-testid='drag-handle'] {
+        touch-action: none !important;
+      }
+
+      /* The stand-in for a system dialog. */
+      dialog {
+        width: 260px;
+        padding: 20px 20px 8px;
+        border: 0;
+        border-radius: 20px;
+        overflow-wrap: anywhere;
+      }
+      dialog::backdrop {
+        background: #00000073;
+      }
+      dialog h2 {
+        margin: 0;
+        font-size: 17px;
+      }
+      dialog p {
+        font-size: 14px;
+        line-height: 20px;
+        white-space: pre-wrap;
+        user-select: text;
+      }
+      dialog button {
+        width: 100%;
+        min-height: 44px;
+        border: 0;
+        outline: none;
+        background: none;
+        font:
+          600 16px system-ui,
+          sans-serif;
+      }
+      dialog button.destructive {
+        color: light-dark(#b3132f, #ff8a9b);
+      }
+    </style>
+  </head>
+  <body>
+    <div id="root"></div>
+  </body>
+</html>
