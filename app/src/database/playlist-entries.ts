@@ -2,11 +2,20 @@ import { sql } from 'kysely';
 import { type LibraryItem, selectLibraryItems, toLibraryItem } from './library-item';
 import type { ServerConnection } from './server-database';
 
+/** Does nothing while the playlist is in `playlistLocks`, because `entries` would lack the pending edit. */
 export async function replacePlaylistEntries(
   transaction: ServerConnection,
   playlistId: string,
   entries: { entryId: string; trackId: string }[],
 ): Promise<void> {
+  const lock = await transaction
+    .selectFrom('playlistLocks')
+    .selectAll()
+    .where('playlistId', '=', playlistId)
+    .executeTakeFirst();
+  if (lock) {
+    return;
+  }
   await transaction.deleteFrom('playlistEntries').where('playlistId', '=', playlistId).execute();
   await sql`
     insert into playlistEntries (playlistId, entryIndex, entryId, trackId)

@@ -6,9 +6,10 @@ import type { DownloadTables } from './schema/download-tables';
 import type { LibraryTables } from './schema/library-tables';
 import type { PreferenceTables } from './schema/preference-tables';
 import type { QueueTables } from './schema/queue-tables';
+import type { ReportTables } from './schema/report-tables';
 import type { SyncTables } from './schema/sync-tables';
 
-export type ServerSchema = DownloadTables & LibraryTables & PreferenceTables & QueueTables & SyncTables;
+export type ServerSchema = DownloadTables & LibraryTables & PreferenceTables & QueueTables & ReportTables & SyncTables;
 export type ServerDatabase = Database<ServerSchema>;
 
 /** The reader or a transaction. */

@@ -1,0 +1,57 @@
+import type { ServerSession } from '../servers/server-session';
+import { PlaylistEditError } from './playlist-edit-error';
+import type { ServerPlaylist } from './server-playlist';
+
+/**
+ * Replaces the playlist's tracks with `trackIds`. Jellyfin clears and then adds, so a backup is stored until the
+ * playlist is known not to have been left empty.
+ */
+export async function replaceItemsWithBackup(
+  session: ServerSession,
+  playlist: ServerPlaylist,
+  trackIds: string[],
+): Promise<void> {
+  const { api, database } = session;
+  const playlistId = playlist.item.id;
+  if (playlist.totalCount > playlist.entries.length) {
+    throw new PlaylistEditError(
+      'serverError',
+      `Replacing playlistId ${playlistId} would lose entries that are not audio`,
+    );
+  }
+  const backup = { playlistId, itemIds: JSON.stringify(playlist.trackIds) };
+  await database.runTransaction([], (transaction) =>
+    transaction.insertInto('playlistBackups').values(backup).execute(),
+  );
+  try {
+    await api.replacePlaylistItems(playlistId, trackIds);
+  } catch (error) {
+    await restoreBackup(session, playlistId);
+    throw error;
+  }
+  await deleteBackup(session, playlistId);
+}
+
+/** Refills the playlist if it has a backup and is empty on the server. The backup stays if this rejects. */
+export async function restoreBackup(session: ServerSession, playlistId: string): Promise<void> {
+  const { api, database } = session;
+  const backup = await database.reader
+    .selectFrom('playlistBackups')
+    .select('itemIds')
+    .where('playlistId', '=', playlistId)
+    .executeTakeFirst();
+  if (!backup) {
+    return;
+  }
+  const [playlist] = await api.fetchItemsByIds('playlist', [playlistId]);
+  if (playlist && (await api.fetchPlaylistEntries(playlistId)).totalCount === 0) {
+    await api.replacePlaylistItems(playlistId, JSON.parse(backup.itemIds) as string[]);
+  }
+  await deleteBackup(session, playlistId);
+}
+
+async function deleteBackup({ database }: ServerSession, playlistId: string): Promise<void> {
+  await database.runTransaction([], (transaction) =>
+    transaction.deleteFrom('playlistBackups').where('playlistId', '=', playlistId).execute(),
+  );
+}
