@@ -49,6 +49,18 @@ describe('state', () => {
     expect(state.getPlaylist(playlistId).name).toBe('Road Mix');
   });
 
+  it('reverts a replace made straight after a create', async () => {
+    const clock = createTestClock({ isFrozen: true });
+    const { api, state, track } = await startSession({ clock });
+    const playlistId = await api.createPlaylist('Road Mix');
+    await api.addPlaylistTracks(playlistId, [track.id]);
+    await api.replacePlaylistItems(playlistId, [state.getItemByName('track', 'Wake').id]);
+
+    await clock.advanceTime(state.playlistRefreshDelayMs);
+
+    expect(state.getPlaylist(playlistId).itemIds).toEqual([track.id]);
+  });
+
   it('keeps a transcode active until it is stopped', async () => {
     const { api, state, track } = await startSession();
     const format = { type: 'hlsAac', bitrateKbps: 128 } as const;

@@ -6,6 +6,7 @@ import { type ApiSession, authenticationApi, createApiSession, type ServerAccoun
 
 interface ContractTarget {
   name: string;
+  isReal?: true;
   open: () => Promise<ServerAccount & { close?: () => Promise<void> }>;
 }
 
@@ -35,7 +36,11 @@ function getRealTargets(): ContractTarget[] {
     throw new Error('MEDIA_SERVER_URL requires MEDIA_SERVER_USER and MEDIA_SERVER_PASSWORD');
   }
   return [
-    { name: 'the real server', open: () => Promise.resolve({ url: url.replace(/\/$/, ''), userName, password }) },
+    {
+      name: 'the real server',
+      isReal: true,
+      open: () => Promise.resolve({ url: url.replace(/\/$/, ''), userName, password }),
+    },
   ];
 }
 

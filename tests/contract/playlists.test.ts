@@ -1,19 +1,32 @@
 import { randomUUID } from 'node:crypto';
-import { registerCleanup } from '../support/cleanup';
+import { setTimeout as waitForTimeout } from 'node:timers/promises';
 import { waitUntil } from '../support/wait-until';
 import { CONTRACT_TARGETS, fetchItems, getIds, setUpContractServer } from './contract-server';
 
+/** Jellyfin's refresh of a new playlist can undo a replace or a delete, and no route reports its end. */
+const REFRESH_DURATION_MS = 3_000;
+
 describe.each(CONTRACT_TARGETS)('playlists on $name', (target) => {
+  const createdIds: string[] = [];
+  const waitForRefresh = () => waitForTimeout(target.isReal ? REFRESH_DURATION_MS : 0);
+
+  // This hook is declared first so that it runs before the sign-out.
+  afterAll(async () => {
+    await waitForRefresh();
+    for (const id of createdIds) {
+      await server.api.deletePlaylist({ id, type: 'playlist' });
+    }
+  });
   const server = setUpContractServer(target);
 
   function getTrackIds(trackIndexes: number[]): string[] {
     return getIds(trackIndexes.flatMap((index) => server.tracks[index] ?? []));
   }
 
-  /** Creates a playlist of the sample tracks at `trackIndexes`, for the duration of the test. */
+  /** Creates a playlist of the sample tracks at `trackIndexes`. */
   async function createPlaylist(trackIndexes: number[], name = `Contract test ${randomUUID()}`): Promise<string> {
     const id = await server.api.createPlaylist(name);
-    registerCleanup(() => server.api.deletePlaylist({ id, type: 'playlist' }));
+    createdIds.push(id);
     await server.api.addPlaylistTracks(id, getTrackIds(trackIndexes));
     return id;
   }
@@ -113,6 +126,7 @@ describe.each(CONTRACT_TARGETS)('playlists on $name', (target) => {
   it('replaces all items or none, as its capabilities say', async () => {
     const { canReplaceItems } = await server.api.getPlaylistCapabilities();
     const id = await createPlaylist([0, 1]);
+    await waitForRefresh();
 
     const [result] = await Promise.allSettled([server.api.replacePlaylistItems(id, getTrackIds([3, 1, 2]))]);
 
@@ -137,6 +151,7 @@ describe.each(CONTRACT_TARGETS)('playlists on $name', (target) => {
   it('deletes a playlist and none of its tracks', async () => {
     const id = await server.api.createPlaylist(`Contract test ${randomUUID()}`);
     await server.api.addPlaylistTracks(id, getTrackIds([0]));
+    await waitForRefresh();
 
     await server.api.deletePlaylist({ id, type: 'playlist' });
 

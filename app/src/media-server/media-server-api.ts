@@ -142,16 +142,22 @@ export interface PlaylistApi {
   fetchPlaylistPermissions: (playlistId: string, options?: RequestOptions) => Promise<PlaylistPermissions>;
   /** Creates an empty, private playlist and returns its id. */
   createPlaylist: (name: string) => Promise<string>;
-  /** Jellyfin can revert a rename made within 2 s of a create or an add, so verify it after that delay. */
+  /** Jellyfin can revert a rename made within 2 s of another edit, so verify it after that delay. */
   renamePlaylist: (playlistId: string, name: string) => Promise<void>;
   /** Appends in order, 100 tracks a request. After a failure, the earlier batches stay. */
   addPlaylistTracks: (playlistId: string, trackIds: string[]) => Promise<void>;
   removePlaylistEntry: (playlistId: string, entryId: string) => Promise<void>;
   /** `targetIndex` is the entry's `serverIndex` after the move. */
   movePlaylistEntry: (playlistId: string, entryId: string, targetIndex: number) => Promise<void>;
-  /** Only on Jellyfin. It clears and then adds, not atomically, and loses entries that this user cannot see. */
+  /**
+   * Only on Jellyfin. It clears and then adds, not atomically, and loses entries that this user cannot see. Wait 2 s
+   * after a create: the first refresh can restore the old entries, even after the new ones have been read back.
+   */
   replacePlaylistItems: (playlistId: string, itemIds: string[]) => Promise<void>;
-  /** The route also deletes media files, so this rejects with `TypeError` unless the server confirms the type. */
+  /**
+   * The route also deletes media files, so this rejects with `TypeError` unless the server confirms the type. Wait 2 s
+   * after a create or an add: Jellyfin's refresh can rewrite the playlist's file, which its next scan then restores.
+   */
   deletePlaylist: (playlist: { id: string; type: 'playlist' }) => Promise<void>;
 }
 

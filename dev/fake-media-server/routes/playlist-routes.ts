@@ -17,6 +17,8 @@ interface PlaylistBody {
 
 export function createPlaylistRoutes(state: FakeServerState): Routes {
   const isJellyfin = state.kind === 'jellyfin';
+  /** Has a key for each playlist that awaits its first refresh, with the entries that a replace has discarded. */
+  const replacedIdsByPlaylistId = new Map<string, string[] | null>();
 
   /** Copies of a track share an id on Jellyfin. Emby renumbers entries on a refresh, which here follows every edit. */
   function getEntryId(itemId: string, index: number): string {
@@ -54,6 +56,18 @@ export function createPlaylistRoutes(state: FakeServerState): Routes {
     }, state.playlistRefreshDelayMs);
   }
 
+  /** The refresh after a create also reverts a replace made meanwhile. Other entry edits survive it. */
+  function scheduleFirstRefresh(playlistId: string): void {
+    replacedIdsByPlaylistId.set(playlistId, null);
+    state.clock.setTimer(() => {
+      const itemIds = replacedIdsByPlaylistId.get(playlistId);
+      replacedIdsByPlaylistId.delete(playlistId);
+      if (itemIds && state.findItem(playlistId)) {
+        state.updatePlaylist(playlistId, { itemIds });
+      }
+    }, state.playlistRefreshDelayMs);
+  }
+
   function filterExistingIds(itemIds: string[]): string[] {
     return itemIds.filter((itemId) => state.findItem(itemId));
   }
@@ -82,12 +96,16 @@ export function createPlaylistRoutes(state: FakeServerState): Routes {
       }
       const playlist = state.addPlaylist({ name: Name, itemIds: filterExistingIds(Ids), ownerId, isPublic: IsPublic });
       scheduleRefresh(playlist);
+      scheduleFirstRefresh(playlist.id);
       return { json: { Id: playlist.id } };
     },
     'POST /Playlists/:itemId': createEditHandler((request, playlist) => {
       const { Name = playlist.name, Ids = playlist.itemIds } = getJsonBody<PlaylistBody>(request);
       if (Ids !== playlist.itemIds) {
         scheduleRefresh({ id: playlist.id, name: Name });
+        if (replacedIdsByPlaylistId.get(playlist.id) === null) {
+          replacedIdsByPlaylistId.set(playlist.id, playlist.itemIds);
+        }
       }
       return { name: Name, itemIds: filterExistingIds(Ids) };
     }),
