@@ -10,6 +10,7 @@ import {
 } from './create-server-services';
 import { type AppDatabase, openAppDatabase } from './database/app-database';
 import type { PreferenceStore } from './database/preference-store';
+import { startCarService } from './features/car/car-service';
 import { createServerRegistry, type ServerRegistry } from './features/servers/server-registry';
 import { createServerSwitcher, type ServerSwitcher } from './features/servers/server-switcher';
 import { loadSettings, type Settings } from './features/settings/settings';
@@ -75,6 +76,7 @@ export async function createServices(
     createActiveServices: (sessionServices) =>
       createActiveServer(sessionServices, { adapters, entitlement, i18n, settings: settings.store }),
   });
+  startCarService({ adapters, activeServerStore: serverSwitcher.store, entitlement, i18n });
 
   return { adapters, authenticationApi, entitlement, entitlementService, i18n, servers, serverSwitcher, settings };
 }

@@ -1,3 +1,4 @@
+import { carMessages } from './messages/car-messages';
 import { commonMessages } from './messages/common-messages';
 import { connectionErrorMessages } from './messages/connection-error-messages';
 import { libraryMessages } from './messages/library-messages';
@@ -9,6 +10,7 @@ import { settingsMessages } from './messages/settings-messages';
 import { subscriptionMessages } from './messages/subscription-messages';
 
 export const MESSAGES = {
+  car: carMessages,
   common: commonMessages,
   connectionError: connectionErrorMessages,
   library: libraryMessages,

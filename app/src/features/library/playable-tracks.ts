@@ -24,12 +24,16 @@ export async function queryItemTrackRowIds(
   }
 }
 
+export async function queryListRowIds(connection: ServerConnection, query: ListQuery): Promise<number[]> {
+  return queryRowIds(connection, await planSortedRows(connection, query));
+}
+
 /** Returns the row ids of the tracks of every item in the list, in the list's order. */
 export async function queryListTrackRowIds(connection: ServerConnection, query: ListQuery): Promise<number[]> {
-  const sortedRows = await planSortedRows(connection, query);
   if (query.type === 'track') {
-    return queryRowIds(connection, sortedRows);
+    return queryListRowIds(connection, query);
   }
+  const sortedRows = await planSortedRows(connection, query);
   const { join, order } = TRACK_JOINS[query.type];
   const direction = sql.raw(query.isDescending ? 'desc' : 'asc');
   const rowIds = await queryRowIds(

@@ -1,0 +1,176 @@
+import { CAR_ROOT_NODE_ID, type CarNode } from '../../app/src/adapters/car-bridge';
+import type { LibraryDefinition } from '../../dev/fake-media-server/library-definition';
+import { createNumberedLibrary } from '../support/create-numbered-library';
+import { createTestAdapters, WIFI } from '../support/create-test-adapters';
+import { launchTestApp, type TestApp } from '../support/launch-test-app';
+import { startTestServer } from '../support/test-server';
+import { waitUntil } from '../support/wait-until';
+
+const LIBRARY: LibraryDefinition = {
+  ...createNumberedLibrary(2, 3),
+  playlists: [{ name: 'Drive', itemNames: ['Track 2.1', 'Track 1.1', 'Track 2.1', 'Track 1.3'] }],
+};
+
+/** Signs in on the phone, kills the app, and starts it again as the car does. */
+async function launchFromCar(library = LIBRARY, prepareApp?: (app: TestApp) => Promise<unknown>) {
+  const server = await startTestServer({ library });
+  const phoneApp = await launchTestApp({ accounts: [server] });
+  await prepareApp?.(phoneApp);
+  await phoneApp.adapters.waitForIdle();
+  await phoneApp.adapters.killProcess();
+  const adapters = createTestAdapters({ storage: phoneApp.adapters.storage });
+  adapters.carBridge.emit({ type: 'connection', isConnected: true });
+  return { server, adapters, startApp: () => launchTestApp({ adapters }) };
+}
+
+/** Opens the rows named `titles`, one after the other, and returns the last list. */
+async function browsePath({ adapters }: Pick<TestApp, 'adapters'>, titles: string[]): Promise<CarNode[]> {
+  let nodes = await adapters.carBridge.browseNode(CAR_ROOT_NODE_ID);
+  for (const title of titles) {
+    nodes = await adapters.carBridge.browseNode(nodes.find((node) => node.title === title)?.id ?? '');
+  }
+  return nodes;
+}
+
+async function browseTitles(app: Pick<TestApp, 'adapters'>, titles: string[]): Promise<string[]> {
+  return (await browsePath(app, titles)).map((node) => node.title);
+}
+
+async function selectRow(app: TestApp, titles: string[], rowIndex: number): Promise<void> {
+  app.adapters.carBridge.emit({ type: 'select', nodeId: (await browsePath(app, titles))[rowIndex]?.id ?? '' });
+}
+
+/** Returns the titles of the current and the next track. */
+async function waitForEngineTitles({ adapters: { audioEngine } }: TestApp) {
+  await waitUntil(() => audioEngine.getPlayingTitle() !== null && audioEngine.nextTrack !== null);
+  return [audioEngine.getPlayingTitle(), audioEngine.nextTrack?.metadata.title];
+}
+
+it('answers a browse request that arrived before the app started', async () => {
+  const { adapters, startApp } = await launchFromCar();
+  const pendingTitles = browseTitles({ adapters }, []);
+
+  await startApp();
+
+  expect(await pendingTitles).toEqual(['Home', 'Playlists', 'Albums', 'Downloads']);
+});
+
+it("lists the enabled carousels in the user's order", async () => {
+  const carousels = (['playlists', 'randomAlbums', 'recentlyAdded'] as const).map((key) => ({
+    key,
+    isEnabled: key !== 'randomAlbums',
+  }));
+  const { startApp } = await launchFromCar(LIBRARY, (app) =>
+    app.getActiveServer().library.views.updateValues({ carousels }),
+  );
+
+  expect(await browseTitles(await startApp(), ['Home'])).toEqual(['Playlists', 'Recently added']);
+});
+
+it('plays an album from the chosen track', async () => {
+  const app = await (await launchFromCar()).startApp();
+
+  await selectRow(app, ['Albums', 'Album 2'], 2);
+
+  expect(await waitForEngineTitles(app)).toEqual(['Track 2.2', 'Track 2.3']);
+});
+
+it('plays a playlist from the second copy of a track', async () => {
+  const app = await (await launchFromCar()).startApp();
+
+  await selectRow(app, ['Playlists', 'Drive'], 3);
+
+  expect(await waitForEngineTitles(app)).toEqual(['Track 2.1', 'Track 1.3']);
+});
+
+it('shuffles a list from its first row', async () => {
+  const app = await (await launchFromCar()).startApp();
+
+  await selectRow(app, ['Albums'], 0);
+
+  await waitForEngineTitles(app);
+  expect(app.adapters.audioEngine.sessionControls?.isShuffleEnabled).toBe(true);
+});
+
+it("reaches every album within the car's row limit", async () => {
+  const maxNodeCount = 12;
+  const app = await (await launchFromCar(createNumberedLibrary(500, 0))).startApp();
+  async function listAlbumTitles(node: CarNode | undefined): Promise<string[]> {
+    if (node?.kind !== 'browsable' || /^Album \d+$/.test(node.title)) {
+      return node?.kind === 'browsable' ? [node.title] : [];
+    }
+    const children = await app.adapters.carBridge.browseNode(node.id, maxNodeCount);
+    return (await Promise.all(children.slice(0, maxNodeCount).map(listAlbumTitles))).flat();
+  }
+
+  const titles = await listAlbumTitles((await browsePath(app, []))[2]);
+
+  expect(titles).toEqual(Array.from({ length: 500 }, (_value, index) => `Album ${index + 1}`));
+});
+
+it('searches the library', async () => {
+  const app = await (await launchFromCar()).startApp();
+
+  expect(await app.adapters.carBridge.searchNodes('DRIV')).toMatchObject([{ title: 'Drive', kind: 'browsable' }]);
+});
+
+it.each([
+  ['album 2', ['Track 2.1', 'Track 2.2']],
+  ['drive', ['Track 2.1', 'Track 1.1']],
+])('plays the spoken request "%s"', async (query, expectedTitles) => {
+  const app = await (await launchFromCar()).startApp();
+
+  app.adapters.carBridge.emit({ type: 'playFromSearch', query });
+
+  expect(await waitForEngineTitles(app)).toEqual(expectedTitles);
+});
+
+it('tells two tracks of one name apart by the spoken artist', async () => {
+  const albums = ['Ann', 'Bob'].map((name) => ({
+    name: 'Hits',
+    artistNames: [name],
+    tracks: [{ name: 'Home' }, { name: `Encore of ${name}` }],
+  }));
+  const app = await (await launchFromCar({ albums })).startApp();
+
+  app.adapters.carBridge.emit({ type: 'playFromSearch', query: 'home by bob' });
+
+  expect(await waitForEngineTitles(app)).toEqual(['Home', 'Encore of Bob']);
+});
+
+it('resumes the last queue from a play button', async () => {
+  const app = await (await launchFromCar(LIBRARY, (phoneApp) => phoneApp.playAlbum('Album 2'))).startApp();
+
+  app.adapters.audioEngine.sendRemoteCommand({ type: 'play' });
+
+  expect(await waitForEngineTitles(app)).toEqual(['Track 2.1', 'Track 2.2']);
+});
+
+it('shows a message when there is no server', async () => {
+  expect(await browsePath(await launchTestApp(), ['Home'])).toMatchObject([
+    { kind: 'message', title: 'No server is connected.' },
+  ]);
+});
+
+it('shows a message after a failed sign-in', async () => {
+  const { server, startApp } = await launchFromCar();
+  const app = await startApp();
+
+  server.state.revokeTokens();
+  app.adapters.networkMonitor.setState(WIFI);
+  await waitUntil(() => app.adapters.carBridge.invalidatedNodeIds.length > 0);
+
+  expect(await browseTitles(app, ['Home'])).toEqual(['You are signed out of this server.']);
+});
+
+it('refuses a row that was listed before the subscription expired', async () => {
+  const app = await (await launchFromCar()).startApp();
+  const { audioEngine, carBridge } = app.adapters;
+  const [shuffleNode] = await browsePath(app, ['Albums']);
+  app.entitlementService.setState('expired');
+
+  carBridge.emit({ type: 'select', nodeId: shuffleNode?.id ?? '' });
+
+  await waitUntil(() => carBridge.errorMessages.length > 0);
+  expect([carBridge.errorMessages, audioEngine.loadCalls]).toEqual([['Playback needs an active subscription.'], []]);
+});
