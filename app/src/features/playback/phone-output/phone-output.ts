@@ -5,6 +5,7 @@ import type { PlaybackContext } from '../playback-context';
 import type { OutputEvent, OutputTrack, PlaybackOutput } from '../playback-output';
 import { createBitrateLimiter } from './bitrate-limiter';
 import { createNextStreamLoader } from './next-stream-loader';
+import { subscribeToReconnection } from './reconnection';
 import { createStreamPlayer, type FailureKind, type StreamEvent } from './stream-player';
 import { createStreamRecovery, type StreamRecovery } from './stream-recovery';
 import { createStreamResolver, type PhoneStream } from './stream-resolver';
@@ -148,7 +149,18 @@ export function createPhoneOutput(context: PlaybackContext, settings: StoreApi<S
     }
   }
 
+  /** Moves a stream off an address that is no longer in use. A fully buffered track needs no address. */
+  function followServerAddress(): void {
+    const streamBaseUrl = player.getActiveStream()?.baseUrl;
+    const { bufferedPositionMs, durationMs } = context.progressStore.getState();
+    const hasMoved = streamBaseUrl && streamBaseUrl !== context.session.connection.store.getState().address?.baseUrl;
+    if (currentTrack && hasMoved && bufferedPositionMs < (durationMs ?? Infinity)) {
+      loadStream(currentTrack);
+    }
+  }
+
   context.addDisposer(player.subscribe(handleStreamEvent));
+  context.addDisposer(subscribeToReconnection(context.session.connection, followServerAddress));
   context.addDisposer(networkMonitor.subscribe(limiter.removeLimit));
   context.addDisposer(limiter.removeLimit);
   context.addDisposer(
