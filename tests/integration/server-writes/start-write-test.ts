@@ -1,0 +1,73 @@
+import type { ServerKind } from '../../../app/src/media-server/server-endpoint';
+import type { FakeRequest } from '../../../dev/fake-media-server/http/fake-request';
+import type { AlbumDefinition } from '../../../dev/fake-media-server/library-definition';
+import { type PlaybackTest, relaunchPlayback, startPlaybackTest } from '../playback/start-playback-test';
+import { createWriteServices } from './create-write-services';
+
+export const TRACK_NAMES = ['a', 'b', 'c', 'd', 'e'];
+export const TRACK_DURATION_MS = 30_000;
+export const THRESHOLD_MS = 15_000;
+export const PLAYED_USER_DATA = {
+  isFavorite: true,
+  isPlayed: true,
+  playCount: 3,
+  lastPlayedAtMs: Date.UTC(2020, 0, 1),
+};
+
+const ALBUM: AlbumDefinition = {
+  name: 'Album',
+  artistNames: ['Artist'],
+  genreNames: ['Genre'],
+  tracks: TRACK_NAMES.map((name) => ({ name, durationMs: TRACK_DURATION_MS })),
+};
+
+export type WriteTest = Awaited<ReturnType<typeof addWriteServices>>;
+
+export const isStartReport = ({ path }: FakeRequest) => path === '/Sessions/Playing';
+export const isFavoriteWrite = ({ path }: FakeRequest) => path.includes('FavoriteItems');
+export const isPlayedWrite = ({ path }: FakeRequest) => path.includes('PlayedItems');
+export const isUserDataWrite = ({ path }: FakeRequest) => path.endsWith('/UserData');
+
+/** Starts a server and a synced app, by default with the downloaded tracks `a` to `e`, on a frozen clock. */
+export async function startWriteTest(kind: ServerKind, extraAlbums: AlbumDefinition[] = []): Promise<WriteTest> {
+  const test = await startPlaybackTest({ kind, albums: [ALBUM, ...extraAlbums] });
+  test.server.state.playlistRefreshDelayMs = 0;
+  await test.markDownloaded(TRACK_NAMES);
+  return addWriteServices(test);
+}
+
+/** Kills the app and launches it again. */
+export async function relaunchApp(test: WriteTest): Promise<WriteTest> {
+  return addWriteServices(await relaunchPlayback(test));
+}
+
+async function addWriteServices(test: PlaybackTest) {
+  const { engine, getItem, playback, runAction, server, session } = test;
+
+  /** Ends the current listen without adding listening time. */
+  async function skipTrack(): Promise<void> {
+    await runAction(() => playback.seekToPosition(TRACK_DURATION_MS - 1));
+    await runAction(engine.finishTrack);
+  }
+
+  async function playWholeTrack(name: string): Promise<void> {
+    await test.playTracks([name]);
+    await runAction(engine.finishTrack);
+  }
+
+  return {
+    ...test,
+    ...(await createWriteServices(test)),
+    skipTrack,
+    playWholeTrack,
+    advancePosition: (durationMs: number) => runAction(() => engine.advancePosition(durationMs)),
+    getServerUserData: (name: string) => server.state.getUserData(getItem(name).id),
+    queryStoredItem: (name: string) =>
+      session.database.reader
+        .selectFrom('items')
+        .selectAll()
+        .where('name', '=', name)
+        .where('removedAtMs', 'is', null)
+        .executeTakeFirst(),
+  };
+}
