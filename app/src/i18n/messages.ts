@@ -4,6 +4,7 @@ import { connectionErrorMessages } from './messages/connection-error-messages';
 import { libraryMessages } from './messages/library-messages';
 import { mediaSessionMessages } from './messages/media-session-messages';
 import { playbackMessages } from './messages/playback-messages';
+import { playlistsMessages } from './messages/playlists-messages';
 import { searchMessages } from './messages/search-messages';
 import { serversMessages } from './messages/servers-messages';
 import { settingsMessages } from './messages/settings-messages';
@@ -16,6 +17,7 @@ export const MESSAGES = {
   library: libraryMessages,
   mediaSession: mediaSessionMessages,
   playback: playbackMessages,
+  playlists: playlistsMessages,
   search: searchMessages,
   servers: serversMessages,
   settings: settingsMessages,

@@ -11,6 +11,8 @@ import { LibrarySortSheet } from '../screens/library/library-sort-sheet';
 import { NowPlayingScreen } from '../screens/now-playing/now-playing-screen';
 import { SleepTimerSheet } from '../screens/now-playing/sleep-timer-sheet';
 import { PaywallScreen } from '../screens/paywall/paywall-screen';
+import { NewPlaylistScreen, RenamePlaylistScreen } from '../screens/playlist-name/playlist-name-screens';
+import { PlaylistPickerScreen } from '../screens/playlist-picker/playlist-picker-screen';
 import { QueueScreen } from '../screens/queue/queue-screen';
 import type { RootRoutes } from '../screens/routes';
 import { AddServerScreen } from '../screens/server-form/add-server-screen';
@@ -74,6 +76,21 @@ function RootStack({ hasActiveServer }: { hasActiveServer: boolean }) {
           />
           <Stack.Group screenOptions={MODAL_OPTIONS}>
             <Stack.Screen name="Queue" component={QueueScreen} options={{ title: t('playback.queue') }} />
+            <Stack.Screen
+              name="PlaylistPicker"
+              component={PlaylistPickerScreen}
+              options={{ title: t('playlists.addToPlaylist') }}
+            />
+            <Stack.Screen
+              name="NewPlaylist"
+              component={NewPlaylistScreen}
+              options={{ title: t('playlists.newPlaylist') }}
+            />
+            <Stack.Screen
+              name="RenamePlaylist"
+              component={RenamePlaylistScreen}
+              options={{ title: t('playlists.rename') }}
+            />
           </Stack.Group>
           <Stack.Group screenOptions={OVERLAY_OPTIONS}>
             <Stack.Screen name="NowPlaying" component={NowPlayingScreen} options={{ animation: nowPlayingAnimation }} />

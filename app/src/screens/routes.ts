@@ -29,6 +29,9 @@ export type RootRoutes = {
   Queue: undefined;
   SleepTimer: undefined;
   ItemActions: { itemId: string };
+  PlaylistPicker: { trackRowIds: number[] };
+  NewPlaylist: { trackRowIds: number[] };
+  RenamePlaylist: { playlistId: string; name: string };
   LibrarySort: undefined;
   LibraryFilter: undefined;
 };

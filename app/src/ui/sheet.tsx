@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from './app-text';
+import { closeIfFocused } from './close-if-focused';
 import { IconButton } from './icon-button';
 import { MAX_CONTENT_WIDTH, RADIUS, SPACING, usePalette } from './theme';
 
@@ -24,12 +25,7 @@ export function Sheet({ header, children }: SheetProps) {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
-
-  function closeSheet(): void {
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
-  }
+  const closeSheet = () => closeIfFocused(navigation);
 
   return (
     <View style={styles.backdrop} onAccessibilityEscape={closeSheet}>

@@ -17,6 +17,13 @@ export function getTrackAvailability(isDownloadedOnly: boolean) {
   return isDownloadedOnly ? IS_DOWNLOADED : sql<SqlBool>`(items.removedAtMs is null or ${IS_DOWNLOADED})`;
 }
 
+/** Returns `null` for a playlist that is deleted and not downloaded. Other removed items can still have downloads. */
+export async function queryDetailItem(connection: ServerConnection, itemId: string): Promise<LibraryItem | null> {
+  const row = await selectLibraryItems(connection).select('removedAtMs').where('id', '=', itemId).executeTakeFirst();
+  const item = row ? toLibraryItem(row) : null;
+  return item?.type === 'playlist' && row?.removedAtMs !== null && item.downloadState === null ? null : item;
+}
+
 export async function queryAlbumTracks(
   connection: ServerConnection,
   albumId: string,

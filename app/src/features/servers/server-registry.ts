@@ -41,7 +41,7 @@ interface ServerRegistryOptions<Owner> {
   adapters: Adapters;
   appDatabase: AppDatabase;
   authenticationApi: AuthenticationApi;
-  createSessionServices: (session: ServerSession) => Owner;
+  createSessionServices: (session: ServerSession, adapters: Adapters) => Owner;
 }
 
 export async function createServerRegistry<Owner extends SessionOwner>(
@@ -88,7 +88,7 @@ export async function createServerRegistry<Owner extends SessionOwner>(
         updateServer(server.id, { lastStatus: status, version }).catch(adapters.logError);
       }
     });
-    entry.services = options.createSessionServices(session);
+    entry.services = options.createSessionServices(session, adapters);
     entries.set(server.id, entry);
     publishServers();
   }

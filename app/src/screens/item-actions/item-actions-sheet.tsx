@@ -1,5 +1,8 @@
 import Disc3 from 'lucide-react-native/icons/disc-3';
+import Heart from 'lucide-react-native/icons/heart';
+import HeartOff from 'lucide-react-native/icons/heart-off';
 import ListEnd from 'lucide-react-native/icons/list-end';
+import ListPlus from 'lucide-react-native/icons/list-plus';
 import ListStart from 'lucide-react-native/icons/list-start';
 import MicVocal from 'lucide-react-native/icons/mic-vocal';
 import Radio from 'lucide-react-native/icons/radio';
@@ -15,11 +18,13 @@ import { SPACING } from '../../ui/theme';
 import { useShowToast } from '../../ui/toast';
 import { type RootScreenProps, useAppNavigation } from '../routes';
 import { Artwork } from '../shared/artwork';
+import { useFavoriteAction } from '../shared/favorite-button';
 import { useActiveServer } from '../shared/services-context';
 import { useCreditedArtists } from '../shared/use-credited-artists';
 import { useDatabaseQuery } from '../shared/use-database-query';
 import { useItemNavigation } from '../shared/use-item-navigation';
 import { useTrackAction } from '../shared/use-track-action';
+import { PlaylistActions } from './playlist-actions';
 
 export function ItemActionsSheet({ route }: RootScreenProps<'ItemActions'>) {
   const { itemId } = route.params;
@@ -52,7 +57,13 @@ function ItemActions({ item }: { item: LibraryItem }) {
   const artists = useCreditedArtists(item);
   const runTrackAction = useTrackAction();
   const showToast = useShowToast();
+  const favoriteAction = useFavoriteAction(item);
   const { albumId } = item;
+
+  function closeAndRun(action: () => void): void {
+    navigation.goBack();
+    action();
+  }
 
   function closeWithTracks(action: (trackRowIds: number[]) => void, message?: string): void {
     navigation.goBack();
@@ -77,6 +88,15 @@ function ItemActions({ item }: { item: LibraryItem }) {
         onPress={() => closeWithTracks(playback.addToQueue, t('playback.addedToQueue'))}
       />
       <ListRow
+        icon={ListPlus}
+        title={t('playlists.addToPlaylist')}
+        onPress={() =>
+          runTrackAction(library.loadTrackRowIds(item), (trackRowIds) =>
+            navigation.replace('PlaylistPicker', { trackRowIds }),
+          )
+        }
+      />
+      <ListRow
         icon={Radio}
         title={t('playback.startRadio')}
         onPress={() => closeWithTracks((trackRowIds) => playback.startRadio(item, trackRowIds))}
@@ -93,6 +113,12 @@ function ItemActions({ item }: { item: LibraryItem }) {
           onPress={() => openItem(artist)}
         />
       ))}
+      <ListRow
+        icon={item.isFavorite ? HeartOff : Heart}
+        title={favoriteAction.label}
+        onPress={() => closeAndRun(favoriteAction.onPress)}
+      />
+      {item.type === 'playlist' && <PlaylistActions playlist={item} />}
     </>
   );
 }

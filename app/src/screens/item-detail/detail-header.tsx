@@ -13,6 +13,7 @@ import { IconButton } from '../../ui/icon-button';
 import { MAX_CONTENT_WIDTH, SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { Artwork } from '../shared/artwork';
+import { FavoriteButton } from '../shared/favorite-button';
 import { useActiveServer } from '../shared/services-context';
 import { useCreditedArtists } from '../shared/use-credited-artists';
 import { useItemNavigation } from '../shared/use-item-navigation';
@@ -60,6 +61,7 @@ export function DetailHeader({ item, details, tracks }: DetailHeaderProps) {
         <AppText variant="caption" color="secondaryText" style={styles.details}>
           {details}
         </AppText>
+        <FavoriteButton item={item} />
         <IconButton
           icon={Ellipsis}
           color="accent"

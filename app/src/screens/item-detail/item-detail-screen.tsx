@@ -1,6 +1,8 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { queryItem } from '../../database/library-item';
+import { queryDetailItem } from '../../features/library/detail-queries';
 import { getItemContentRequest } from '../../features/library/library-service';
 import { EmptyState, ErrorState, LoadingState } from '../../ui/state-view';
 import type { BrowseScreenProps, ItemKey } from '../routes';
@@ -12,18 +14,26 @@ import { AlbumDetail } from './album-detail';
 import { CreditDetail } from './credit-detail';
 import { PlaylistDetail } from './playlist-detail';
 
-export function ItemDetailScreen({ route }: BrowseScreenProps<'ItemDetail'>) {
+function useDetailItem({ id }: ItemKey) {
+  return useDatabaseQuery(['detailItem', id], (connection) => queryDetailItem(connection, id));
+}
+
+export function ItemDetailScreen({ navigation, route }: BrowseScreenProps<'ItemDetail'>) {
+  const isDeletedPlaylist = useDetailItem(route.params).data === null && route.params.type === 'playlist';
+  const isFocused = useIsFocused();
+
+  useEffect(() => {
+    if (isDeletedPlaylist && isFocused) {
+      navigation.goBack();
+    }
+  }, [isDeletedPlaylist, isFocused, navigation]);
+
   return <ItemDetail itemKey={route.params} />;
 }
 
 export function ItemDetail({ itemKey }: { itemKey: ItemKey }) {
   const { t } = useTranslation();
-  const {
-    data: item,
-    isPending,
-    isError,
-    refetch,
-  } = useDatabaseQuery(['item', itemKey.id], (connection) => queryItem(connection, itemKey.id));
+  const { data: item, isPending, isError, refetch } = useDetailItem(itemKey);
   const { isFetching, isStored } = useServerContent('track', getItemContentRequest(itemKey));
   const isWhole = itemKey.type === 'playlist' || (itemKey.type === 'album' && (isFetching || isStored));
 

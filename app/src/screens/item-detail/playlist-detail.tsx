@@ -1,29 +1,83 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { reorderItems } from 'react-native-reorderable-list';
 import type { LibraryItem } from '../../database/library-item';
 import { queryAvailablePlaylistTracks } from '../../features/library/playlist-tracks';
+import { DragList } from '../../ui/drag-list';
+import { SPACING } from '../../ui/theme';
+import { EditableTrackRow } from '../shared/editable-track-row';
 import { ItemRow } from '../shared/item-row';
-import { useIsDownloadedOnly } from '../shared/services-context';
+import { useActiveServer, useIsDownloadedOnly } from '../shared/services-context';
 import { useDatabaseQuery } from '../shared/use-database-query';
 import { usePlayFromTrack } from '../shared/use-play-from-track';
+import { usePlaylistAccess } from '../shared/use-playlist-access';
+import { useRunAction } from '../shared/use-run-action';
 import { describeTracks, DetailHeader } from './detail-header';
 import { NoTracksState } from './no-tracks-state';
 
+/** Returns a key for each of `tracks` that tells the copies of one track apart, and survives a move. */
+function getEntryKeys(tracks: LibraryItem[]): string[] {
+  const copyCounts = new Map<string, number>();
+  return tracks.map(({ id }) => {
+    const copyNumber = (copyCounts.get(id) ?? 0) + 1;
+    copyCounts.set(id, copyNumber);
+    return `${id}/${copyNumber}`;
+  });
+}
+
 export function PlaylistDetail({ playlist }: { playlist: LibraryItem }) {
   const { t } = useTranslation();
+  const { playlists } = useActiveServer();
+  const queryClient = useQueryClient();
+  const runAction = useRunAction();
   const isDownloadedOnly = useIsDownloadedOnly();
-  const query = useDatabaseQuery(['playlistTracks', playlist.id, isDownloadedOnly], (connection) =>
+  const key = ['playlistTracks', playlist.id, isDownloadedOnly];
+  const query = useDatabaseQuery(key, (connection) =>
     queryAvailablePlaylistTracks(connection, playlist.id, isDownloadedOnly),
   );
+  const { canEdit } = usePlaylistAccess(playlist.id);
   const tracks = query.data ?? [];
+  const entryKeys = getEntryKeys(tracks);
+  const getTrackIds = () => tracks.map((track) => track.id);
   const getPressHandler = usePlayFromTrack(tracks);
+
+  function moveEntry(fromIndex: number, toIndex: number): void {
+    // A dropped row must be in its new position in the next frame, which is sooner than a database write.
+    queryClient.setQueryData(['database', ...key], reorderItems(tracks, fromIndex, toIndex));
+    runAction(playlists.moveEntry(playlist.id, getTrackIds(), fromIndex, toIndex).finally(() => void query.refetch()));
+  }
+
   return (
-    <FlatList
+    <DragList
       data={tracks}
-      keyExtractor={(_track, index) => String(index)}
-      renderItem={({ item }) => <ItemRow item={item} onPress={getPressHandler(item)} />}
-      ListHeaderComponent={<DetailHeader item={playlist} tracks={tracks} details={describeTracks(t, tracks)} />}
-      ListEmptyComponent={<NoTracksState query={query} />}
+      keyExtractor={(track, index) => entryKeys[index] ?? track.id}
+      onReorder={({ from, to }) => moveEntry(from, to)}
+      renderItem={({ item, index }) =>
+        canEdit ? (
+          <EditableTrackRow
+            item={item}
+            index={index}
+            rowCount={tracks.length}
+            onPress={getPressHandler(item)}
+            onMove={(targetIndex) => moveEntry(index, targetIndex)}
+            onRemove={() => runAction(playlists.removeEntry(playlist.id, getTrackIds(), index))}
+          />
+        ) : (
+          <ItemRow item={item} onPress={getPressHandler(item)} />
+        )
+      }
+      ListHeaderComponent={
+        <DetailHeader
+          item={{ ...playlist, image: playlist.image ?? tracks[0]?.image ?? null }}
+          tracks={tracks}
+          details={describeTracks(t, tracks)}
+        />
+      }
+      ListEmptyComponent={<NoTracksState query={query} message={t('playlists.emptyMessage')} />}
+      contentContainerStyle={styles.content}
     />
   );
 }
+
+const styles = StyleSheet.create({ content: { paddingBottom: SPACING.lg } });

@@ -6,6 +6,8 @@ import { getServerQueries } from '../../features/library/server-queries';
 import { ITEM_TYPES } from '../../media-server/server-item';
 import { SegmentedControl } from '../../ui/segmented-control';
 import { EmptyState, LoadingState } from '../../ui/state-view';
+import { NewPlaylistRow } from '../playlist-picker/playlist-picker-screen';
+import { useAppNavigation } from '../routes';
 import { TYPE_ICONS } from '../shared/artwork';
 import { ItemList } from '../shared/item-list';
 import { NotDownloadedState, StatusBanner } from '../shared/status-banner';
@@ -38,6 +40,7 @@ export function CollectionPane() {
 }
 
 function Collection({ query }: { query: ListQuery }) {
+  const navigation = useAppNavigation();
   const { view } = useCollectionView();
   // `count` makes a second jump to the same letter scroll again.
   const [jump, setJump] = useState<{ letter: string | null; count: number }>({ letter: null, count: 0 });
@@ -69,6 +72,11 @@ function Collection({ query }: { query: ListQuery }) {
           list={list}
           layout={view.layout}
           onPressTrack={list.playFromTrack}
+          header={
+            query.type === 'playlist' ? (
+              <NewPlaylistRow onPress={() => navigation.navigate('NewPlaylist', { trackRowIds: [] })} />
+            ) : undefined
+          }
           emptyState={<EmptyCollection query={query} />}
         />
         {hasLetterIndex && (

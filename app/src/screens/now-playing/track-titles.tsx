@@ -6,6 +6,7 @@ import { joinDetails } from '../../i18n/format-values';
 import { AppText } from '../../ui/app-text';
 import { SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
+import { FavoriteButton } from '../shared/favorite-button';
 import { useItemNavigation } from '../shared/use-item-navigation';
 
 export function TrackTitles({ track }: { track: LibraryItem }) {
@@ -27,6 +28,7 @@ export function TrackTitles({ track }: { track: LibraryItem }) {
           {joinDetails([getItemArtist(t, track), track.albumName])}
         </AppText>
       </Touchable>
+      <FavoriteButton item={track} />
     </View>
   );
 }

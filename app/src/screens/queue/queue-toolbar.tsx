@@ -1,20 +1,33 @@
+import ListPlus from 'lucide-react-native/icons/list-plus';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { getQueueLength, type Queue } from '../../features/playback/queue/queue';
+import { getQueueItems, getQueueLength, type Queue } from '../../features/playback/queue/queue';
+import { MAX_TRACKS_PER_ADD } from '../../features/playlists/playlist-limits';
 import { AppText } from '../../ui/app-text';
 import { Button } from '../../ui/button';
+import { IconButton } from '../../ui/icon-button';
 import { SPACING } from '../../ui/theme';
+import { useAppNavigation } from '../routes';
 import { useActiveServer } from '../shared/services-context';
 
 export function QueueToolbar({ queue }: { queue: Queue }) {
   const { t } = useTranslation();
   const { playback } = useActiveServer();
   const length = getQueueLength(queue);
+  const navigation = useAppNavigation();
+
+  function saveQueue(): void {
+    // One track past the limit is enough for the refusal.
+    const trackRowIds = getQueueItems(queue, 0, MAX_TRACKS_PER_ADD + 1).map((item) => item.trackRowId);
+    navigation.navigate('NewPlaylist', { trackRowIds });
+  }
+
   return (
     <View style={styles.toolbar}>
       <AppText variant="caption" color="secondaryText" style={styles.position}>
         {t('playback.queuePosition', { position: queue.currentIndex + 1, length })}
       </AppText>
+      <IconButton icon={ListPlus} color="accent" label={t('playlists.saveQueue')} onPress={saveQueue} />
       <Button variant="text" label={t('playback.clearQueue')} disabled={length === 1} onPress={playback.clearQueue} />
     </View>
   );

@@ -1,8 +1,8 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { isServerFailure } from '../../features/connectivity/is-server-failure';
 import { useShowToast } from '../../ui/toast';
 import { isAbortError } from '../../utilities/abort-error';
+import { getErrorMessage } from './error-message';
 import { useServices } from './services-context';
 
 /** Returns a function that takes the work started by a press, and tells the user if it fails. */
@@ -14,8 +14,9 @@ export function useRunAction(): (action: Promise<unknown>) => void {
   return useCallback(
     (action) => {
       action.catch((error: unknown) => {
-        if (isServerFailure(error)) {
-          showToast({ message: t('common.serverUnreachable') });
+        const message = getErrorMessage(t, error);
+        if (message !== null) {
+          showToast({ message });
         } else if (!isAbortError(error)) {
           logError(error);
           showToast({ message: t('common.actionFailed') });

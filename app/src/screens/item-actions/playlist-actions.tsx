@@ -1,0 +1,52 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import { useTranslation } from 'react-i18next';
+import type { LibraryItem } from '../../database/library-item';
+import { ListRow } from '../../ui/list-row';
+import { useAppNavigation } from '../routes';
+import { useActiveServer } from '../shared/services-context';
+import { useConfirm } from '../shared/use-confirm';
+import { usePlaylistAccess } from '../shared/use-playlist-access';
+import { useRunAction } from '../shared/use-run-action';
+
+export function PlaylistActions({ playlist: { id, name } }: { playlist: LibraryItem }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { playlists } = useActiveServer();
+  const { canRename, canDelete } = usePlaylistAccess(id);
+  const confirm = useConfirm();
+  const runAction = useRunAction();
+
+  async function deletePlaylist(): Promise<void> {
+    if (
+      await confirm({
+        title: t('playlists.deleteTitle', { name }),
+        message: t('playlists.deleteMessage'),
+        confirmLabel: t('common.delete'),
+      })
+    ) {
+      navigation.goBack();
+      await playlists.deletePlaylist(id);
+    }
+  }
+
+  return (
+    <>
+      {canRename && (
+        <ListRow
+          icon={Pencil}
+          title={t('playlists.rename')}
+          onPress={() => navigation.replace('RenamePlaylist', { playlistId: id, name })}
+        />
+      )}
+      {canDelete && (
+        <ListRow
+          icon={Trash}
+          title={t('playlists.deletePlaylist')}
+          isDestructive
+          onPress={() => runAction(deletePlaylist())}
+        />
+      )}
+    </>
+  );
+}

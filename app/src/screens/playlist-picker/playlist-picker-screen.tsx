@@ -1,0 +1,88 @@
+import { FlashList } from '@shopify/flash-list';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { DialogButton } from '../../adapters/system-ui';
+import type { LibraryItem } from '../../database/library-item';
+import type { ResolveDuplicates } from '../../features/playlists/add-tracks';
+import { closeIfFocused } from '../../ui/close-if-focused';
+import { ListRow } from '../../ui/list-row';
+import { useShowToast } from '../../ui/toast';
+import type { RootScreenProps } from '../routes';
+import { ItemRow } from '../shared/item-row';
+import { useActiveServer, useServices } from '../shared/services-context';
+import { useListItems } from '../shared/use-list-items';
+import { useRunAction } from '../shared/use-run-action';
+
+type DuplicateChoice = Awaited<ReturnType<ResolveDuplicates>>;
+
+export function PlaylistPickerScreen({ navigation, route }: RootScreenProps<'PlaylistPicker'>) {
+  const { t } = useTranslation();
+  const { trackRowIds } = route.params;
+  const { systemUi } = useServices().adapters;
+  const { playlists } = useActiveServer();
+  const insets = useSafeAreaInsets();
+  const runAction = useRunAction();
+  const showToast = useShowToast();
+  const list = useListItems({ type: 'playlist', sort: 'name', isDescending: false, isDownloadedOnly: false });
+  const [busyPlaylistId, setBusyPlaylistId] = useState<string | null>(null);
+
+  async function addTracks({ id, name }: LibraryItem): Promise<void> {
+    const { addedCount } = await playlists.addTracks(
+      id,
+      trackRowIds,
+      async ({ duplicateCount, newCount, canKeepDuplicates }) => {
+        const buttons: DialogButton<DuplicateChoice>[] = [
+          { value: 'cancel', label: t('common.cancel'), style: 'cancel' },
+        ];
+        if (canKeepDuplicates) {
+          buttons.push({ value: 'addAll', label: t('playlists.addAll'), style: 'default' });
+        }
+        if (newCount > 0) {
+          buttons.push({ value: 'skipDuplicates', label: t('playlists.skipDuplicates'), style: 'default' });
+        }
+        const message = t('playlists.duplicates', { count: duplicateCount, name });
+        return (await systemUi.showDialog({ title: t('playlists.duplicatesTitle'), message, buttons })) ?? 'cancel';
+      },
+    );
+    if (addedCount > 0) {
+      showToast({ message: t('playlists.added', { count: addedCount, name }) });
+      closeIfFocused(navigation);
+    }
+  }
+
+  function selectPlaylist(playlist: LibraryItem): void {
+    if (busyPlaylistId === null) {
+      setBusyPlaylistId(playlist.id);
+      runAction(addTracks(playlist).finally(() => setBusyPlaylistId(null)));
+    }
+  }
+
+  return (
+    <FlashList
+      data={list.items}
+      keyExtractor={(playlist) => playlist.id}
+      renderItem={({ item }) => (
+        <ItemRow
+          item={item}
+          onPress={() => selectPlaylist(item)}
+          trailing={item.id === busyPlaylistId && <ActivityIndicator />}
+        />
+      )}
+      ListHeaderComponent={<NewPlaylistRow onPress={() => navigation.replace('NewPlaylist', { trackRowIds })} />}
+      onStartReached={list.loadPrevious}
+      onEndReached={list.loadNext}
+      contentContainerStyle={{ paddingBottom: insets.bottom }}
+    />
+  );
+}
+
+export function NewPlaylistRow({ onPress }: { onPress: () => void }) {
+  const { t } = useTranslation();
+  return <ListRow icon={Plus} title={t('playlists.newPlaylist')} onPress={onPress} style={styles.newPlaylist} />;
+}
+
+// Aligns the icon and the title with the artwork and the titles of the rows below.
+const styles = StyleSheet.create({ newPlaylist: { paddingLeft: 29, gap: 25 } });
