@@ -12,7 +12,7 @@ function createNodeProject(displayName, testMatch) {
     ...SHARED_OPTIONS,
     transform: { '\\.m?[jt]s$': ['@swc/jest', { jsc: { target: 'es2024' } }] },
     // These packages ship only ES modules.
-    transformIgnorePatterns: ['/node_modules/(?!(kysely|fast-check|pure-rand)/)'],
+    transformIgnorePatterns: ['/node_modules/(?!(@peculiar|asn1js|kysely|fast-check|pure-rand)/)'],
   };
 }
 
@@ -29,6 +29,7 @@ function createPhoneProject(platform) {
       '@shopify/flash-list/jestSetup',
       '<rootDir>/tests/support/jest-phone-setup.js',
     ],
+    setupFilesAfterEnv: [...SHARED_OPTIONS.setupFilesAfterEnv, '<rootDir>/tests/support/jest-screen-setup.ts'],
     // Lucide ships .mjs files.
     transform: { '\\.mjs$': babelTransform },
     transformIgnorePatterns: [

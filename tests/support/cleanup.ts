@@ -12,8 +12,13 @@ export function registerCleanup(callback: () => unknown): void {
 
 /** Runs after each test. A property test also calls it after each of its runs. */
 export async function runCleanups(): Promise<void> {
-  for (const callback of cleanupCallbacks.splice(0).reverse()) {
-    await callback();
+  const callback = cleanupCallbacks.pop();
+  if (callback) {
+    try {
+      await callback();
+    } finally {
+      await runCleanups();
+    }
   }
 }
 

@@ -1,0 +1,72 @@
+import { screen, waitFor, within } from '@testing-library/react-native';
+import { createNumberedLibrary } from '../support/create-numbered-library';
+import { relaunchTestApp, renderTestApp } from '../support/render-test-app';
+import { findControl, performAccessibilityAction, pressControl } from '../support/screen-actions';
+import { startTestServer } from '../support/test-server';
+
+async function openNowPlaying() {
+  const server = await startTestServer({ library: createNumberedLibrary(1, 5) });
+  const app = await renderTestApp({ accounts: [server] });
+  await app.playAlbum('Album 1');
+  await pressControl(/^Now Playing/);
+  return { app, server };
+}
+
+/** Returns the track numbers of the Queue screen's rows. */
+function getQueuedNumbers(): number[] {
+  return screen.getAllByLabelText(/^Track 1\.\d, /).map((row) =>
+    Number(
+      within(row)
+        .getByText(/^Track/)
+        .children.join('')
+        .at(-1),
+    ),
+  );
+}
+
+it('restores shuffle, repeat one and the queue after a kill, without the server', async () => {
+  const { app, server } = await openNowPlaying();
+  await pressControl('Shuffle');
+  await pressControl('Repeat: off');
+  await pressControl('Repeat: all');
+  await pressControl('Queue');
+  const expectedNumbers = await waitFor(getQueuedNumbers);
+  await app.adapters.waitForIdle();
+  await server.stop();
+
+  await relaunchTestApp(app);
+  await pressControl(/^Now Playing/);
+
+  expect(await findControl('Shuffle')).toBeSelected();
+  expect(await findControl('Repeat: one')).toBeOnTheScreen();
+  await pressControl('Queue');
+  expect(await waitFor(getQueuedNumbers)).toEqual(expectedNumbers);
+});
+
+it('moves a queued track', async () => {
+  await openNowPlaying();
+  await pressControl('Queue');
+
+  await performAccessibilityAction(/^Track 1\.3, /, 'Move up');
+
+  await waitFor(() => expect(getQueuedNumbers()).toEqual([1, 3, 2, 4, 5]));
+});
+
+it('undoes the removal of a queued track', async () => {
+  await openNowPlaying();
+  await pressControl('Queue');
+  await performAccessibilityAction(/^Track 1\.2, /, 'Remove');
+  await waitFor(() => expect(getQueuedNumbers()).toEqual([1, 3, 4, 5]));
+
+  await pressControl('Undo');
+
+  await waitFor(() => expect(getQueuedNumbers()).toEqual([1, 2, 3, 4, 5]));
+});
+
+it('seeks with a screen reader', async () => {
+  const { app } = await openNowPlaying();
+
+  await performAccessibilityAction('Position', 'increment', 'slider');
+
+  await waitFor(() => expect(app.adapters.audioEngine.positionMs).toBe(10_000));
+});
