@@ -1,0 +1,26 @@
+import { PROGRESSIVE_TRANSCODES } from '../../media-server/transcode-parameters';
+import { isServerFailure } from '../connectivity/is-server-failure';
+import { fetchMediaFile } from './download-files';
+import type { TranscodeType } from './download-format';
+import { assertFullDuration, resetTrackFile, type TrackTransfer } from './track-transfer';
+
+/** Downloads a new transcode of the track from its start, and verifies it. */
+export async function fetchTranscode(transfer: TrackTransfer, type: TranscodeType): Promise<void> {
+  const { adapters, session, track } = transfer;
+  // The server would answer an earlier playSessionId with that session's truncated output.
+  const playSessionId = adapters.generateId();
+  const path = await resetTrackFile(transfer, PROGRESSIVE_TRANSCODES[type].fileExtension);
+  const resource = await session.api.getAudioResource({ track, format: { type }, playSessionId });
+  const onProgress = (receivedBytes: number) => transfer.onProgress({ receivedBytes, totalBytes: null });
+  const request = { ...resource, path, shouldAppend: false, onProgress };
+  try {
+    await fetchMediaFile(transfer, request);
+    await assertFullDuration(transfer, path);
+  } finally {
+    session.api.stopTranscode(playSessionId).catch((error: unknown) => {
+      if (!isServerFailure(error)) {
+        adapters.logError(error);
+      }
+    });
+  }
+}
