@@ -1,0 +1,29 @@
+import { type Generated, Kysely, PostgresDialect } from 'kysely';
+import pg from 'pg';
+import type { PurchaseKey, SubscriptionState } from '../subscription.ts';
+
+const TIMEOUT_MS = 5000;
+
+interface SubscriptionTable extends PurchaseKey, SubscriptionState {
+  id: Generated<string>;
+  /** True once Google has issued another purchase token for the same subscription. */
+  isReplaced: Generated<boolean>;
+  refreshAt: Date;
+  /** Orders the store requests of all replicas. */
+  revision: string;
+}
+
+export interface Schema {
+  subscriptions: SubscriptionTable;
+  installs: { installId: string; subscriptionId: string };
+}
+
+export type Database = Kysely<Schema>;
+
+export function connectDatabase(databaseUrl: string, logError: (error: unknown) => void): Database {
+  const pool = new pg.Pool({ connectionString: databaseUrl, connectionTimeoutMillis: TIMEOUT_MS, keepAlive: true });
+  // Without listeners, a lost connection would end the process. The pool listens only to idle clients.
+  pool.on('error', logError);
+  pool.on('connect', (client) => client.on('error', logError));
+  return new Kysely({ dialect: new PostgresDialect({ pool }) });
+}
