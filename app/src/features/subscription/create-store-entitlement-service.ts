@@ -67,6 +67,8 @@ export async function createStoreEntitlementService({
   async function verifyPurchases(purchases: StorePurchase[]): Promise<void> {
     for (const purchase of purchases) {
       const confirmation = await requestConfirmation(() => backend.verifyReceipt(purchaseStore.name, purchase.receipt));
+      // Moves the timer to the new expiry.
+      refreshScheduler.requestCheck();
       if (confirmation && !purchase.isFinished) {
         // After a failure the purchase stays unfinished, so `recoverPurchases` repeats this.
         await purchase.finishTransaction().catch(adapters.logError);
@@ -117,6 +119,12 @@ export async function createStoreEntitlementService({
   adapters.appStateMonitor.subscribe((appState) => (appState === 'foreground' ? requestChecks() : cache.saveAge()));
   adapters.networkMonitor.subscribe(requestChecks);
   purchaseStore.subscribe(recoveryScheduler.requestCheck);
+  // When access ends, the store account may already hold a newer purchase.
+  entitlementStore.subscribe((entitlement, previousEntitlement) => {
+    if (previousEntitlement.active && !entitlement.active) {
+      recoveryScheduler.requestCheck();
+    }
+  });
   requestChecks();
 
   return {

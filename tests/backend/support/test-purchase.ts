@@ -1,0 +1,54 @@
+import type { StoreName } from '../../../backend/src/subscription.ts';
+import type { ApiClient, ApiResponse } from './api-client';
+import { APPLE_STATUS } from './apple-stand-in';
+import type { StoreStandIns } from './start-store-stand-ins';
+import { NEXT_YEAR_MS, YESTERDAY_MS } from './test-product';
+
+/** A free trial in either store, for the tests that apply to both. */
+export interface TestPurchase {
+  /** The receipt from the time of purchase. */
+  receipt: string;
+  refund: () => void;
+  /** Makes the subscription paid and active until `expiresAtMs`. */
+  renew: (expiresAtMs?: number) => void;
+  /** Captures a notification about the current state, and returns the function that delivers it. */
+  createNotification: () => (backend: ApiClient) => Promise<ApiResponse>;
+}
+
+function createApplePurchase({ apple, authority }: StoreStandIns): TestPurchase {
+  const subscription = apple.createSubscription({ offerDiscountType: 'FREE_TRIAL' });
+  return {
+    receipt: apple.signTransaction(subscription),
+    refund: () => Object.assign(subscription, { status: APPLE_STATUS.revoked, revocationDate: YESTERDAY_MS }),
+    renew: (expiresDate = NEXT_YEAR_MS) =>
+      Object.assign(subscription, {
+        status: APPLE_STATUS.active,
+        expiresDate,
+        revocationDate: undefined,
+        offerDiscountType: undefined,
+      }),
+    createNotification() {
+      const notificationType = subscription.revocationDate ? 'REFUND' : 'DID_RENEW';
+      const signedPayload = authority.signPayload(apple.createNotification(notificationType, subscription));
+      return (backend) => backend.postAppleNotification(signedPayload);
+    },
+  };
+}
+
+function createGooglePurchase({ google }: StoreStandIns): TestPurchase {
+  const subscription = google.createSubscription({ isTrial: true });
+  return {
+    receipt: subscription.token,
+    refund: () => Object.assign(subscription, { state: 'EXPIRED', expiryMs: YESTERDAY_MS }),
+    renew: (expiryMs = NEXT_YEAR_MS) => Object.assign(subscription, { state: 'ACTIVE', expiryMs, isTrial: false }),
+    createNotification() {
+      const eventName = subscription.state === 'EXPIRED' ? 'voidedPurchaseNotification' : 'subscriptionNotification';
+      const push = google.createPush(subscription, eventName);
+      return (backend) => backend.postGoogleNotification(google.signPushToken(), push);
+    },
+  };
+}
+
+export function createTestPurchase(stores: StoreStandIns, store: StoreName): TestPurchase {
+  return store === 'apple' ? createApplePurchase(stores) : createGooglePurchase(stores);
+}
