@@ -8,6 +8,7 @@ import type {
   SessionControls,
 } from '../../app/src/adapters/audio-engine';
 import { createEventEmitter } from '../../app/src/utilities/event-emitter';
+import { readAudioDurationMs } from './read-audio-duration';
 
 const PROGRESS_INTERVAL_MS = 500;
 const BUFFER_AHEAD_MS = 30_000;
@@ -127,7 +128,7 @@ export function createFakeAudioEngine(): FakeAudioEngine {
     setSessionControls: (sessionControls) => applyChanges({ sessionControls }),
     setRemotePlaybackState: (remotePlaybackState) => applyChanges({ remotePlaybackState }),
     getSupportedCodecs: () => Promise.resolve(engine.supportedCodecs),
-    getFileDurationMs: () => Promise.reject(new Error('Assign getFileDurationMs: the fake engine decodes no files')),
+    getFileDurationMs: (fileUrl) => Promise.resolve(readAudioDurationMs(fileUrl)),
 
     getPlayingTitle: () => (engine.state === 'ready' && engine.playWhenReady ? requireTrack().metadata.title : null),
     advancePosition(durationMs) {

@@ -56,6 +56,7 @@ export async function fetchMediaFile(
   // The phone's transfer library does not report a failed write.
   const minSizeBytes = Math.max(Number(result.getHeader('Content-Length')), 1);
   if (sizeBytes < minSizeBytes) {
+    await deleteFile(adapters.fileStore, request.path);
     throw new DownloadError('incomplete', `${request.path} has sizeBytes ${sizeBytes}, expected ${minSizeBytes}`);
   }
   return { ...result, sizeBytes };

@@ -88,7 +88,7 @@ export function createDownloadService(options: DownloadServiceOptions): Download
     if (paths.length > 0) {
       await queue.stopTransfers(trackIds);
     }
-    for (const path of paths.filter((releasedPath) => releasedPath !== '')) {
+    for (const path of paths) {
       await deleteFile(adapters.fileStore, path);
     }
   }

@@ -1,5 +1,6 @@
 import { PROGRESSIVE_TRANSCODES } from '../../media-server/transcode-parameters';
 import { isServerFailure } from '../connectivity/is-server-failure';
+import { DownloadError } from './download-error';
 import { fetchMediaFile } from './download-files';
 import type { TranscodeType } from './download-format';
 import { assertFullDuration, resetTrackFile, type TrackTransfer } from './track-transfer';
@@ -14,7 +15,15 @@ export async function fetchTranscode(transfer: TrackTransfer, type: TranscodeTyp
   const onProgress = (receivedBytes: number) => transfer.onProgress({ receivedBytes, totalBytes: null });
   const request = { ...resource, path, shouldAppend: false, onProgress };
   try {
-    await fetchMediaFile(transfer, request);
+    const { sizeBytes } = await fetchMediaFile(transfer, request);
+    if (type === 'progressiveFlac') {
+      // Jellyfin sends the header before FFmpeg has written the sample count, which gives the duration and allows
+      // seeking. A second request of the same session returns the finished file.
+      const finishedFile = await fetchMediaFile(transfer, request);
+      if (finishedFile.sizeBytes !== sizeBytes) {
+        throw new DownloadError('incomplete', `${path} has sizeBytes ${finishedFile.sizeBytes}, expected ${sizeBytes}`);
+      }
+    }
     await assertFullDuration(transfer, path);
   } finally {
     session.api.stopTranscode(playSessionId).catch((error: unknown) => {
