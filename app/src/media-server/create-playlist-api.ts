@@ -7,7 +7,7 @@ import type { PlaylistApi } from './media-server-api';
 import { InvalidResponseError } from './media-server-errors';
 import { parsePlaylistEntry } from './parse-item';
 import { parseItemList } from './parse-item-list';
-import { PlaylistDetailSchema } from './playlist-schemas';
+import { PlaylistDetailSchema, PlaylistItemIdsSchema } from './playlist-schemas';
 import type { PlaylistEntry } from './server-item';
 import type { GetCallContext } from './server-kind-api';
 
@@ -46,6 +46,12 @@ export function createPlaylistApi(getCallContext: GetCallContext, clock: Clock):
         startIndex += page.receivedCount;
       }
       return { entries: pages.flat(), totalCount };
+    },
+
+    async fetchPlaylistItemIds(playlistId) {
+      const { sendRequest } = await getCallContext();
+      const { body } = await sendRequest({ path: encodePath`/Playlists/${playlistId}` });
+      return parseResponseBody(PlaylistItemIdsSchema, body).ItemIds;
     },
 
     async fetchPlaylistPermissions(playlistId, options) {

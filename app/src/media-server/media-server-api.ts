@@ -139,6 +139,8 @@ export interface PlaylistCapabilities {
 export interface PlaylistApi {
   getPlaylistCapabilities: () => Promise<PlaylistCapabilities>;
   fetchPlaylistEntries: (playlistId: string, options?: RequestOptions) => Promise<PlaylistEntryList>;
+  /** Returns the item id of every entry, also of those that this user cannot see. Only where `doCopiesShareEntryId`. */
+  fetchPlaylistItemIds: (playlistId: string) => Promise<string[]>;
   fetchPlaylistPermissions: (playlistId: string, options?: RequestOptions) => Promise<PlaylistPermissions>;
   /** Creates an empty, private playlist and returns its id. */
   createPlaylist: (name: string) => Promise<string>;
@@ -150,7 +152,7 @@ export interface PlaylistApi {
   /** `targetIndex` is the entry's `serverIndex` after the move. */
   movePlaylistEntry: (playlistId: string, entryId: string, targetIndex: number) => Promise<void>;
   /**
-   * Only on Jellyfin. It clears and then adds, not atomically, and loses entries that this user cannot see. Wait 2 s
+   * Only on Jellyfin. It clears and then adds, not atomically, so derive `itemIds` from `fetchPlaylistItemIds`. Wait 2 s
    * after a create: the first refresh can restore the old entries, even after the new ones have been read back.
    */
   replacePlaylistItems: (playlistId: string, itemIds: string[]) => Promise<void>;

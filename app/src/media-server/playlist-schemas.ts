@@ -11,4 +11,6 @@ export const PlaylistDetailSchema = v.looseObject({
   CanEditItems: v.nullish(v.boolean()),
 });
 
+export const PlaylistItemIdsSchema = v.object({ ItemIds: v.array(v.string()) });
+
 export const PlaylistUserSchema = v.object({ CanEdit: v.boolean() });

@@ -99,6 +99,7 @@ export function createPlaylistRoutes(state: FakeServerState): Routes {
       scheduleFirstRefresh(playlist.id);
       return { json: { Id: playlist.id } };
     },
+    'GET /Playlists/:itemId': (request) => ({ json: { ItemIds: authorizePlaylist(request).playlist.itemIds } }),
     'POST /Playlists/:itemId': createEditHandler((request, playlist) => {
       const { Name = playlist.name, Ids = playlist.itemIds } = getJsonBody<PlaylistBody>(request);
       if (Ids !== playlist.itemIds) {

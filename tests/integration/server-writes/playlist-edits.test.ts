@@ -21,7 +21,7 @@ describe.each(ALL_VERSIONS)('playlist entries on $kind $version', (serverVersion
     for (const [fromIndex, name] of [...'abcd'].entries()) {
       for (const toIndex of [0, 1, 2, 3]) {
         test.setServerOrder('abcd');
-        await test.moveEntry('abcd', fromIndex, toIndex);
+        await test.completeEdit(test.moveEntry('abcd', fromIndex, toIndex));
 
         expect(test.getServerOrder()).toBe([...'abcd'].toSpliced(fromIndex, 1).toSpliced(toIndex, 0, name).join(''));
       }
@@ -32,7 +32,9 @@ describe.each(ALL_VERSIONS)('playlist entries on $kind $version', (serverVersion
     const test = await startPlaylistTest(serverVersion, 'abc');
 
     await test.playlists.addTracks(test.playlistId, test.getRowIds(['e', 'd']), rejectPrompt);
-    await Promise.all([test.removeEntry('abced', 1), test.moveEntry('aced', 3, 0), test.removeEntry('dace', 2)]);
+    await test.completeEdit(
+      Promise.all([test.removeEntry('abced', 1), test.moveEntry('aced', 3, 0), test.removeEntry('dace', 2)]),
+    );
 
     expect([test.getServerOrder(), await test.queryStoredOrder()]).toEqual(['dae', 'dae']);
   });
@@ -117,6 +119,31 @@ describe.each(CURRENT_VERSIONS)('playlist edits on $kind', (serverVersion) => {
     await test.moveEntry('abcad', 3, 2);
 
     expect(test.getServerOrder()).toBe('abacd');
+  });
+
+  it('keeps videos and hidden entries when a copy is removed', async () => {
+    const test = await startPlaylistTest(serverVersion, 'aba');
+    const { state } = test.server;
+    const hiddenAlbum = state.addAlbum({ name: 'Hidden', libraryName: 'Private', tracks: [{ name: 'H' }] });
+    state.user.forbiddenLibraryIds = [hiddenAlbum.libraryId ?? ''];
+    const otherIds = [state.getItemByName('track', 'H').id, state.addVideo('V').id];
+    state.updatePlaylist(test.playlistId, { itemIds: [...otherIds, ...test.getTrackIds('aba')] });
+
+    await test.removeEntry('aba', 2);
+
+    expect([test.getServerOrder(), await test.queryStoredOrder()]).toEqual(['HVab', 'ab']);
+  });
+
+  it('moves an entry past a video', async () => {
+    const test = await startPlaylistTest(serverVersion, 'abca');
+    const { state } = test.server;
+    state.updatePlaylist(test.playlistId, {
+      itemIds: test.getTrackIds('abca').toSpliced(1, 0, state.addVideo('V').id),
+    });
+
+    await test.moveEntry('abca', 0, 1);
+
+    expect(test.getServerOrder()).toBe('Vbaca');
   });
 
   it('keeps what another client added', async () => {

@@ -73,15 +73,12 @@ describe.each(CURRENT_VERSIONS)('playlist failures on $kind', (serverVersion) =>
   });
 
   it('deletes a new playlist whose tracks are refused', async () => {
-    const { adapters, server, playlists, getRowIds } = await startPlaylistTest(serverVersion, '');
+    const { completeEdit, server, playlists, getRowIds } = await startPlaylistTest(serverVersion, '');
     server.overrideRoute('POST /Playlists/:itemId/Items', () => ({ status: 500 }));
 
-    const results = await Promise.allSettled([
-      playlists.createPlaylist('New', getRowIds(['a'])),
-      adapters.clock.advanceTime(2000),
-    ]);
+    const creation = completeEdit(playlists.createPlaylist('New', getRowIds(['a'])));
 
-    expect(results[0]).toMatchObject({ reason: { reason: 'serverError' } });
+    await expect(creation).rejects.toMatchObject({ reason: 'serverError' });
     expect(server.state.getPlaylists()).toMatchObject([{ name: 'Mix' }]);
   });
 

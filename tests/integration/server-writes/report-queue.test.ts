@@ -1,4 +1,13 @@
+import { openAppDatabase } from '../../../app/src/database/app-database';
+import { createFavoriteService } from '../../../app/src/features/favorites/favorite-service';
+import { createReportQueue } from '../../../app/src/features/reporting/report-queue';
+import { createServerRegistry } from '../../../app/src/features/servers/server-registry';
 import type { Fault } from '../../../dev/fake-media-server/http/faults';
+import { authenticationApi } from '../../support/api-session';
+import { createNumberedLibrary } from '../../support/create-numbered-library';
+import { createTestAdapters } from '../../support/create-test-adapters';
+import { syncSession } from '../../support/create-test-session';
+import { addTestServer, startTestServer } from '../../support/test-server';
 import { isFavoriteWrite, relaunchApp, startWriteTest, type WriteTest } from './start-write-test';
 
 const SERVER_ERROR: Fault = { type: 'status', status: 500, matches: isFavoriteWrite };
@@ -92,4 +101,25 @@ it('sends nothing once its session is disposed', async () => {
   await test.adapters.clock.advanceTime(DAY_MS);
 
   expect(getAttemptCount(test)).toBe(1);
+});
+
+it('sends a report only to its own server, although another has the same item ids', async () => {
+  const adapters = createTestAdapters();
+  const ownServer = await startTestServer({ kind: 'emby', library: createNumberedLibrary(1, 1) });
+  const otherServer = await startTestServer({ kind: 'emby', library: createNumberedLibrary(1, 1) });
+  const servers = await createServerRegistry({
+    adapters,
+    authenticationApi,
+    appDatabase: await openAppDatabase(adapters.openDatabase),
+    createSessionServices: (session) => ({ session, reportQueue: createReportQueue({ session, adapters }) }),
+  });
+  const services = servers.getServices(await addTestServer({ adapters, authenticationApi, servers }, ownServer));
+  await addTestServer({ adapters, authenticationApi, servers }, otherServer);
+  await syncSession(adapters, services.session);
+  const trackId = ownServer.state.getItemByName('track', 'Track 1.1').id;
+
+  await createFavoriteService({ ...services, adapters }).setFavorite(trackId, true);
+  await adapters.waitForIdle();
+
+  expect([ownServer, otherServer].map(({ state }) => state.getUserData(trackId).isFavorite)).toEqual([true, false]);
 });

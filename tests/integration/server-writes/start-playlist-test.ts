@@ -89,9 +89,17 @@ export async function startPlaylistTest(serverVersion: ServerVersion, order: str
 export function bindPlaylist(test: WriteTest, playlistId: string) {
   const { state } = test.server;
   const getTrackIds = (order: string) => [...order].map((name) => test.getItem(name).id);
+
+  /** Lets the time pass for which an edit can wait for Jellyfin's refresh. */
+  async function completeEdit(edit: Promise<unknown>): Promise<void> {
+    await Promise.allSettled([edit, test.adapters.clock.advanceTime(2000)]);
+    await edit;
+  }
+
   return {
     ...test,
     playlistId,
+    completeEdit,
     getTrackIds,
     setServerOrder: (order: string) => state.updatePlaylist(playlistId, { itemIds: getTrackIds(order) }),
     getServerOrder: (id = playlistId) =>

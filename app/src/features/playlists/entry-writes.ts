@@ -1,4 +1,5 @@
 import { NetworkError } from '../../adapters/fetch';
+import type { PlaylistCapabilities } from '../../media-server/media-server-api';
 import type { PlaylistEntry } from '../../media-server/server-item';
 import type { ServerSession } from '../servers/server-session';
 import { replaceItemsWithBackup } from './playlist-backups';
@@ -9,6 +10,7 @@ import {
   getCommonPrefixLength,
   type MoveEdit,
   moveElement,
+  type PlaylistEdit,
   type RemoveEdit,
   resolveMove,
 } from './playlist-edit';
@@ -45,33 +47,59 @@ export async function writeAdd({ api }: ServerSession, playlist: ServerPlaylist,
   await addFromIndex(0);
 }
 
+/** Returns whether the server's own remove or move route could give a wrong result. */
+export function isReplaceRequired(
+  { trackIds, allItemIds, totalCount }: ServerPlaylist,
+  edit: PlaylistEdit,
+  { doCopiesShareEntryId, isMoveExact }: PlaylistCapabilities,
+): boolean {
+  switch (edit.type) {
+    case 'remove':
+      return doCopiesShareEntryId && trackIds.filter((id) => id === edit.shownTrackIds[edit.index]).length > 1;
+    case 'move': {
+      const hasCopies = new Set(allItemIds).size < allItemIds.length;
+      const hasHiddenEntries = allItemIds.length > totalCount;
+      return !isMoveExact || hasHiddenEntries || (doCopiesShareEntryId && hasCopies);
+    }
+    default:
+      return false;
+  }
+}
+
 export async function writeRemove(session: ServerSession, playlist: ServerPlaylist, edit: RemoveEdit): Promise<void> {
-  const { doCopiesShareEntryId } = await session.api.getPlaylistCapabilities();
+  const { api } = session;
   const removedIndex = findEntryIndex(playlist.trackIds, edit.shownTrackIds, edit.index);
   if (removedIndex === null) {
     return;
   }
-  const { entryId, track } = getEntry(playlist, removedIndex);
-  const remainingIds = playlist.trackIds.filter((_trackId, index) => index !== removedIndex);
-  if (doCopiesShareEntryId && remainingIds.includes(track.id)) {
-    await replaceItemsWithBackup(session, playlist, remainingIds);
-  } else {
-    await session.api.removePlaylistEntry(playlist.item.id, entryId);
+  if (!isReplaceRequired(playlist, edit, await api.getPlaylistCapabilities())) {
+    return api.removePlaylistEntry(playlist.item.id, getEntry(playlist, removedIndex).entryId);
   }
+  const removedItemIndex = getItemIndex(playlist, removedIndex);
+  const remainingIds = playlist.allItemIds.filter((_itemId, index) => index !== removedItemIndex);
+  await replaceItemsWithBackup(session, playlist, remainingIds);
 }
 
 export async function writeMove(session: ServerSession, playlist: ServerPlaylist, edit: MoveEdit): Promise<void> {
   const { api } = session;
-  const { item, trackIds } = playlist;
-  const { doCopiesShareEntryId, isMoveExact } = await api.getPlaylistCapabilities();
-  const move = resolveMove(trackIds, edit);
-  const hasAmbiguousEntryIds = doCopiesShareEntryId && new Set(trackIds).size < trackIds.length;
-  if (isMoveExact && !hasAmbiguousEntryIds) {
-    const { entryId } = getEntry(playlist, move.fromIndex);
-    await api.movePlaylistEntry(item.id, entryId, getEntry(playlist, move.toIndex).serverIndex);
-  } else {
-    await replaceItemsWithBackup(session, playlist, moveElement(trackIds, move));
+  const { fromIndex, toIndex } = resolveMove(playlist.trackIds, edit);
+  if (!isReplaceRequired(playlist, edit, await api.getPlaylistCapabilities())) {
+    const { entryId } = getEntry(playlist, fromIndex);
+    return api.movePlaylistEntry(playlist.item.id, entryId, getEntry(playlist, toIndex).serverIndex);
   }
+  const move = { fromIndex: getItemIndex(playlist, fromIndex), toIndex: getItemIndex(playlist, toIndex) };
+  await replaceItemsWithBackup(session, playlist, moveElement(playlist.allItemIds, move));
+}
+
+/** Converts an index in `trackIds` to one in `allItemIds`. */
+function getItemIndex({ item, trackIds, allItemIds }: ServerPlaylist, trackIndex: number): number {
+  const visibleIds = new Set(trackIds);
+  const itemIndexes = allItemIds.flatMap((itemId, index) => (visibleIds.has(itemId) ? index : []));
+  const itemIndex = itemIndexes[trackIndex];
+  if (itemIndex === undefined || itemIndexes.map((index) => allItemIds[index]).join() !== trackIds.join()) {
+    throw new PlaylistEditError('changedElsewhere', `playlistId ${item.id} changed while it was being fetched`);
+  }
+  return itemIndex;
 }
 
 function getEntry({ entries }: ServerPlaylist, index: number): PlaylistEntry {

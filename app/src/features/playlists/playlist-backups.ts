@@ -1,30 +1,23 @@
 import type { ServerSession } from '../servers/server-session';
-import { PlaylistEditError } from './playlist-edit-error';
 import type { ServerPlaylist } from './server-playlist';
 
 /**
- * Replaces the playlist's tracks with `trackIds`. Jellyfin clears and then adds, so a backup is stored until the
+ * Replaces the playlist's items with `itemIds`. Jellyfin clears and then adds, so a backup is stored until the
  * playlist is known not to have been left empty.
  */
 export async function replaceItemsWithBackup(
   session: ServerSession,
   playlist: ServerPlaylist,
-  trackIds: string[],
+  itemIds: string[],
 ): Promise<void> {
   const { api, database } = session;
   const playlistId = playlist.item.id;
-  if (playlist.totalCount > playlist.entries.length) {
-    throw new PlaylistEditError(
-      'serverError',
-      `Replacing playlistId ${playlistId} would lose entries that are not audio`,
-    );
-  }
-  const backup = { playlistId, itemIds: JSON.stringify(playlist.trackIds) };
+  const backup = { playlistId, itemIds: JSON.stringify(playlist.allItemIds) };
   await database.runTransaction([], (transaction) =>
     transaction.insertInto('playlistBackups').values(backup).execute(),
   );
   try {
-    await api.replacePlaylistItems(playlistId, trackIds);
+    await api.replacePlaylistItems(playlistId, itemIds);
   } catch (error) {
     await restoreBackup(session, playlistId);
     throw error;

@@ -34,7 +34,10 @@ export function createPlaylistEditor(session: ServerSession, clock: Clock, enque
     try {
       assertOnline(session);
       await restoreBackup(session, playlistId);
-      const original = await fetchPlaylist();
+      let original = await fetchPlaylist();
+      if (original && (await writer.waitForRefresh(original, edit))) {
+        original = await fetchPlaylist();
+      }
       confirmed = original;
       const expected = applyEdit(original, edit);
       if (!original || isSameContent(original, expected)) {

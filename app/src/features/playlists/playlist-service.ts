@@ -19,11 +19,11 @@ export interface PlaylistAccess {
 /**
  * An edit is stored at once, with the topic `playlists`, and resolves when the server has it. Every failure is rolled
  * back and rejects with `PlaylistEditError`. Indexes refer to `shownTrackIds`, the list that the user saw.
+ * On Jellyfin, an edit straight after another can take 2 s or more to resolve.
  */
 export interface PlaylistService {
   /** Creates a private playlist and returns its id. The playlist is stored as soon as the server has assigned that. */
   createPlaylist: (name: string, trackRowIds: readonly number[]) => Promise<string>;
-  /** On Jellyfin, a rename or a delete straight after another edit takes 2 s or more to resolve. */
   renamePlaylist: (playlistId: string, name: string) => Promise<void>;
   deletePlaylist: (playlistId: string) => Promise<void>;
   /** Calls `resolveDuplicates` only if the playlist already has some of the tracks. */

@@ -1,12 +1,12 @@
 import { type Clock, waitForDelay } from '../../adapters/clock';
 import type { ServerSession } from '../servers/server-session';
-import { writeAdd, writeMove, writeRemove } from './entry-writes';
+import { isReplaceRequired, writeAdd, writeMove, writeRemove } from './entry-writes';
 import type { PlaylistEdit } from './playlist-edit';
 import { createServerPlaylist, type ServerPlaylist } from './server-playlist';
 
 /**
  * Jellyfin refreshes a playlist in the background after a create or a change of its entries, and no route reports the
- * end. The refresh reverts a rename, and rewrites a deleted playlist's file, which the next scan then restores.
+ * end. The refresh can revert a rename or a replace, and can make the next scan restore a deleted playlist.
  */
 const REFRESH_DURATION_MS = 2000;
 const MAX_RENAME_COUNT = 4;
@@ -14,6 +14,8 @@ const MAX_RENAME_COUNT = 4;
 /** Sends playlist edits as the requests that give the right result on the server's version. */
 export interface PlaylistWriter {
   createPlaylist: (name: string) => Promise<string>;
+  /** Waits for the end of a refresh that could undo `edit` unnoticed. Returns whether it had to. */
+  waitForRefresh: (playlist: ServerPlaylist, edit: PlaylistEdit) => Promise<boolean>;
   /** `playlist` must have just been fetched, because its entry ids expire. */
   writeEdit: (playlist: ServerPlaylist, edit: PlaylistEdit) => Promise<void>;
 }
@@ -48,16 +50,20 @@ export function createPlaylistWriter(session: ServerSession, clock: Clock): Play
     }
   }
 
-  async function writeDelete(playlistId: string): Promise<void> {
-    await waitForDelay(clock, getRemainingRefreshMs(playlistId), signal);
-    await api.deletePlaylist({ id: playlistId, type: 'playlist' });
-  }
-
   return {
     async createPlaylist(name) {
       const playlistId = await createServerPlaylist(api, name);
       recordRefresh(playlistId);
       return playlistId;
+    },
+    async waitForRefresh(playlist, edit) {
+      const isAffected =
+        edit.type === 'delete' || isReplaceRequired(playlist, edit, await api.getPlaylistCapabilities());
+      const delayMs = isAffected ? getRemainingRefreshMs(playlist.item.id) : 0;
+      if (delayMs > 0) {
+        await waitForDelay(clock, delayMs, signal);
+      }
+      return delayMs > 0;
     },
     writeEdit(playlist, edit) {
       const handleEntriesWritten = () => recordRefresh(playlist.item.id);
@@ -65,7 +71,7 @@ export function createPlaylistWriter(session: ServerSession, clock: Clock): Play
         case 'rename':
           return writeRename(playlist, edit.name);
         case 'delete':
-          return writeDelete(playlist.item.id);
+          return api.deletePlaylist({ id: playlist.item.id, type: 'playlist' });
         case 'add':
           return writeAdd(session, playlist, edit).finally(handleEntriesWritten);
         case 'remove':

@@ -10,6 +10,8 @@ const NEWEST_PLAYLIST_COUNT = 20;
 
 export interface ServerPlaylist extends PlaylistContent, PlaylistEntryList {
   item: ServerItem;
+  /** On a server where an edit can need a replace, it includes videos and the entries hidden from this user. */
+  allItemIds: string[];
   requestedAtMs: number;
 }
 
@@ -24,7 +26,11 @@ export async function fetchServerPlaylist(
   if (!item) {
     return null;
   }
-  const { entries, totalCount } = await api.fetchPlaylistEntries(playlistId);
+  const { doCopiesShareEntryId } = await api.getPlaylistCapabilities();
+  const [{ entries, totalCount }, allItemIds] = await Promise.all([
+    api.fetchPlaylistEntries(playlistId),
+    doCopiesShareEntryId ? api.fetchPlaylistItemIds(playlistId) : null,
+  ]);
   const trackIds = entries.map((entry) => entry.track.id);
   const storedTracks = await database.reader
     .selectFrom('items')
@@ -34,7 +40,7 @@ export async function fetchServerPlaylist(
   const storedIds = new Set(storedTracks.map((track) => track.id));
   const newTracks = entries.map((entry) => entry.track).filter((track) => !storedIds.has(track.id));
   await storeItems(database, { items: newTracks, requestedAtMs });
-  return { item, name: item.name, trackIds, entries, totalCount, requestedAtMs };
+  return { item, name: item.name, trackIds, allItemIds: allItemIds ?? trackIds, entries, totalCount, requestedAtMs };
 }
 
 /** Returns the new playlist's id, also when only the response was lost, so that the user does not create a second. */
