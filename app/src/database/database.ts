@@ -37,13 +37,18 @@ export async function connectDatabase<Schema>(
 
   async function openConnection(pragmas: string[]): Promise<Kysely<Schema>> {
     const connection = new Kysely<Schema>({ dialect: createSqliteDialect(await openDatabase(name)) });
-    for (const pragma of ['busy_timeout = 5000', 'cache_size = -16000', ...pragmas]) {
+    for (const pragma of ['busy_timeout = 5000', 'cache_size = -16000', 'temp_store = memory', ...pragmas]) {
       await sql.raw(`pragma ${pragma}`).execute(connection);
     }
     return connection;
   }
 
-  const writer = await openConnection(['journal_mode = wal', 'synchronous = normal', 'foreign_keys = on']);
+  const writer = await openConnection([
+    'journal_mode = wal',
+    'synchronous = normal',
+    'wal_autocheckpoint = 8000',
+    'foreign_keys = on',
+  ]);
   await runMigrations(writer, migrations);
   const reader = await openConnection(['query_only = on']);
 

@@ -4,7 +4,7 @@ import { type ItemRow, toItemRow } from './item-row';
 import type { ServerSchema } from './server-database';
 
 /** The number of items whose conversion keeps one JavaScript task well under 50 ms. */
-export const UPSERT_BATCH_SIZE = 100;
+export const UPSERT_BATCH_SIZE = 250;
 
 /**
  * Inserts or updates `items`, and clears their `removedAtMs`. Returns their row ids, keyed by item id.
