@@ -1,4 +1,5 @@
 import type { Adapters } from './adapters/adapters';
+import { createDownloadService, type DownloadService } from './features/downloads/download-service';
 import { createFavoriteService, type FavoriteService } from './features/favorites/favorite-service';
 import { createLibraryService, type LibraryService } from './features/library/library-service';
 import { createPlaybackService, type PlaybackServiceOptions } from './features/playback/create-playback-service';
@@ -17,6 +18,7 @@ export interface SessionServices {
 
 /** What runs only for the active server. */
 export interface ActiveServer extends SessionServices {
+  downloads: DownloadService;
   favorites: FavoriteService;
   library: LibraryService;
   playback: PlaybackService;
@@ -44,10 +46,12 @@ export async function createActiveServer(
   const reporter = startPlaybackReporting({ session, adapters, reportQueue, playback });
   const favorites = createFavoriteService({ session, adapters, reportQueue });
   const playlists = createPlaylistService({ session, adapters, sync });
+  const downloads = createDownloadService({ ...app, session, library, sync });
   playback.favoritePresses.subscribe((track) => void favorites.toggleFavorite(track.id).catch(adapters.logError));
 
   return {
     ...sessionServices,
+    downloads,
     favorites,
     library,
     playback,
@@ -55,7 +59,7 @@ export async function createActiveServer(
     sync,
     async dispose() {
       await playback.dispose();
-      await Promise.all([reporter.dispose(), playlists.dispose(), sync.dispose()]);
+      await Promise.all([reporter.dispose(), downloads.dispose(), playlists.dispose(), sync.dispose()]);
     },
   };
 }

@@ -146,6 +146,21 @@ it('resumes the last queue from a play button', async () => {
   expect(await waitForEngineTitles(app)).toEqual(['Track 2.1', 'Track 2.2']);
 });
 
+it('lists and plays only downloads when the server is unreachable', async () => {
+  const { server, startApp } = await launchFromCar(LIBRARY, async ({ findItem, getActiveServer }) => {
+    await getActiveServer().downloads.downloadItem(await findItem('album', 'Album 2'));
+    await waitUntil(async () => (await findItem('album', 'Album 2')).downloadState === 'done');
+  });
+  await server.stop();
+  const app = await startApp();
+  await waitUntil(app.getActiveServer().library.isDownloadedOnly);
+
+  await selectRow(app, ['Downloads', 'Album 2'], 1);
+
+  expect(await browseTitles(app, ['Albums'])).toEqual(['Shuffle', 'Album 2']);
+  expect(await waitForEngineTitles(app)).toEqual(['Track 2.1', 'Track 2.2']);
+});
+
 it('shows a message when there is no server', async () => {
   expect(await browsePath(await launchTestApp(), ['Home'])).toMatchObject([
     { kind: 'message', title: 'No server is connected.' },

@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import path from 'node:path';
-import { setImmediate as waitForImmediate } from 'node:timers/promises';
 import type { Adapters } from '../../app/src/adapters/adapters';
 import type { AppState } from '../../app/src/adapters/app-state-monitor';
 import type { CredentialStore } from '../../app/src/adapters/credential-store';
@@ -99,8 +98,6 @@ export function createTestAdapters(options: TestAdapterOptions = {}) {
   /** Ends the app as the system does: nothing is disposed, and no timer, request or statement completes. */
   async function killProcess(): Promise<void> {
     testProcess.kill();
-    clock.cancelTimers();
-    await waitForImmediate();
     clock.cancelTimers();
     await testProcess.waitForIdle();
   }

@@ -6,7 +6,7 @@ export interface TestClock extends Clock {
   advanceTime: (durationMs: number) => Promise<void>;
   /** Changes the wall clock alone, as the user can. */
   shiftWallClock: (offsetMs: number) => void;
-  /** Cancels every timer, as the end of the process does. */
+  /** Cancels every timer, later ones too, as the end of the process does. */
   cancelTimers: () => void;
 }
 
@@ -31,6 +31,7 @@ export function createTestClock({
   const startedAtMs = Date.now();
   let wallClockOriginMs = startedAtMs;
   let skippedMs = 0;
+  let isCancelled = false;
 
   function getMonotonicMs(): number {
     return skippedMs + (isFrozen ? 0 : Date.now() - startedAtMs);
@@ -67,8 +68,10 @@ export function createTestClock({
     getNowMs: () => Math.floor(wallClockOriginMs + getMonotonicMs()),
     setTimer(callback, delayMs) {
       const timer = { dueMs: getMonotonicMs() + delayMs, callback };
-      timers.add(timer);
-      scheduleTimer(timer);
+      if (!isCancelled) {
+        timers.add(timer);
+        scheduleTimer(timer);
+      }
       return () => cancelTimer(timer);
     },
     async advanceTime(durationMs) {
@@ -85,6 +88,9 @@ export function createTestClock({
     shiftWallClock(offsetMs) {
       wallClockOriginMs += offsetMs;
     },
-    cancelTimers: () => timers.forEach(cancelTimer),
+    cancelTimers() {
+      isCancelled = true;
+      timers.forEach(cancelTimer);
+    },
   };
 }

@@ -1,6 +1,8 @@
 import { carMessages } from './messages/car-messages';
 import { commonMessages } from './messages/common-messages';
 import { connectionErrorMessages } from './messages/connection-error-messages';
+import { downloadNotificationMessages } from './messages/download-notification-messages';
+import { downloadsMessages } from './messages/downloads-messages';
 import { libraryMessages } from './messages/library-messages';
 import { mediaSessionMessages } from './messages/media-session-messages';
 import { playbackMessages } from './messages/playback-messages';
@@ -14,6 +16,8 @@ export const MESSAGES = {
   car: carMessages,
   common: commonMessages,
   connectionError: connectionErrorMessages,
+  downloadNotification: downloadNotificationMessages,
+  downloads: downloadsMessages,
   library: libraryMessages,
   mediaSession: mediaSessionMessages,
   playback: playbackMessages,

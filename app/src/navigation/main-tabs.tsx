@@ -1,5 +1,6 @@
 import { BottomTabBar, type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { LucideIcon } from 'lucide-react-native';
+import CircleArrowDown from 'lucide-react-native/icons/circle-arrow-down';
 import House from 'lucide-react-native/icons/house';
 import LibraryBig from 'lucide-react-native/icons/library-big';
 import Search from 'lucide-react-native/icons/search';
@@ -7,6 +8,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { DownloadsScreen } from '../screens/downloads/downloads-screen';
 import { CustomizeHomeButton, HomeScreen } from '../screens/home/home-screen';
 import { CollectionViewButtons } from '../screens/library/collection-toolbar';
 import { LibraryScreen } from '../screens/library/library-screen';
@@ -37,6 +39,12 @@ const TABS: ({ name: TabName; icon: LucideIcon } & TabStackProps)[] = [
     rootOptions: { headerRight: () => <CollectionViewButtons /> },
   },
   { name: 'search', icon: Search, rootScreen: SearchScreen },
+  {
+    name: 'downloads',
+    icon: CircleArrowDown,
+    rootScreen: DownloadsScreen,
+    rootOptions: { headerLargeTitleEnabled: true },
+  },
   { name: 'settings', icon: Settings, rootScreen: SettingsScreen, rootOptions: { headerLargeTitleEnabled: true } },
 ];
 

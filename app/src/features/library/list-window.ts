@@ -1,16 +1,21 @@
 import type { LibraryItem } from '../../database/library-item';
 import type { ServerConnection } from '../../database/server-database';
-import { getLetterCursor, type ListQuery, type PageRequest, queryListPage } from './list-queries';
+import { getLetterCursor, type ListQuery, PAGE_SIZE, type PageRequest, queryListPage } from './list-queries';
 
 /** The pages that a screen keeps. It bounds a list's memory, and the work of querying it again after a write. */
 export const MAX_PAGE_COUNT = 5;
 
-export interface WindowPage<Position> {
-  items: LibraryItem[];
+export interface WindowPage<Position, Item = LibraryItem> {
+  items: Item[];
   /** The index of the first item, counted from where the list was opened. It is negative above that point. */
   offset: number;
   previous: Position | null;
   next: Position | null;
+}
+
+/** Returns a page of a list whose positions are offsets. */
+export function createOffsetPage<Item>(items: Item[], offset: number, hasMore: boolean): WindowPage<number, Item> {
+  return { items, offset, previous: offset > 0 ? offset - PAGE_SIZE : null, next: hasMore ? offset + PAGE_SIZE : null };
 }
 
 /** `offset` is the index of the boundary at `cursor`. */

@@ -45,6 +45,7 @@ export const commonMessages = defineMessages({
     dateAndTime: '{{date, datetime(dateStyle: medium; timeStyle: short)}}',
     showText: 'Show text',
     hideText: 'Hide text',
+    percentage: '{{fraction, number(style: percent)}}',
   },
   es: {
     homeTab: 'Inicio',
@@ -90,6 +91,7 @@ export const commonMessages = defineMessages({
     dateAndTime: '{{date, datetime(dateStyle: medium; timeStyle: short)}}',
     showText: 'Mostrar el texto',
     hideText: 'Ocultar el texto',
+    percentage: '{{fraction, number(style: percent)}}',
   },
   ca: {
     homeTab: 'Inici',
@@ -135,5 +137,6 @@ export const commonMessages = defineMessages({
     dateAndTime: '{{date, datetime(dateStyle: medium; timeStyle: short)}}',
     showText: 'Mostra el text',
     hideText: 'Amaga el text',
+    percentage: '{{fraction, number(style: percent)}}',
   },
 });

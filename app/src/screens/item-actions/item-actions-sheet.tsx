@@ -16,6 +16,7 @@ import { ListRow } from '../../ui/list-row';
 import { Sheet } from '../../ui/sheet';
 import { SPACING } from '../../ui/theme';
 import { useShowToast } from '../../ui/toast';
+import { useDownload, useDownloadActions } from '../downloads/use-download-actions';
 import { type RootScreenProps, useAppNavigation } from '../routes';
 import { Artwork } from '../shared/artwork';
 import { useFavoriteAction } from '../shared/favorite-button';
@@ -58,6 +59,7 @@ function ItemActions({ item }: { item: LibraryItem }) {
   const runTrackAction = useTrackAction();
   const showToast = useShowToast();
   const favoriteAction = useFavoriteAction(item);
+  const downloadActions = useDownloadActions(item, useDownload(item.id));
   const { albumId } = item;
 
   function closeAndRun(action: () => void): void {
@@ -118,6 +120,9 @@ function ItemActions({ item }: { item: LibraryItem }) {
         title={favoriteAction.label}
         onPress={() => closeAndRun(favoriteAction.onPress)}
       />
+      {downloadActions.map(({ icon, label, onPress }) => (
+        <ListRow key={label} icon={icon} title={label} onPress={() => closeAndRun(onPress)} />
+      ))}
       {item.type === 'playlist' && <PlaylistActions playlist={item} />}
     </>
   );

@@ -12,6 +12,7 @@ import { Button } from '../../ui/button';
 import { IconButton } from '../../ui/icon-button';
 import { MAX_CONTENT_WIDTH, SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
+import { DownloadButton } from '../downloads/download-button';
 import { Artwork } from '../shared/artwork';
 import { FavoriteButton } from '../shared/favorite-button';
 import { useActiveServer } from '../shared/services-context';
@@ -62,6 +63,7 @@ export function DetailHeader({ item, details, tracks }: DetailHeaderProps) {
           {details}
         </AppText>
         <FavoriteButton item={item} />
+        <DownloadButton item={item} />
         <IconButton
           icon={Ellipsis}
           color="accent"

@@ -53,7 +53,7 @@ export function MiniPlayer() {
 function MiniProgress() {
   const { positionMs, durationMs } = useStore(useActiveServer().playback.progressStore);
   return (
-    <View style={styles.progress}>
+    <View testID="playback-progress" style={styles.progress}>
       <ProgressBar fraction={durationMs ? positionMs / durationMs : 0} height={2} />
     </View>
   );

@@ -25,7 +25,7 @@ export function SeekBar() {
   }
 
   return (
-    <View>
+    <View testID="playback-progress">
       <Slider
         label={t('playback.position')}
         value={drag?.startMs ?? positionMs}

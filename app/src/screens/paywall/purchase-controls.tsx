@@ -82,14 +82,16 @@ export function PurchaseControls() {
         {t('subscription.renewalTerms')}
       </AppText>
       <View style={styles.links}>
-        {(['terms', 'privacy'] as const).map((page) => (
-          <Button
-            key={page}
-            variant="text"
-            label={t(`subscription.${page}`)}
-            onPress={() => runAction(adapters.systemUi.openUrl(entitlementService.links[`${page}Url`]))}
-          />
-        ))}
+        {(['terms', 'privacy'] as const)
+          .filter((page) => entitlementService.links[`${page}Url`] !== '')
+          .map((page) => (
+            <Button
+              key={page}
+              variant="text"
+              label={t(`subscription.${page}`)}
+              onPress={() => runAction(adapters.systemUi.openUrl(entitlementService.links[`${page}Url`]))}
+            />
+          ))}
       </View>
     </View>
   );

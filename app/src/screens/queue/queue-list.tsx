@@ -4,7 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { queryItemsByRowId } from '../../database/library-item';
+import { getItemArtist } from '../../features/library/item-text';
 import { getQueueItems, getQueueLength } from '../../features/playback/queue/queue';
+import { joinDetails } from '../../i18n/format-values';
 import { Button } from '../../ui/button';
 import { DragList } from '../../ui/drag-list';
 import { EmptyState } from '../../ui/state-view';
@@ -80,7 +82,7 @@ export function QueueList() {
                 item={track}
                 index={index}
                 rowCount={items.length}
-                note={item.source === 'radio' ? t('playback.radio') : undefined}
+                subtitle={joinDetails([item.source === 'radio' && t('playback.radio'), getItemArtist(t, track)])}
                 isCurrent={startIndex + index === queue.currentIndex}
                 isDimmed={isDownloadedOnly && track.downloadState !== 'done'}
                 onPress={() => playback.jumpToItem(item.uid)}

@@ -1,4 +1,5 @@
 import { PAGE_SIZE } from '../../features/library/list-queries';
+import { createOffsetPage } from '../../features/library/list-window';
 import { querySearchResults } from '../../features/search/search-queries';
 import type { BrowseScreenProps } from '../routes';
 import { ItemList } from '../shared/item-list';
@@ -14,12 +15,7 @@ export function SearchResultsScreen({ route }: BrowseScreenProps<'SearchResults'
   const query = { text, isDownloadedOnly: useIsDownloadedOnly() };
   const list = usePagedItems(['searchResults', type, query], 0, async (connection, offset) => {
     const { items, hasMore } = await querySearchResults(connection, query, { type, offset, limit: PAGE_SIZE });
-    return {
-      items,
-      offset,
-      previous: offset > 0 ? offset - PAGE_SIZE : null,
-      next: hasMore ? offset + PAGE_SIZE : null,
-    };
+    return createOffsetPage(items, offset, hasMore);
   });
   const getPressHandler = usePlayFromTrack(list.items);
   return (

@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 import { isServerFailure } from '../../features/connectivity/is-server-failure';
+import { DownloadError } from '../../features/downloads/download-error';
 import { PlaylistEditError } from '../../features/playlists/playlist-edit-error';
 import { MAX_TRACKS_PER_ADD } from '../../features/playlists/playlist-limits';
 
@@ -7,6 +8,9 @@ import { MAX_TRACKS_PER_ADD } from '../../features/playlists/playlist-limits';
 export function getErrorMessage(t: TFunction, error: unknown): string | null {
   if (error instanceof PlaylistEditError) {
     return t(`playlists.${error.reason}Error`, { maxTrackCount: MAX_TRACKS_PER_ADD });
+  }
+  if (error instanceof DownloadError) {
+    return t(`downloads.${error.reason}Reason`);
   }
   return isServerFailure(error) ? t('common.serverUnreachable') : null;
 }

@@ -27,8 +27,11 @@ export interface ItemRowProps {
   /** Defaults to whether `item` is the playing track. */
   isCurrent?: boolean;
   isDimmed?: boolean;
-  /** Precedes the artist in the subtitle. */
-  note?: string;
+  /** Defaults to the artist and the album or year. */
+  subtitle?: string;
+  /** Shown under the subtitle. Screen readers get `hint` instead. */
+  children?: ReactNode;
+  hint?: string;
   /** Replaces the button that opens the action sheet. */
   trailing?: ReactNode;
   screenReaderActions?: ScreenReaderAction[];
@@ -40,7 +43,9 @@ export function ItemRow({
   albumContext,
   isCurrent,
   isDimmed,
-  note,
+  subtitle: customSubtitle,
+  children,
+  hint,
   trailing,
   screenReaderActions = [],
 }: ItemRowProps) {
@@ -52,19 +57,21 @@ export function ItemRow({
     (state) => isCurrent ?? state.currentItem?.trackRowId === item.rowId,
   );
   const showActions = () => showItemActions(item);
-  const subtitle = joinDetails([
-    note,
-    albumContext?.hasPerformer !== false && getItemArtist(t, item),
-    item.type === 'track' && !albumContext && item.albumName,
-    item.type === 'album' && item.year,
-    item.type === 'playlist' && item.durationMs !== null && formatDuration(t, item.durationMs),
-  ]);
+  const subtitle =
+    customSubtitle ??
+    joinDetails([
+      albumContext?.hasPerformer !== false && getItemArtist(t, item),
+      item.type === 'track' && !albumContext && item.albumName,
+      item.type === 'album' && item.year,
+      item.type === 'playlist' && item.durationMs !== null && formatDuration(t, item.durationMs),
+    ]);
 
   return (
     <View style={styles.row}>
       <Touchable
         feedback="highlight"
         aria-label={getItemLabel(t, item, subtitle)}
+        accessibilityHint={hint}
         aria-selected={isHighlighted}
         screenReaderActions={[{ label: t('common.moreActions'), onActivate: showActions }, ...screenReaderActions]}
         onPress={onPress ?? (() => openItem(item))}
@@ -91,6 +98,7 @@ export function ItemRow({
               {subtitle}
             </AppText>
           )}
+          {children}
         </View>
         <ItemMarks item={item} />
         {albumContext && item.durationMs !== null && (

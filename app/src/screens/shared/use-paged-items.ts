@@ -5,8 +5,8 @@ import type { ServerConnection } from '../../database/server-database';
 import { MAX_PAGE_COUNT, type WindowPage } from '../../features/library/list-window';
 import { useActiveServer } from './services-context';
 
-export interface PagedItems {
-  items: LibraryItem[];
+export interface PagedItems<Item = LibraryItem> {
+  items: Item[];
   offset: number;
   status: 'pending' | 'error' | 'success';
   loadPrevious: () => void;
@@ -15,11 +15,11 @@ export interface PagedItems {
 }
 
 /** Keeps a window of pages that slides over a list of any length. */
-export function usePagedItems<Position>(
+export function usePagedItems<Position, Item>(
   key: readonly unknown[],
   firstPosition: Position,
-  queryPage: (connection: ServerConnection, position: Position) => Promise<WindowPage<Position>>,
-): PagedItems {
+  queryPage: (connection: ServerConnection, position: Position) => Promise<WindowPage<Position, Item>>,
+): PagedItems<Item> {
   const { reader } = useActiveServer().session.database;
   const { data, status, isRefetching, hasNextPage, hasPreviousPage, fetchNextPage, fetchPreviousPage, refetch } =
     useInfiniteQuery({

@@ -1,0 +1,74 @@
+import type { LucideIcon } from 'lucide-react-native';
+import CircleArrowDown from 'lucide-react-native/icons/circle-arrow-down';
+import CircleStop from 'lucide-react-native/icons/circle-stop';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import Trash from 'lucide-react-native/icons/trash';
+import { useTranslation } from 'react-i18next';
+import type { LibraryItem } from '../../database/library-item';
+import { type Download, queryDownload } from '../../features/downloads/download-queries';
+import type { LabeledAction } from '../../ui/banner';
+import { useShowToast } from '../../ui/toast';
+import { useActiveServer, useServices } from '../shared/services-context';
+import { useConfirm } from '../shared/use-confirm';
+import { useDatabaseQuery } from '../shared/use-database-query';
+import { useRunAction } from '../shared/use-run-action';
+
+export type DownloadAction = LabeledAction & { icon: LucideIcon };
+
+export function useDownload(itemId: string): Download | null {
+  return useDatabaseQuery(['download', itemId], (connection) => queryDownload(connection, itemId)).data ?? null;
+}
+
+export function isPending(download: Download | null): boolean {
+  return download?.state === 'queued' || download?.state === 'downloading';
+}
+
+/** Returns what can be done with the download of `item`, the main action first. */
+export function useDownloadActions(item: LibraryItem, download: Download | null): DownloadAction[] {
+  const { t } = useTranslation();
+  const { adapters, settings } = useServices();
+  const { downloads } = useActiveServer();
+  const confirm = useConfirm();
+  const runAction = useRunAction();
+  const showToast = useShowToast();
+
+  function createAction(icon: LucideIcon, label: string, run: () => Promise<void>): DownloadAction {
+    return { icon, label, onPress: () => runAction(run()) };
+  }
+
+  async function startDownload(): Promise<void> {
+    await downloads.downloadItem(item);
+    const needsWifi = settings.store.getState().isDownloadWifiOnly && adapters.networkMonitor.getState().isMetered;
+    showToast({ message: t(needsWifi ? 'downloads.addedForWifi' : 'downloads.added') });
+  }
+
+  async function deleteDownload(): Promise<void> {
+    const confirmation = {
+      title: t('downloads.deleteTitle', { name: item.name }),
+      message: t('downloads.deleteMessage'),
+      confirmLabel: t('common.delete'),
+    };
+    if (download?.readyTrackCount === 0 || (await confirm(confirmation))) {
+      await downloads.deleteDownload(item.id);
+    }
+  }
+
+  const retryAction = createAction(RotateCw, t('downloads.retryDownload'), () => downloads.retryDownload(item.id));
+  if (download) {
+    return [
+      ...(download.hasChanged
+        ? [createAction(RefreshCw, t('downloads.updateDownload'), () => downloads.updateDownload(item.id))]
+        : []),
+      ...(download.state === 'failed' ? [retryAction] : []),
+      isPending(download)
+        ? createAction(CircleStop, t('downloads.cancelDownload'), deleteDownload)
+        : createAction(Trash, t('downloads.deleteDownload'), deleteDownload),
+    ];
+  }
+  // A track with a state but no download of its own belongs to a downloaded album or playlist.
+  if (item.downloadState !== null) {
+    return item.downloadState === 'failed' ? [retryAction] : [];
+  }
+  return [createAction(CircleArrowDown, t('downloads.download'), startDownload)];
+}
