@@ -16,7 +16,7 @@ const CONTAINER_CODECS = new Map([
   ['oga', ['opus', 'vorbis']],
 ]);
 
-type TrackEncoding = Pick<LibraryItem, 'codec' | 'container'>;
+export type TrackEncoding = Pick<LibraryItem, 'codec' | 'container'>;
 
 export interface StreamConditions {
   supportedCodecs: readonly AudioCodec[];
@@ -42,8 +42,12 @@ export function listAudioFormats(track: TrackEncoding, conditions: StreamConditi
   if (isSupported) {
     return maxBitrateKbps === null ? [original, hlsAac] : [hlsAac, original];
   }
-  const isLossless = possibleCodecs.every((codec) => LOSSLESS_CODEC.test(codec));
+  const isLossless = isLosslessTrack(track);
   return isLossless && serverKind === 'jellyfin' && maxBitrateKbps === null ? [{ type: 'hlsFlac' }, hlsAac] : [hlsAac];
+}
+
+export function isLosslessTrack(track: TrackEncoding): boolean {
+  return getPossibleCodecs(track).every((codec) => LOSSLESS_CODEC.test(codec));
 }
 
 function getPossibleCodecs({ codec, container }: TrackEncoding): string[] {

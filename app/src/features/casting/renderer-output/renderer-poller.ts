@@ -1,0 +1,95 @@
+import type { ControlStep } from './control-loop';
+import type { QueuedStream } from './next-stream-slot';
+import type { PlayingStream } from './playing-stream';
+import type { RendererCommandContext, RendererCommands } from './renderer-commands';
+import type { TrackRequest } from './requested-state';
+
+/** After a suspension with this much silence, music that resumed by itself would be unexpected. */
+const MAX_SILENCE_MS = 5 * 60_000;
+
+/** Reads the renderer's state and reports it to playback. */
+export interface RendererPoller {
+  getPollStep: () => ControlStep | null;
+}
+
+export function createRendererPoller(context: RendererCommandContext, commands: RendererCommands): RendererPoller {
+  const { renderer, requested, nextSlot, emitEvent } = context;
+
+  function emitProgress({ listenId, track, seekPositionMs }: TrackRequest, estimatedPositionMs: number): void {
+    // A position from before a pending seek would move the seek bar back.
+    if (seekPositionMs === null) {
+      const positionMs = Math.min(estimatedPositionMs, track.durationMs ?? Infinity);
+      emitEvent({ type: 'progress', listenId, positionMs, bufferedPositionMs: 0, durationMs: track.durationMs });
+    }
+  }
+
+  function emitInterruption(playWhenReady: boolean): void {
+    requested.playWhenReady = playWhenReady;
+    emitEvent({ type: 'interruption', playWhenReady });
+  }
+
+  function emitEnd({ listenId, track, playingStream }: TrackRequest, nextListenId: string | null): void {
+    const positionMs = track.durationMs ?? playingStream?.getPositionMs() ?? 0;
+    emitEvent({ type: 'ended', listenId, positionMs, nextListenId });
+  }
+
+  function followHandover(request: TrackRequest, stream: QueuedStream, positionMs: number): void {
+    const { nextTrack } = requested;
+    nextSlot.recordHandover(stream);
+    requested.clearTracks();
+    if (nextTrack?.listenId !== stream.listenId) {
+      // The queue changed too late for the renderer, so playback loads the right track.
+      emitEnd(request, null);
+      return;
+    }
+    const nextRequest = requested.requestTrack(nextTrack, null);
+    emitEnd(request, nextTrack.listenId);
+    commands.acceptStream(nextRequest, stream, positionMs);
+    emitProgress(nextRequest, positionMs);
+  }
+
+  async function pollRenderer(request: TrackRequest, playingStream: PlayingStream): Promise<void> {
+    const status = await renderer.fetchStatus();
+    if (request.signal.aborted) {
+      return;
+    }
+    const result = playingStream.recordStatus(status, nextSlot.listSentStreams());
+    switch (result.type) {
+      case 'progress':
+        emitProgress(request, result.positionMs);
+        // A queue edit unsets the next track and then sets another, so clearing waits for a poll.
+        return nextSlot.clearStaleStream(requested.nextTrack);
+      case 'interruption':
+        emitProgress(request, result.positionMs);
+        return emitInterruption(result.isPlaying);
+      case 'handover':
+        followHandover(request, result.nextStream, result.positionMs);
+        if (status.state !== 'playing') {
+          // During a suspension, the next track was also paused or has also ended.
+          await getPollStep()?.();
+        }
+        return;
+      case 'ended':
+        if (result.silenceMs > MAX_SILENCE_MS) {
+          emitInterruption(false);
+        }
+        requested.clearTracks();
+        return emitEnd(request, null);
+      case 'stalled':
+        // Loading the track again either resumes it or finds the cause.
+        requested.requestTrack(request, request.seekPositionMs ?? playingStream.getPositionMs());
+        return emitEvent({ type: 'state', listenId: request.listenId, state: 'buffering' });
+      case 'takeover':
+        return commands.reportLoss();
+      case 'inconclusive':
+    }
+  }
+
+  function getPollStep(): ControlStep | null {
+    const request = requested.getRequest();
+    const playingStream = request?.playingStream;
+    return playingStream ? () => pollRenderer(request, playingStream) : null;
+  }
+
+  return { getPollStep };
+}
