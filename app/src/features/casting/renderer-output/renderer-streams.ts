@@ -76,10 +76,10 @@ async function assertTrackIsCastable(session: ServerSession, track: LibraryItem)
   }
   const row = await database.reader
     .selectFrom('items')
-    .select('removedAt')
+    .select('removedAtMs')
     .where('rowId', '=', track.rowId)
     .executeTakeFirst();
-  if (!row || row.removedAt !== null) {
+  if (!row || row.removedAtMs !== null) {
     throw await createUnavailableError(session, track, 'trackGone');
   }
 }
