@@ -3,6 +3,7 @@ import { networkInterfaces } from 'node:os';
 import { parseArgs } from 'node:util';
 import { DEVELOPMENT_PORTS } from './development-ports';
 import { startFakeMediaServer } from './fake-media-server/start-fake-media-server';
+import { startFakeRenderer } from './fake-renderer/start-fake-renderer';
 
 function getLanAddress(): string {
   const addresses = Object.values(networkInterfaces()).flatMap((entries) => entries ?? []);
@@ -42,6 +43,8 @@ async function startDevelopment(): Promise<void> {
     const { url, userName, password } = await startFakeMediaServer({ kind, host, port: DEVELOPMENT_PORTS[kind] });
     lines.push(`${`Fake ${kind}`.padEnd(16)} ${url}  user name: ${userName}  password: ${password}`);
   }
+  const renderer = await startFakeRenderer({ port: DEVELOPMENT_PORTS.renderer, reachableHosts: [host, 'localhost'] });
+  lines.push(`Fake renderer    ${renderer.url}  "${renderer.settings.name}" in the preview's Cast Picker (silent)`);
   console.log(`\n${lines.join('\n')}\n`);
 
   startBundler(
