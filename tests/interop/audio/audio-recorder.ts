@@ -2,7 +2,7 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { createTemporaryDirectory } from '../../support/cleanup';
 import { waitUntil } from '../../support/wait-until';
-import { startProgram } from './external-program';
+import { startProgram } from '../external-program';
 import { FRAME_SIZE_BYTES, SAMPLE_RATE_HZ } from './pcm';
 
 export interface AudioRecorder {

@@ -11,7 +11,7 @@ import { nodeStandardFetch } from '../../support/node-fetch';
 import { startTestServer, type TestAccount } from '../../support/test-server';
 import { waitUntil } from '../../support/wait-until';
 import { startAudioRecorder } from './audio-recorder';
-import { runFfmpeg } from './external-program';
+import { runFfmpeg } from '../external-program';
 import { startMpvAudioEngine } from './mpv-audio-engine';
 import { FFMPEG_PCM_ARGS, FRAME_SIZE_BYTES, generatePcm, splitAtGaps, trimSilence } from './pcm';
 

@@ -8,7 +8,7 @@ import { createTestPlayback } from '../../support/create-test-playback';
 import { startTestServer } from '../../support/test-server';
 import { waitUntil } from '../../support/wait-until';
 import { startAudioRecorder } from './audio-recorder';
-import { runFfmpeg } from './external-program';
+import { runFfmpeg } from '../external-program';
 import { startMpvAudioEngine } from './mpv-audio-engine';
 import { FFMPEG_PCM_ARGS, FRAME_SIZE_BYTES, generatePcm, SAMPLE_RATE_HZ, splitAtGaps } from './pcm';
 

@@ -6,7 +6,7 @@ import { createInterface } from 'node:readline';
 import { createEventEmitter, type EventSource } from '../../../app/src/utilities/event-emitter';
 import { createTemporaryDirectory, registerCleanup } from '../../support/cleanup';
 import { waitUntil } from '../../support/wait-until';
-import { startProgram } from './external-program';
+import { startProgram } from '../external-program';
 import { SAMPLE_RATE_HZ } from './pcm';
 
 const MPV_ARGS = [

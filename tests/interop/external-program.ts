@@ -1,11 +1,11 @@
 import { type ChildProcess, spawn, spawnSync } from 'node:child_process';
 import { once } from 'node:events';
-import { registerCleanup } from '../../support/cleanup';
+import { registerCleanup } from '../support/cleanup';
 
 const MAX_OUTPUT_BYTES = 512 * 1024 * 1024;
 
 function createMissingProgramError(program: string, cause: unknown): Error {
-  return new Error(`The audio interop tests need ${program} on PATH`, { cause });
+  return new Error(`The interop tests need ${program} on PATH`, { cause });
 }
 
 /** Starts `program`, which runs until the end of the current test. */
