@@ -33,7 +33,7 @@ function createPhoneProject(platform) {
     // Lucide ships .mjs files.
     transform: { '\\.mjs$': babelTransform },
     transformIgnorePatterns: [
-      '/node_modules/(?!(@?react-native|@?expo|@react-navigation|standard-navigation|@gorhom|@shopify|lucide|kysely))',
+      '/node_modules/(?!(@?react-native|@?expo|@react-navigation|standard-navigation|@shopify|lucide|kysely))',
       '/node_modules/@react-native/babel-preset/',
     ],
   };

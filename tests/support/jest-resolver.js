@@ -1,7 +1,5 @@
 const resolveModule = require('react-native-reanimated/jest/resolver');
 
-// The compiled builds of these packages load every React Native module, including the absent DevMenu.
-const SOURCE_PACKAGES = ['react-native-reorderable-list', '@gorhom/bottom-sheet'];
-
+// This package's compiled build loads every React Native module, including the absent DevMenu.
 module.exports = (request, options) =>
-  resolveModule(SOURCE_PACKAGES.includes(request) ? `${request}/src` : request, options);
+  resolveModule(request === 'react-native-reorderable-list' ? `${request}/src` : request, options);

@@ -1,11 +1,10 @@
-import { DefaultTheme, type Theme, useNavigation } from '@react-navigation/native';
+import { DefaultTheme, type Theme } from '@react-navigation/native';
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
-import X from 'lucide-react-native/icons/x';
-import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-import { IconButton } from '../ui/icon-button';
 import { DARK_PALETTE } from '../ui/palette';
-import { usePalette } from '../ui/theme';
+import { CloseButton } from '../ui/sheet';
+import { RADIUS, usePalette } from '../ui/theme';
 
 export function useNavigationTheme(): Theme {
   const palette = usePalette();
@@ -26,10 +25,15 @@ export function useStackOptions(): NativeStackNavigationOptions {
   };
 }
 
-function CloseButton() {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  return <IconButton icon={X} label={t('common.close')} onPress={() => navigation.goBack()} />;
+export function useSheetOptions(): NativeStackNavigationOptions {
+  return {
+    presentation: 'formSheet',
+    headerShown: false,
+    sheetAllowedDetents: [0.68, 1],
+    sheetCornerRadius: Platform.select({ android: RADIUS.lg }),
+    sheetGrabberVisible: true,
+    contentStyle: { backgroundColor: usePalette().elevated },
+  };
 }
 
 export const MODAL_OPTIONS: NativeStackNavigationOptions = { presentation: 'modal', headerLeft: () => <CloseButton /> };

@@ -1,5 +1,5 @@
 import { NavigationContainer } from '@react-navigation/native';
-import { createNativeStackNavigator, type NativeStackNavigationOptions } from '@react-navigation/native-stack';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useTranslation } from 'react-i18next';
 import { StatusBar } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -23,15 +23,9 @@ import { ActiveServerProvider } from '../screens/shared/active-server-provider';
 import { useServices } from '../screens/shared/services-context';
 import { SubscriptionScreen } from '../screens/subscription/subscription-screen';
 import { MainTabs } from './main-tabs';
-import { MODAL_OPTIONS, useNavigationTheme, useStackOptions } from './navigation-options';
+import { MODAL_OPTIONS, useNavigationTheme, useSheetOptions, useStackOptions } from './navigation-options';
 
 const Stack = createNativeStackNavigator<RootRoutes>();
-
-const OVERLAY_OPTIONS: NativeStackNavigationOptions = {
-  presentation: 'transparentModal',
-  animation: 'fade',
-  headerShown: false,
-};
 
 export function RootNavigator() {
   const activeServer = useStore(useServices().serverSwitcher.store, (state) => state.activeServer);
@@ -50,6 +44,7 @@ function RootStack({ hasActiveServer }: { hasActiveServer: boolean }) {
   const { t } = useTranslation();
   const isEntitled = useStore(useServices().entitlement, (state) => state.active);
   const stackOptions = useStackOptions();
+  const sheetOptions = useSheetOptions();
   const nowPlayingAnimation = useReducedMotion() ? 'fade' : 'slide_from_bottom';
 
   if (!isEntitled) {
@@ -92,8 +87,12 @@ function RootStack({ hasActiveServer }: { hasActiveServer: boolean }) {
               options={{ title: t('playlists.rename') }}
             />
           </Stack.Group>
-          <Stack.Group screenOptions={OVERLAY_OPTIONS}>
-            <Stack.Screen name="NowPlaying" component={NowPlayingScreen} options={{ animation: nowPlayingAnimation }} />
+          <Stack.Screen
+            name="NowPlaying"
+            component={NowPlayingScreen}
+            options={{ presentation: 'transparentModal', animation: nowPlayingAnimation, headerShown: false }}
+          />
+          <Stack.Group screenOptions={sheetOptions}>
             <Stack.Screen name="ItemActions" component={ItemActionsSheet} />
             <Stack.Screen name="LibraryFilter" component={LibraryFilterSheet} />
             <Stack.Screen name="LibrarySort" component={LibrarySortSheet} />

@@ -35,6 +35,26 @@
         touch-action: none !important;
       }
 
+      /* The stand-in for a native sheet, which React Navigation renders as a full page in a browser. */
+      div:has(+ div > div > div > [data-testid='sheet']) {
+        display: flex !important;
+      }
+      div:has(> div > div > [data-testid='sheet']) {
+        background: #00000073 !important;
+      }
+      div:has(> [data-testid='sheet']) {
+        align-items: center;
+        justify-content: flex-end;
+        background: none !important;
+      }
+      #root [data-testid='sheet'] {
+        flex-grow: 0;
+        width: 100%;
+        max-width: 560px;
+        max-height: 86%;
+        border-radius: 20px 20px 0 0;
+      }
+
       /* The stand-in for a system dialog. */
       dialog {
         width: 260px;
@@ -73,5 +93,9 @@
   </head>
   <body>
     <div id="root"></div>
+    <script>
+      // A press outside a sheet closes it, through its first button.
+      addEventListener('click', ({ target }) => target.querySelector(':scope > [data-testid="sheet"] button')?.click());
+    </script>
   </body>
 </html>

@@ -16,12 +16,7 @@ export function ActiveServerProvider({
   const [queryClient] = useState(() => createQueryClient(logError));
 
   useEffect(() => {
-    const unsubscribe = activeServer && invalidateOnChanges(queryClient, activeServer.session.database.changes);
-    return () => {
-      unsubscribe?.();
-      // Unmounting observers start their cache timers after this cleanup.
-      queueMicrotask(() => queryClient.clear());
-    };
+    return activeServer ? invalidateOnChanges(queryClient, activeServer.session.database.changes) : undefined;
   }, [activeServer, queryClient]);
 
   return (
