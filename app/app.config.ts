@@ -79,6 +79,7 @@ const config: ExpoConfig = {
   plugins: [
     './plugins/with-backup-rules',
     './plugins/with-carplay',
+    './plugins/with-disabled-url-cache',
     './plugins/with-network-security-config',
     'expo-iap',
     ['expo-sqlite', { enableFTS: true }],

@@ -1,4 +1,5 @@
-const { CodeGenerator, withAppDelegate, withInfoPlist } = require('expo/config-plugins');
+const { withInfoPlist } = require('expo/config-plugins');
+const withAppDelegateSource = require('./with-app-delegate-source');
 
 const CAR_SCENE = {
   UISceneClassName: 'CPTemplateApplicationScene',
@@ -8,6 +9,7 @@ const CAR_SCENE = {
 
 // Expo starts JavaScript only when a phone window connects. EventChannel.swift posts this notification when the car
 // or a Bluetooth button needs it sooner. In a debug build the development launcher chooses the bundle instead.
+// RCTDevMenuConfiguration.default() returns nil in a release build, and Swift would trap on unwrapping it.
 const HEADLESS_START_SOURCE = `#if !DEBUG
     _ = NotificationCenter.default.addObserver(
       forName: Notification.Name("AudioEngineNeedsJavaScript"), object: nil, queue: .main
@@ -15,7 +17,7 @@ const HEADLESS_START_SOURCE = `#if !DEBUG
       factory.rootViewFactory.initializeReactHost(
         launchOptions: nil,
         bundleConfiguration: factory.bundleConfiguration,
-        devMenuConfiguration: RCTDevMenuConfiguration.default()
+        devMenuConfiguration: RCTDevMenuConfiguration()
       )
     }
 #endif`;
@@ -30,25 +32,10 @@ function withCarScene(config) {
   });
 }
 
-/** @type {import('expo/config-plugins').ConfigPlugin} */
-function withHeadlessStart(config) {
-  return withAppDelegate(config, (modConfig) => {
-    modConfig.modResults.contents = CodeGenerator.mergeContents({
-      src: modConfig.modResults.contents,
-      newSrc: HEADLESS_START_SOURCE,
-      anchor: /reactNativeFactory = factory/,
-      offset: 1,
-      tag: 'with-carplay',
-      comment: '//',
-    }).contents;
-    return modConfig;
-  });
-}
-
 /**
  * Adds the CarPlay scene, and lets it start JavaScript while the phone shows no window.
  * @type {import('expo/config-plugins').ConfigPlugin}
  */
 module.exports = function withCarPlay(config) {
-  return withHeadlessStart(withCarScene(config));
+  return withAppDelegateSource(withCarScene(config), { tag: 'with-carplay', source: HEADLESS_START_SOURCE });
 };

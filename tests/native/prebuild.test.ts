@@ -202,6 +202,16 @@ describe('iOS', () => {
     );
   });
 
+  it('passes a development menu configuration that is not nil in a release build', () => {
+    expect(readProjectFile(`${IOS_DIRECTORY}/AppDelegate.swift`)).toContain(
+      'devMenuConfiguration: RCTDevMenuConfiguration()',
+    );
+  });
+
+  it('gives the shared URL cache no disk capacity', () => {
+    expect(readProjectFile(`${IOS_DIRECTORY}/AppDelegate.swift`)).toMatch(/URLCache\.shared = .*diskCapacity: 0,/);
+  });
+
   it('allows plain HTTP with no narrower key that would override it', () => {
     expect(readPlist('Info.plist').NSAppTransportSecurity).toEqual({ NSAllowsArbitraryLoads: true });
   });
