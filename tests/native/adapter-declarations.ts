@@ -10,6 +10,7 @@ const ADAPTER_FILES = [
   'fetch',
   'ssdp-client',
   'native/create-background-task-runner',
+  'native/create-native-clock',
 ];
 
 const declarations = ADAPTER_FILES.flatMap((name) =>

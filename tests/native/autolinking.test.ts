@@ -11,7 +11,10 @@ it('links the local modules on Android', async () => {
 
   expect(projects.map(({ name, modules }) => [name, modules.map(({ classifier }) => classifier)])).toEqual([
     ['audio-engine', ['expo.modules.audioengine.AudioEngineModule', 'expo.modules.audioengine.CarBridgeModule']],
-    ['background-task', ['expo.modules.backgroundtask.BackgroundTaskModule']],
+    [
+      'background-task',
+      ['expo.modules.backgroundtask.BackgroundTaskModule', 'expo.modules.backgroundtask.BackgroundTimerModule'],
+    ],
     ['ssdp', ['expo.modules.ssdp.SsdpModule']],
   ]);
 });
@@ -22,7 +25,7 @@ it('links the local modules on iOS', async () => {
       modules: [{ class: 'AudioEngineModule' }, { class: 'CarBridgeModule' }],
       appDelegateSubscribers: ['AudioEngineAppDelegateSubscriber'],
     },
-    { modules: [{ class: 'BackgroundTaskModule' }] },
+    { modules: [{ class: 'BackgroundTaskModule' }, { class: 'BackgroundTimerModule' }] },
     { modules: [{ class: 'SsdpModule' }] },
   ]);
 });

@@ -4,6 +4,7 @@ import { findCaptures, type Language, LANGUAGES, readNativeClass, readNativeSour
 const MODULES = [
   { name: 'AudioEngine', interfaceName: 'AudioEngine' },
   { name: 'BackgroundTask', interfaceName: 'BackgroundTaskModule' },
+  { name: 'BackgroundTimer', interfaceName: 'BackgroundTimerModule' },
   { name: 'CarBridge', interfaceName: 'CarBridge' },
   { name: 'Ssdp', interfaceName: 'SsdpClient' },
 ];
@@ -82,10 +83,13 @@ describe.each(LANGUAGES)('%s', (language) => {
     expect(expectedKeys.filter((key) => isSent(key) && !sentKeys.includes(key))).toEqual([]);
   });
 
-  it('sends the properties of SsdpDatagram', () => {
-    const sentKeys = findCaptures(readNativeClass(language, 'SsdpModule'), /"(\w+)"(?: to|:) /g);
+  it.each([
+    ['SsdpDatagram', 'SsdpModule'],
+    ['BackgroundTimerEvent', 'BackgroundTimerModule'],
+  ])('sends the properties of %s', (typeName, className) => {
+    const sentKeys = findCaptures(readNativeClass(language, className), /"(\w+)"(?: to|:) /g);
 
-    expect(sentKeys).toEqual(getPropertyNames('SsdpDatagram').sort());
+    expect(sentKeys).toEqual(getPropertyNames(typeName).sort());
   });
 
   it.each(RECORD_NAMES)('gives the record %s the fields and nullability of its interface', (recordName) => {

@@ -1,5 +1,5 @@
 import { randomUUID } from 'expo-crypto';
-import { AppRegistry, Platform } from 'react-native';
+import { Platform } from 'react-native';
 import type { Adapters } from '../adapters';
 import type { BackgroundTaskRunner, ProgressNotification } from '../background-task-runner';
 import { requireLocalModule } from './require-local-module';
@@ -12,10 +12,6 @@ interface BackgroundTaskModule {
 }
 
 type BackgroundTaskEvent = { type: 'expiration'; taskId: string };
-
-// Android runs timers in the background only during a headless task. HeadlessTask.kt starts and finishes this one.
-// It can start as soon as the bundle has run, so it is registered on import.
-AppRegistry.registerHeadlessTask('KeepTimersRunning', () => () => new Promise<void>(() => undefined));
 
 export function createBackgroundTaskRunner(logError: Adapters['logError']): BackgroundTaskRunner {
   const { nativeModule, subscribe } = requireLocalModule<BackgroundTaskModule, BackgroundTaskEvent>('BackgroundTask');

@@ -1,10 +1,8 @@
 import NetInfo from '@react-native-community/netinfo';
 import { randomUUID } from 'expo-crypto';
-import { fetch as expoFetch } from 'expo/fetch';
 import { Platform } from 'react-native';
 import blobUtil from 'react-native-blob-util';
 import type { Adapters } from '../adapters';
-import { systemClock } from '../clock';
 import { createFetch } from '../fetch';
 import { createAppStateMonitor } from './create-app-state-monitor';
 import { createAudioEngine } from './create-audio-engine';
@@ -14,20 +12,24 @@ import { createCredentialStore } from './create-credential-store';
 import { createDeviceInfo } from './create-device-info';
 import { createFileStore } from './create-file-store';
 import { createFileTransfer } from './create-file-transfer';
+import { createNativeClock } from './create-native-clock';
 import { createNetworkMonitor } from './create-network-monitor';
 import { createSsdpClient } from './create-ssdp-client';
 import { createSystemUi } from './create-system-ui';
+import { fetchUncached } from './fetch-uncached';
 import { isCertificateError } from './is-certificate-error';
 import { deleteDatabase, openDatabase } from './open-database';
+import { requireLocalModule } from './require-local-module';
 
 /** Returns the phone's adapters. None needs a screen, so the car can start the app. */
 export async function createNativeAdapters(): Promise<Adapters> {
   const logError = (error: unknown) => console.error(error);
   const appStateMonitor = createAppStateMonitor();
+  const clock = createNativeClock(requireLocalModule('BackgroundTimer'), logError);
   const transferFile = createFileTransfer({
     blobUtil,
-    standardFetch: expoFetch,
-    clock: systemClock,
+    standardFetch: fetchUncached,
+    clock,
     hasBackgroundSession: Platform.OS === 'ios',
   });
   const fileStore = createFileStore({
@@ -43,11 +45,11 @@ export async function createNativeAdapters(): Promise<Adapters> {
     audioEngine: createAudioEngine(),
     backgroundTaskRunner: createBackgroundTaskRunner(logError),
     carBridge: createCarBridge(),
-    clock: systemClock,
+    clock,
     credentialStore: createCredentialStore(),
     deleteDatabase,
     deviceInfo: createDeviceInfo(),
-    fetch: createFetch({ standardFetch: expoFetch, isCertificateError, clock: systemClock }),
+    fetch: createFetch({ standardFetch: fetchUncached, isCertificateError, clock }),
     fileStore,
     generateId: randomUUID,
     getRandom: Math.random,

@@ -5,7 +5,7 @@ interface NativeEventEmitter<Event> {
   addListener: (eventName: string, listener: (event: Event) => void) => { remove: () => void };
 }
 
-interface LocalModule<Functions, Event> extends EventSource<Event> {
+export interface LocalModule<Functions, Event> extends EventSource<Event> {
   nativeModule: Omit<Functions, 'subscribe'>;
 }
 
