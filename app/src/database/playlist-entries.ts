@@ -2,11 +2,11 @@ import { sql } from 'kysely';
 import { type LibraryItem, selectLibraryItems, toLibraryItem } from './library-item';
 import type { ServerConnection } from './server-database';
 
-/** Does nothing while the playlist is in `playlistLocks`, because `entries` would lack the pending edit. */
+/** Does nothing while the playlist is in `playlistLocks`, because `trackIds` would lack the pending edit. */
 export async function replacePlaylistEntries(
   transaction: ServerConnection,
   playlistId: string,
-  entries: { entryId: string; trackId: string }[],
+  trackIds: readonly string[],
 ): Promise<void> {
   const lock = await transaction
     .selectFrom('playlistLocks')
@@ -18,8 +18,8 @@ export async function replacePlaylistEntries(
   }
   await transaction.deleteFrom('playlistEntries').where('playlistId', '=', playlistId).execute();
   await sql`
-    insert into playlistEntries (playlistId, entryIndex, entryId, trackId)
-    select ${playlistId}, key, value ->> 'entryId', value ->> 'trackId' from json_each(${JSON.stringify(entries)})
+    insert into playlistEntries (playlistId, entryIndex, trackId)
+    select ${playlistId}, key, value from json_each(${JSON.stringify(trackIds)})
   `.execute(transaction);
 }
 

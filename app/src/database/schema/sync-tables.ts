@@ -1,5 +1,8 @@
 import type { ItemType } from '../../media-server/server-item';
 
+/** The row of `preferences` that records which types are completely synced. */
+export const SYNC_SUMMARY_KEY = 'sync';
+
 /** The types that are synced page by page. Each belongs to one library. */
 export type ListedItemType = 'album' | 'track';
 

@@ -18,6 +18,8 @@ export type ListingQuery = Omit<ItemQuery, 'startIndex' | 'limit'>;
 
 export interface FetchedPage {
   items: ServerItem[];
+  /** The number of listed items that `items` lacks because they could not be parsed. */
+  malformedCount: number;
   totalCount: number;
   startIndex: number;
   /** Where the following page starts, or `null` after the last page. */
@@ -39,8 +41,10 @@ export async function fetchPage(context: SyncContext, query: ItemQuery): Promise
   const requestedAtMs = clock.getNowMs();
   const { items, receivedCount, totalCount } = await api.fetchItemPage(query, { signal, timeoutMs: PAGE_TIMEOUT_MS });
   const endIndex = startIndex + receivedCount;
-  const nextIndex = endIndex >= totalCount ? null : Math.max(endIndex - OVERLAP_COUNT, startIndex);
-  return { items, totalCount, startIndex, nextIndex, requestedAtMs };
+  // A server can count items that it does not list. Its last page then holds no more than the overlap.
+  const isLastPage = endIndex >= totalCount || (receivedCount > 0 && receivedCount <= OVERLAP_COUNT);
+  const nextIndex = isLastPage ? null : Math.max(endIndex - OVERLAP_COUNT, startIndex);
+  return { items, malformedCount: receivedCount - items.length, totalCount, startIndex, nextIndex, requestedAtMs };
 }
 
 export async function fetchTotalCount(context: SyncContext, query: ListingQuery): Promise<number> {

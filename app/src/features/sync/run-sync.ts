@@ -24,6 +24,7 @@ export interface SyncRun extends SyncContext {
   canFetchBulk: boolean;
   reportProgress: (progress: SyncProgress | null) => void;
   reportComplete: (itemTypes: ItemType[]) => Promise<void>;
+  reportIncomplete: (itemTypes: ItemType[]) => Promise<void>;
 }
 
 /** Syncs everything but the pass over the tracks, which is the only step that can take minutes. */
@@ -31,6 +32,8 @@ export async function syncCatalog(run: SyncRun): Promise<void> {
   const changedSinceMs = await syncLibraries(run);
   const albumListings = await queryListings(run, 'album');
   if (albumListings.some((listing) => listing.completedAtMs === null)) {
+    // The library can have been added after the first sync.
+    await run.reportIncomplete(['album', 'artist', 'genre', 'track']);
     await fetchContent(run, HOME_CONTENT);
   }
   for (const listing of albumListings) {

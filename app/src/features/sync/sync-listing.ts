@@ -93,8 +93,10 @@ export async function syncListingPass(
 
 async function runPass(context: SyncContext, state: ListingState, reportProgress: (state: ListingState) => void) {
   const { clock, database } = context;
-  const query = getListingQuery(state);
+  // No server breaks ties by id, so tied items can fall between two pages. The other direction has other boundaries.
+  const query = { ...getListingQuery(state), isDescending: state.passNumber % 2 === 0 };
   const totalCounts = new Set<number>();
+  let malformedCount = 0;
 
   await fetchPages(context, query, {
     startIndex: state.nextIndex ?? 0,
@@ -102,6 +104,7 @@ async function runPass(context: SyncContext, state: ListingState, reportProgress
     async handlePage(page) {
       const { totalCount, nextIndex, startIndex } = page;
       totalCounts.add(totalCount);
+      malformedCount += page.malformedCount;
       await storePage(context, state, page);
       reportProgress(await updateListingState(database, state, { totalCount, nextIndex: nextIndex ?? startIndex }));
     },
@@ -115,9 +118,11 @@ async function runPass(context: SyncContext, state: ListingState, reportProgress
 
   const totalCount = await fetchTotalCount(context, query);
   const countOffset = totalCount - (await queryListedCount(database.reader, state));
-  // After an undisturbed pass, a difference is permanent: items that are malformed, or that exist but are not listed.
   const wasUndisturbed = state.nextIndex === 0 && totalCounts.add(totalCount).size === 1;
-  const isComplete = countOffset === 0 || (wasUndisturbed && countOffset >= -retainedItems.length);
-  const outcome = isComplete ? { nextIndex: null, countOffset } : getNextPass(state);
-  return updateListingState(database, state, { totalCount, completedAtMs: clock.getNowMs(), ...outcome });
+  // Malformed items raise the offset, and items that exist but are not listed lower it.
+  const isOffsetExplained = wasUndisturbed && countOffset >= -retainedItems.length && countOffset <= malformedCount;
+  // When two passes miss the same number of items, the server counts items that it never lists.
+  const isOffsetRepeated = countOffset > 0 && countOffset === state.countOffset;
+  const outcome = countOffset === 0 || isOffsetExplained || isOffsetRepeated ? { nextIndex: null } : getNextPass(state);
+  return updateListingState(database, state, { totalCount, countOffset, completedAtMs: clock.getNowMs(), ...outcome });
 }

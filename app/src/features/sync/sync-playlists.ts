@@ -1,9 +1,10 @@
+import { NetworkError } from '../../adapters/fetch';
 import { replacePlaylistEntries } from '../../database/playlist-entries';
 import { upsertItems } from '../../database/upsert-items';
-import { HttpError } from '../../media-server/media-server-errors';
+import { HttpError, InvalidResponseError } from '../../media-server/media-server-errors';
 import type { ServerItem } from '../../media-server/server-item';
 import type { EnqueueTask } from '../../utilities/task-queue';
-import { fetchAllItems } from './fetch-pages';
+import { fetchAllItems, fetchTotalCount } from './fetch-pages';
 import { storeItems } from './store-items';
 import type { SyncContext } from './sync-context';
 
@@ -32,13 +33,22 @@ export async function syncPlaylists(context: SyncContext, enqueuePlaylistTask: E
   );
   for (const { id } of [...unlistedPlaylists, ...changedPlaylists]) {
     await context.waitForIdleNetwork();
-    await enqueuePlaylistTask(() => refreshPlaylist(context, id)).catch((error: unknown) => {
-      // One playlist that the server cannot serve must not block the rest of the library. The next sync retries it.
-      if (!(error instanceof HttpError)) {
-        throw error;
-      }
-    });
+    await enqueuePlaylistTask(() => refreshPlaylist(context, id)).catch((error: unknown) =>
+      ignorePlaylistFailure(context, error),
+    );
   }
+}
+
+/**
+ * One playlist that the server cannot serve must not block the rest of the library: the next sync retries it. Rejects
+ * when the connection or the whole server has failed.
+ */
+async function ignorePlaylistFailure(context: SyncContext, error: unknown): Promise<void> {
+  const isTimeout = error instanceof NetworkError && error.kind === 'timeout';
+  if (!(isTimeout || error instanceof HttpError || error instanceof InvalidResponseError)) {
+    throw error;
+  }
+  await fetchTotalCount(context, { listing: 'playlists' });
 }
 
 /** Stores the server's current state of one playlist and its entries. Call it inside the playlist task queue. */
@@ -75,7 +85,7 @@ export async function refreshPlaylist(
     await replacePlaylistEntries(
       transaction,
       playlistId,
-      entries.map(({ entryId, track }) => ({ entryId, trackId: track.id })),
+      entries.map((entry) => entry.track.id),
     );
   });
 }

@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Adapters } from '../../adapters/adapters';
 import { type CancelTimer, waitForDelay } from '../../adapters/clock';
 import { createTaskQueue, type EnqueueTask } from '../../utilities/task-queue';
-import { isServerFailure } from '../connectivity/is-server-failure';
+import { logUnexpectedError } from '../connectivity/is-server-failure';
 import type { ServerSession } from '../servers/server-session';
 import { type ContentRequest, fetchContent } from './fetch-content';
 import { syncCatalog, type SyncProgress, type SyncRun, syncTracks } from './run-sync';
@@ -55,9 +55,9 @@ export async function createSyncService({
   let runController = new AbortController();
   let cancelRetry: CancelTimer | undefined;
   let lastStartedAtMs = 0;
-  let failureCount = 0;
   let userRequestCount = 0;
   let isMeteredSyncAllowed = false;
+  let isDisposed = false;
 
   async function waitForIdleNetwork(signal: AbortSignal): Promise<void> {
     const deadlineMs = clock.getMonotonicMs() + MAX_IDLE_WAIT_MS;
@@ -78,6 +78,10 @@ export async function createSyncService({
       reportProgress: (progress) => store.setState({ progress }),
       reportComplete: (itemTypes) =>
         summary.updateValues({ completeTypes: [...new Set([...store.getState().completeTypes, ...itemTypes])] }),
+      reportIncomplete: (itemTypes) =>
+        summary.updateValues({
+          completeTypes: store.getState().completeTypes.filter((type) => !itemTypes.includes(type)),
+        }),
     };
   }
 
@@ -89,19 +93,15 @@ export async function createSyncService({
     const isComplete = await syncTracks(run);
     await summary.updateValues({ lastSyncedAtMs: clock.getNowMs() });
     signal.throwIfAborted();
-    failureCount = 0;
     store.setState({ activity: isComplete ? 'idle' : 'waitingForUnmeteredNetwork' });
   }
 
-  function handleFailure(error: unknown): void {
-    if (!isServerFailure(error)) {
-      adapters.logError(error);
-    }
+  function handleFailure(error: unknown, retryCount: number): void {
+    logUnexpectedError(adapters, error);
     store.setState({ activity: 'failed', progress: null });
-    const delayMs = RETRY_DELAYS_MS[failureCount];
-    failureCount += 1;
+    const delayMs = RETRY_DELAYS_MS[retryCount];
     if (delayMs !== undefined && appStateMonitor.getState() === 'foreground') {
-      cancelRetry = clock.setTimer(() => void refreshLibrary(), delayMs);
+      cancelRetry = clock.setTimer(() => void startRun(retryCount + 1), delayMs);
     }
   }
 
@@ -111,6 +111,10 @@ export async function createSyncService({
   }
 
   function refreshLibrary(): Promise<void> {
+    return isDisposed ? Promise.resolve() : startRun(0);
+  }
+
+  function startRun(retryCount: number): Promise<void> {
     stopRun();
     runController = new AbortController();
     lastStartedAtMs = clock.getNowMs();
@@ -119,7 +123,7 @@ export async function createSyncService({
     return new Promise((resolve) => {
       enqueueRun(() => executeRun(signal, resolve)).catch((error: unknown) => {
         if (!signal.aborted) {
-          handleFailure(error);
+          handleFailure(error, retryCount);
         }
         resolve();
       });
@@ -140,8 +144,9 @@ export async function createSyncService({
       }
     }),
     appStateMonitor.subscribe((appState) => {
-      const isDue = Math.abs(clock.getNowMs() - lastStartedAtMs) >= MIN_FOREGROUND_INTERVAL_MS;
-      if (appState === 'foreground' && isDue && store.getState().activity !== 'syncing') {
+      const { activity } = store.getState();
+      const isDue = activity === 'failed' || Math.abs(clock.getNowMs() - lastStartedAtMs) >= MIN_FOREGROUND_INTERVAL_MS;
+      if (appState === 'foreground' && isDue && activity !== 'syncing') {
         void refreshLibrary();
       }
     }),
@@ -165,6 +170,7 @@ export async function createSyncService({
       }
     },
     async dispose() {
+      isDisposed = true;
       subscriptions.forEach((unsubscribe) => unsubscribe());
       stopRun();
       await enqueueRun(() => Promise.resolve());

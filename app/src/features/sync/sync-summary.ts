@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { loadPreferenceStore, type PreferenceStore } from '../../database/preference-store';
+import { SYNC_SUMMARY_KEY } from '../../database/schema/sync-tables';
 import type { ServerDatabase } from '../../database/server-database';
 import { ITEM_TYPES } from '../../media-server/server-item';
 
@@ -12,5 +13,5 @@ const syncSummarySchema = v.object({
 export type SyncSummary = v.InferOutput<typeof syncSummarySchema>;
 
 export function loadSyncSummary(database: ServerDatabase): Promise<PreferenceStore<SyncSummary>> {
-  return loadPreferenceStore(database, 'sync', syncSummarySchema);
+  return loadPreferenceStore(database, SYNC_SUMMARY_KEY, syncSummarySchema);
 }

@@ -1,15 +1,15 @@
 import * as fc from 'fast-check';
-import { createSyncService } from '../../app/src/features/sync/sync-service';
-import type { Fault } from '../../dev/fake-media-server/http/faults';
-import type { FakeMediaServer } from '../../dev/fake-media-server/start-fake-media-server';
-import type { FakeServerState } from '../../dev/fake-media-server/state/fake-server-state';
-import { runCleanups } from '../support/cleanup';
-import { createNumberedAlbum, createNumberedLibrary } from '../support/create-numbered-library';
-import { createTestAdapters, type DeviceStorage } from '../support/create-test-adapters';
-import { createTestSession, syncSession } from '../support/create-test-session';
-import { getServerSnapshot, queryDatabaseSnapshot } from '../support/library-snapshot';
-import { SERVER_KINDS, startTestServer } from '../support/test-server';
-import { waitUntil } from '../support/wait-until';
+import { createSyncService } from '../../../app/src/features/sync/sync-service';
+import type { Fault } from '../../../dev/fake-media-server/http/faults';
+import type { FakeMediaServer } from '../../../dev/fake-media-server/start-fake-media-server';
+import type { FakeServerState } from '../../../dev/fake-media-server/state/fake-server-state';
+import { runCleanups } from '../../support/cleanup';
+import { createNumberedAlbum, createNumberedLibrary } from '../../support/create-numbered-library';
+import { createTestAdapters, type DeviceStorage } from '../../support/create-test-adapters';
+import { createTestSession, syncSession } from '../../support/create-test-session';
+import { getServerSnapshot, queryDatabaseSnapshot } from '../../support/library-snapshot';
+import { SERVER_KINDS, startTestServer } from '../../support/test-server';
+import { waitUntil } from '../../support/wait-until';
 
 /** Returns zero or one ids. */
 function pickId(state: FakeServerState, type: 'album' | 'track' | 'playlist', choice: number): string[] {
@@ -85,7 +85,7 @@ async function runLaunch(
   { mutations, interruption }: Launch,
 ): Promise<void> {
   const adapters = createTestAdapters({ storage });
-  const sendRequest = adapters.fetch;
+  const sendRequest = adapters.fetch.bind(adapters);
   let requestCount = 0;
   let isKilled = false;
 

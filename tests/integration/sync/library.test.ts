@@ -1,40 +1,15 @@
-import { queryItem } from '../../app/src/database/library-item';
-import { queryFirstItems, queryListCount } from '../../app/src/features/library/list-queries';
-import type { ServerSession } from '../../app/src/features/servers/server-session';
-import { createSyncService } from '../../app/src/features/sync/sync-service';
-import type { FakeRequest } from '../../dev/fake-media-server/http/fake-request';
-import type { LibraryDefinition } from '../../dev/fake-media-server/library-definition';
-import { createNumberedAlbum, createNumberedLibrary } from '../support/create-numbered-library';
-import { createTestAdapters, MOBILE_DATA, type TestAdapterOptions, WIFI } from '../support/create-test-adapters';
-import { createTestSession, syncSession } from '../support/create-test-session';
-import { getServerSnapshot, queryDatabaseSnapshot } from '../support/library-snapshot';
-import { SERVER_KINDS, startTestServer } from '../support/test-server';
-import { waitUntil } from '../support/wait-until';
+import { queryItem } from '../../../app/src/database/library-item';
+import { queryFirstItems } from '../../../app/src/features/library/list-queries';
+import type { FakeRequest } from '../../../dev/fake-media-server/http/fake-request';
+import { createNumberedAlbum, createNumberedLibrary } from '../../support/create-numbered-library';
+import { createTestAdapters, MOBILE_DATA, WIFI } from '../../support/create-test-adapters';
+import { createTestSession, syncSession } from '../../support/create-test-session';
+import { getServerSnapshot, queryDatabaseSnapshot } from '../../support/library-snapshot';
+import { SERVER_KINDS, startTestServer } from '../../support/test-server';
+import { waitUntil } from '../../support/wait-until';
+import { createUnsyncedApp, isTrackPassRequest, queryTrackCount } from './create-unsynced-app';
 
 const DAY_MS = 24 * 60 * 60_000;
-
-async function createUnsyncedApp(library: LibraryDefinition, options?: TestAdapterOptions) {
-  const server = await startTestServer({ library });
-  const adapters = createTestAdapters(options);
-  const session = await createTestSession(adapters, server, false);
-  return {
-    server,
-    adapters,
-    session,
-    runSync: () => syncSession(adapters, session),
-    startSync: () => createSyncService({ session, adapters, isPlaybackBuffering: () => false }),
-  };
-}
-
-function queryTrackCount(session: ServerSession): Promise<number> {
-  return queryListCount(session.database.reader, { type: 'track', isDownloadedOnly: false });
-}
-
-function isTrackPassRequest({ query }: FakeRequest): boolean {
-  return (
-    query.IncludeItemTypes === 'Audio' && Number(query.Limit) >= 250 && !query.IsFavorite && !query.MinDateLastSaved
-  );
-}
 
 function isLaterTrackPage(request: FakeRequest): boolean {
   return isTrackPassRequest(request) && Number(request.query.StartIndex) > 0;
@@ -157,6 +132,17 @@ describe('on mobile data', () => {
     );
 
     expect(await queryTrackCount(session)).toBe(100);
+  });
+
+  it('marks the tracks as incomplete again when a large library is added', async () => {
+    const app = await createUnsyncedApp(createNumberedLibrary(1, 1), { networkState: MOBILE_DATA });
+    await app.runSync();
+    app.server.state.addAlbum({ ...createNumberedAlbum(2, 2100), libraryName: 'Live' });
+
+    const sync = await app.startSync();
+    await waitUntil(() => sync.store.getState().activity !== 'syncing');
+
+    expect(sync.store.getState().completeTypes).not.toContain('track');
   });
 
   it('runs the track pass when Wi-Fi returns', async () => {
