@@ -47,6 +47,12 @@ export async function createActiveServer(
   const favorites = createFavoriteService({ session, adapters, reportQueue });
   const playlists = createPlaylistService({ session, adapters, sync });
   const downloads = createDownloadService({ ...app, session, library, sync });
+  sync.store.subscribe(({ activity }, previousState) => {
+    // A sync gives detached items their new ids, which makes their reports due.
+    if (activity !== 'syncing' && previousState.activity === 'syncing') {
+      reportQueue.sendPendingReports();
+    }
+  });
   playback.favoritePresses.subscribe((track) => void favorites.toggleFavorite(track.id).catch(adapters.logError));
 
   return {

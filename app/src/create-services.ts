@@ -73,6 +73,7 @@ export async function createServices(
   const serverSwitcher = await createServerSwitcher({
     servers,
     settings,
+    logError: adapters.logError,
     createActiveServices: (sessionServices) =>
       createActiveServer(sessionServices, { adapters, entitlement, i18n, settings: settings.store }),
   });

@@ -5,7 +5,10 @@ import { getIndexTerms } from './search-terms';
 import { getLinkKey, getSortKey } from './sort-key';
 import { toSqlBoolean } from './sql-values';
 
-export type ItemRow = Omit<Selectable<ItemsTable>, 'rowId' | 'favoriteLockedUntilMs' | 'removedAtMs'>;
+export type ItemRow = Omit<
+  Selectable<ItemsTable>,
+  'rowId' | 'favoriteLockedUntilMs' | 'playsLockedUntilMs' | 'removedAtMs'
+>;
 
 /** Sorts below every character of a sort key, so that "Air" precedes "Air Supply". */
 const KEY_SEPARATOR = '\u0001';

@@ -1,14 +1,23 @@
 import { sql, type Transaction } from 'kysely';
 import type { ServerItem } from '../media-server/server-item';
+import { reattachItems } from './detached-items';
 import { type ItemRow, toItemRow } from './item-row';
 import type { ServerSchema } from './server-database';
+import { toSqlList } from './sql-values';
 
 /** The number of items whose conversion keeps one JavaScript task well under 50 ms. */
 export const UPSERT_BATCH_SIZE = 250;
 
+/** The columns that the phone also changes, each with the column that locks it against older responses. */
+const USER_DATA_LOCK_COLUMNS = {
+  isFavorite: 'favoriteLockedUntilMs',
+  playCount: 'playsLockedUntilMs',
+  lastPlayedAtMs: 'playsLockedUntilMs',
+};
+
 /**
  * Inserts or updates `items`, and clears their `removedAtMs`. Returns their row ids, keyed by item id.
- * `requestedAtMs` is when the request that returned them was sent: a favorite changed since then is kept.
+ * `requestedAtMs` is when the request that returned them was sent: user data changed since then is kept.
  */
 export async function upsertItems(
   transaction: Transaction<ServerSchema>,
@@ -19,9 +28,16 @@ export async function upsertItems(
   if (!itemRows[0]) {
     return new Map();
   }
+  await reattachItems(transaction, itemRows);
+
   const columns = Object.keys(itemRows[0]) as (keyof ItemRow)[];
-  const overwrittenColumns = columns.filter((column) => column !== 'id' && column !== 'isFavorite');
-  const idsWithoutUserData = items.filter((item) => item.userData === null).map((item) => item.id);
+  const overwrittenColumns = columns.filter((column) => column !== 'id' && !(column in USER_DATA_LOCK_COLUMNS));
+  const idsWithoutUserData = toSqlList(items.filter((item) => item.userData === null).map((item) => item.id));
+  const userDataAssignments = Object.entries(USER_DATA_LOCK_COLUMNS).map(
+    ([column, lockColumn]) => sql`${sql.raw(column)} = case
+      when items.${sql.raw(lockColumn)} >= ${requestedAtMs} or items.id in ${idsWithoutUserData}
+      then items.${sql.raw(column)} else excluded.${sql.raw(column)} end`,
+  );
 
   // One JSON parameter is much faster to compile and bind than one parameter for each value.
   const { rows } = await sql<{ id: string; rowId: number }>`
@@ -31,11 +47,7 @@ export async function upsertItems(
     on conflict (id) do update set
       ${sql.raw(overwrittenColumns.map((column) => `${column} = excluded.${column}`).join(', '))},
       removedAtMs = null,
-      isFavorite = case
-        when items.favoriteLockedUntilMs >= ${requestedAtMs} then items.isFavorite
-        when items.id in (select value from json_each(${JSON.stringify(idsWithoutUserData)})) then items.isFavorite
-        else excluded.isFavorite
-      end
+      ${sql.join(userDataAssignments)}
     returning id, rowId`.execute(transaction);
   return new Map(rows.map((row) => [row.id, row.rowId]));
 }

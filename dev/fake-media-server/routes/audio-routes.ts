@@ -30,7 +30,13 @@ export function getAudioFile(state: FakeServerState, request: FakeRequest): Audi
 
 export async function serveOriginal(state: FakeServerState, request: FakeRequest): Promise<FakeResponse> {
   const audioFile = getAudioFile(state, request);
-  return createFileResponse(await readFile(audioFile.path), getContentType(audioFile), request.headers.range);
+  const { addedAtMs, revision } = state.getItem(request.params.itemId ?? '');
+  // Last-Modified has a resolution of one second, so each save of the item advances it by a second.
+  const lastModified = new Date(addedAtMs + revision * 1000).toUTCString();
+  const validator: Record<string, string> =
+    state.kind === 'jellyfin' ? { 'Last-Modified': lastModified } : { ETag: `"${revision}"` };
+  const response = createFileResponse(await readFile(audioFile.path), getContentType(audioFile), request.headers.range);
+  return { ...response, headers: { ...response.headers, ...validator } };
 }
 
 export function registerTranscode(state: FakeServerState, request: FakeRequest, protocol: Transcode['protocol']): void {

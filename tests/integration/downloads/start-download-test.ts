@@ -49,15 +49,8 @@ export const isOriginalTransfer = ({ path, headers }: FakeRequest) =>
 export const isResumedTransfer = (request: FakeRequest) => isOriginalTransfer(request) && 'range' in request.headers;
 export const isTranscode = ({ path }: FakeRequest) => path.includes('/stream.');
 
-export async function startDownloadServer(options: Partial<FakeMediaServerOptions> = {}): Promise<FakeMediaServer> {
-  const server = await startTestServer({ library: LIBRARY, ...options });
-  // Jellyfin sends the file's modification time. Here each change of the item advances it by a second.
-  server.overrideRoute('GET /Items/:itemId/Download', async (request, defaultHandler) => {
-    const response = await defaultHandler(request);
-    const modifiedAt = new Date(server.state.getItem(request.params.itemId ?? '').revision * 1000);
-    return { ...response, headers: { ...response.headers, 'Last-Modified': modifiedAt.toUTCString() } };
-  });
-  return server;
+export function startDownloadServer(options: Partial<FakeMediaServerOptions> = {}): Promise<FakeMediaServer> {
+  return startTestServer({ library: LIBRARY, ...options });
 }
 
 interface LaunchOptions {

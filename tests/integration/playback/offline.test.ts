@@ -64,6 +64,42 @@ it('preloads the streamed next track again when the server returns', async () =>
   expect(engine.nextTrack?.metadata.title).toBe('a2');
 });
 
+describe('in the background', () => {
+  async function startAfterDropout(downloadedNames: string[]): Promise<PlaybackTest> {
+    const app = await startWithDownloads(downloadedNames);
+    app.adapters.appStateMonitor.setState('background');
+    await app.setServerReachable(false);
+    app.server.faults.clear();
+    app.server.requests.length = 0;
+    return app;
+  }
+
+  it('does not pass over a streamed track after a dropout has ended', async () => {
+    const { adapters, engine } = await startAfterDropout(['a1', 'a3']);
+
+    await adapters.clock.advanceTime(30_000);
+
+    expect(engine.nextTrack?.metadata.title).toBe('a2');
+  });
+
+  it('does not probe the server while the next track is downloaded', async () => {
+    const { adapters, server } = await startAfterDropout(['a1', 'a2']);
+
+    await adapters.clock.advanceTime(60_000);
+
+    expect(server.requests).toEqual([]);
+  });
+
+  it('does not probe the server while paused', async () => {
+    const { adapters, playback, server } = await startAfterDropout(['a1', 'a3']);
+
+    playback.pause();
+    await adapters.clock.advanceTime(60_000);
+
+    expect(server.requests).toEqual([]);
+  });
+});
+
 it('keeps reconnecting the playing track although a download follows it', async () => {
   const { adapters, engine, getState, setServerReachable } = await startWithDownloads(['a2']);
   await setServerReachable(false);

@@ -9,7 +9,7 @@ const APPLY_TRACK_FILE_UPDATE = `readyTrackCount = readyTrackCount + (new.state 
 
 export const CREATE_DOWNLOAD_TABLES = [
   `create table downloads (
-    itemId text primary key references items (id),
+    itemId text primary key references items (id) on update cascade,
     itemType text not null,
     state text not null,
     createdAtMs integer not null,
@@ -18,22 +18,22 @@ export const CREATE_DOWNLOAD_TABLES = [
   ) strict`,
   `create index downloadsByCreation on downloads (createdAtMs)`,
   `create table downloadTracks (
-    downloadItemId text not null references downloads (itemId) on delete cascade,
+    downloadItemId text not null references downloads (itemId) on update cascade on delete cascade,
     trackIndex integer not null,
-    trackId text not null references items (id),
+    trackId text not null references items (id) on update cascade,
     primary key (downloadItemId, trackIndex)
   ) strict, without rowid`,
   `create index downloadTracksByTrack on downloadTracks (trackId)`,
   `create table downloadImages (
     rowId integer primary key autoincrement,
-    downloadItemId text not null references downloads (itemId) on delete cascade,
+    downloadItemId text not null references downloads (itemId) on update cascade on delete cascade,
     imageItemId text not null,
     imageTag text not null,
     unique (downloadItemId, imageItemId)
   ) strict`,
   `create index downloadImagesByImage on downloadImages (imageItemId)`,
   `create table trackFiles (
-    trackId text primary key references items (id),
+    trackId text primary key references items (id) on update cascade,
     quality text not null,
     state text not null,
     path text not null,

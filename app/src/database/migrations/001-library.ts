@@ -23,6 +23,7 @@ export const CREATE_LIBRARY_TABLES = [
     favoriteLockedUntilMs integer not null default 0,
     playCount integer not null,
     lastPlayedAtMs integer,
+    playsLockedUntilMs integer not null default 0,
     name text not null,
     linkKey text,
     albumId text,
@@ -56,6 +57,7 @@ export const CREATE_LIBRARY_TABLES = [
   `create index itemsByPlayCount on items (type, playCount) where playCount > 0`,
   `create index favoriteItems on items (type) where isFavorite = 1`,
   `create index removedItems on items (removedAtMs) where removedAtMs is not null`,
+  `create index detachedItems on items (type, nameSortKey, artistSortKey) where id glob 'detached:*'`,
 
   `create table itemLinks (
     linkKey text not null,
@@ -82,11 +84,17 @@ export const CREATE_LIBRARY_TABLES = [
     begin ${DELETE_LINKS} ${INSERT_LINKS} end`,
 
   `create table playlistEntries (
-    playlistId text not null references items (id) on delete cascade,
+    playlistId text not null references items (id) on update cascade on delete cascade,
     entryIndex integer not null,
-    entryId text not null,
     trackId text not null,
     primary key (playlistId, entryIndex)
   ) strict, without rowid`,
   `create index playlistEntriesByTrack on playlistEntries (trackId)`,
+
+  // These references are not foreign keys, because their item can be missing.
+  `create trigger afterItemIdUpdate after update of id on items begin
+    update items set albumId = new.id where albumId = old.id;
+    update playlistEntries set trackId = new.id where trackId = old.id;
+    update pendingReports set itemId = new.id where itemId = old.id;
+  end`,
 ];

@@ -7,6 +7,7 @@ export type LinkKind = 'artist' | 'albumArtist' | 'genre';
 export interface ItemsTable {
   /** Stable and never reused, so the queue stores it instead of the longer `id`. */
   rowId: Generated<number>;
+  /** The server's id. It changes when the server is rebuilt: see `detached-items.ts`. */
   id: string;
   type: ItemType;
   name: string;
@@ -33,6 +34,8 @@ export interface ItemsTable {
   favoriteLockedUntilMs: Generated<number>;
   playCount: number;
   lastPlayedAtMs: number | null;
+  /** A response that was requested up to this time overwrites neither `playCount` nor `lastPlayedAtMs`. */
+  playsLockedUntilMs: Generated<number>;
   nameSortKey: string;
   artistSortKey: string;
   yearSortKey: string;
@@ -48,5 +51,5 @@ export interface ItemsTable {
 export interface LibraryTables {
   items: ItemsTable;
   itemLinks: { linkKey: string; itemType: ItemType; kind: LinkKind; itemRowId: number };
-  playlistEntries: { playlistId: string; entryIndex: number; entryId: string; trackId: string };
+  playlistEntries: { playlistId: string; entryIndex: number; trackId: string };
 }

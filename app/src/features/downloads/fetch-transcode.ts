@@ -1,5 +1,5 @@
 import { PROGRESSIVE_TRANSCODES } from '../../media-server/transcode-parameters';
-import { isServerFailure } from '../connectivity/is-server-failure';
+import { logUnexpectedError } from '../connectivity/is-server-failure';
 import { DownloadError } from './download-error';
 import { fetchMediaFile } from './download-files';
 import type { TranscodeType } from './download-format';
@@ -26,10 +26,6 @@ export async function fetchTranscode(transfer: TrackTransfer, type: TranscodeTyp
     }
     await assertFullDuration(transfer, path);
   } finally {
-    session.api.stopTranscode(playSessionId).catch((error: unknown) => {
-      if (!isServerFailure(error)) {
-        adapters.logError(error);
-      }
-    });
+    session.api.stopTranscode(playSessionId).catch((error: unknown) => logUnexpectedError(adapters, error));
   }
 }

@@ -9,6 +9,7 @@ import type { Settings } from '../settings/settings';
 import { startBufferingBackgroundTask } from './buffering-background-task';
 import { startCurrentTrackRefresh } from './current-track-refresh';
 import { startMediaSession } from './media-session';
+import { startOfflineProbing } from './offline-probing';
 import { createPhoneOutput } from './phone-output/phone-output';
 import type { PlaybackContext } from './playback-context';
 import { createPlaybackController } from './playback-controller';
@@ -65,6 +66,7 @@ export async function createPlaybackService(options: PlaybackServiceOptions): Pr
   startCurrentTrackRefresh(context);
   startBufferingBackgroundTask(context, controller.pause);
   startMediaSession(context, i18n);
+  startOfflineProbing(context);
 
   const playback: PlaybackService = {
     ...queueCommands,

@@ -1,4 +1,5 @@
 import type { Transaction } from 'kysely';
+import { createUntaggedItem } from '../../database/create-untagged-item';
 import { toItemRow } from '../../database/item-row';
 import { replacePlaylistEntries } from '../../database/playlist-entries';
 import type { ServerConnection, ServerSchema } from '../../database/server-database';
@@ -64,9 +65,7 @@ export async function storePlaylistContent(
 ): Promise<void> {
   const columns = content ? { ...getNameColumns(playlistId, content.name), removedAtMs: null } : { removedAtMs: nowMs };
   await transaction.updateTable('items').set(columns).where('id', '=', playlistId).execute();
-  // An edit invalidates the server's entry ids, so each edit requests them anew.
-  const entries = (content?.trackIds ?? []).map((trackId) => ({ entryId: '', trackId }));
-  await replacePlaylistEntries(transaction, playlistId, entries);
+  await replacePlaylistEntries(transaction, playlistId, content?.trackIds ?? []);
 }
 
 export async function lockPlaylist(transaction: ServerConnection, playlistId: string): Promise<void> {
@@ -85,24 +84,5 @@ function getNameColumns(playlistId: string, name: string) {
 }
 
 function createPlaylistItem(id: string, name: string): ServerItem {
-  return {
-    id,
-    name,
-    type: 'playlist',
-    albumId: null,
-    albumName: null,
-    artistNames: [],
-    albumArtistNames: [],
-    genreNames: [],
-    year: null,
-    dateAddedMs: null,
-    durationMs: null,
-    discNumber: null,
-    trackNumber: null,
-    container: null,
-    codec: null,
-    image: null,
-    userData: null,
-    etag: null,
-  };
+  return createUntaggedItem({ id, type: 'playlist', name });
 }

@@ -1,19 +1,15 @@
 import type { Adapters } from '../../adapters/adapters';
 import type { PlaybackReport } from '../../media-server/media-server-api';
-import type { EnqueueTask } from '../../utilities/task-queue';
-import { isServerFailure } from '../connectivity/is-server-failure';
+import { isAbortError } from '../../utilities/abort-error';
+import { createTaskQueue, type EnqueueTask } from '../../utilities/task-queue';
+import { logUnexpectedError } from '../connectivity/is-server-failure';
 import type { ServerSession } from '../servers/server-session';
-import { storeCountedPlay } from './local-plays';
-import {
-  insertReport,
-  type ListenPayload,
-  type ListenReport,
-  queryIsFirstOfItem,
-  queryListenPayload,
-  updateListenPayload,
-} from './pending-reports';
+import { insertListen, storeCountedPlay } from './local-plays';
+import { type ListenPayload, queryIsFirstOfItem, queryListenPayload, updateListenPayload } from './pending-reports';
 import { isOwnIncrement } from './play-count-rules';
 import type { ReportSender } from './report-sender';
+
+const STORAGE_RETRY_DELAY_MS = 30_000;
 
 /**
  * The session reports of a listen in progress. A failed one is not retried: the listen's stored report corrects the
@@ -41,31 +37,48 @@ export function createLiveListen(options: LiveListenOptions): LiveListen {
   const { api, connection, database } = options.session;
   const { clock, logError } = options.adapters;
   const startedAtMs = clock.getNowMs();
+  const enqueueWrite = createTaskQueue();
   let latestReport: PlaybackReport | null = null;
   let isStarted = false;
   let isCounted = false;
   let isSkipped = false;
+  let storedReportId: number | undefined;
+  let isPlayStored = false;
 
-  const storedReportId = database.runTransaction([], async (transaction) => {
-    const payload = { startedAtMs };
-    const reportId = await insertReport<ListenReport>(transaction, { kind: 'listen', itemId: trackId, payload });
-    sender.liveReportIds.add(reportId);
-    return reportId;
-  });
-  storedReportId.catch(logError);
+  /** Stores whatever of the listen a full disk has kept from being stored so far. Returns its report's id. */
+  function storeListen(): Promise<number> {
+    return enqueueWrite(async () => {
+      const reportId = (storedReportId ??= await insertLiveReport());
+      if (isCounted && !isPlayStored) {
+        await database.runTransaction(['userData'], (transaction) => storeCountedPlay(transaction, reportId, trackId));
+        isPlayStored = true;
+      }
+      return reportId;
+    });
+  }
+
+  /** The report is live before its commit, so that the sender never sees it as due. */
+  async function insertLiveReport(): Promise<number> {
+    let reportId = 0;
+    try {
+      await database.runTransaction([], async (transaction) => {
+        reportId = await insertListen(transaction, trackId, startedAtMs);
+        sender.liveReportIds.add(reportId);
+      });
+      return reportId;
+    } catch (error) {
+      // After a rollback, the next report gets the same id.
+      sender.liveReportIds.delete(reportId);
+      throw error;
+    }
+  }
 
   function isOnline(): boolean {
     return connection.store.getState().status === 'online';
   }
 
-  function enqueueStep(runStep: (reportId: number) => Promise<void>): void {
-    options
-      .enqueueRequest(async () => runStep(await storedReportId))
-      .catch((error: unknown) => {
-        if (!isServerFailure(error)) {
-          logError(error);
-        }
-      });
+  function enqueueStep(runStep: () => Promise<void>): void {
+    options.enqueueRequest(runStep).catch((error: unknown) => logUnexpectedError(options.adapters, error));
   }
 
   function storeChanges(reportId: number, changes: Partial<ListenPayload>): Promise<void> {
@@ -100,40 +113,51 @@ export function createLiveListen(options: LiveListenOptions): LiveListen {
     await storeChanges(reportId, { isStartConfirmed: true });
   }
 
+  async function sendState(report: PlaybackReport): Promise<void> {
+    const reportId = await storeListen();
+    if (!isOnline()) {
+      return;
+    }
+    if (!isStarted) {
+      await sendStart(reportId, report);
+    } else if (report === latestReport) {
+      await api.reportPlaybackProgress(report);
+    }
+  }
+
+  async function endListen(report: PlaybackReport): Promise<void> {
+    // The report stays live until its play is stored, because the sender would undo it as a skip.
+    const reportId = await storeListen().catch((error: unknown) => {
+      if (!isAbortError(error)) {
+        clock.setTimer(() => enqueueStep(() => endListen(report)), STORAGE_RETRY_DELAY_MS);
+      }
+      throw error;
+    });
+    try {
+      if (isStarted && isOnline()) {
+        await api.reportPlaybackStop(report);
+        await storeChanges(reportId, { openPlaySessionId: null });
+      }
+    } finally {
+      sender.liveReportIds.delete(reportId);
+      options.onEnded();
+    }
+  }
+
+  storeListen().catch(logError);
+
   return {
     reportState(report) {
       latestReport = report;
-      enqueueStep(async (reportId) => {
-        if (!isOnline()) {
-          return;
-        }
-        if (!isStarted) {
-          await sendStart(reportId, report);
-        } else if (report === latestReport) {
-          await api.reportPlaybackProgress(report);
-        }
-      });
+      enqueueStep(() => sendState(report));
     },
     async countPlay() {
       isCounted = true;
-      const reportId = await storedReportId;
-      await database.runTransaction(['userData'], (transaction) => storeCountedPlay(transaction, reportId, trackId));
+      await storeListen();
     },
     reportStop(report) {
       isSkipped = !isCounted;
-      enqueueStep(async (reportId) => {
-        try {
-          // Transactions run in order, so the report does not become due before `countPlay` has committed.
-          await storeChanges(reportId, { isCounted });
-          if (isStarted && isOnline()) {
-            await api.reportPlaybackStop(report);
-            await storeChanges(reportId, { openPlaySessionId: null });
-          }
-        } finally {
-          sender.liveReportIds.delete(reportId);
-          options.onEnded();
-        }
-      });
+      enqueueStep(() => endListen(report));
     },
   };
 }

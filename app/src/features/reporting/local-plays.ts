@@ -1,7 +1,29 @@
 import { sql } from 'kysely';
 import type { ServerConnection } from '../../database/server-database';
 import type { UserData } from '../../media-server/server-item';
-import { queryListenPayload, updateListenPayload } from './pending-reports';
+import { insertReport, type ListenReport, queryListenPayload, updateListenPayload } from './pending-reports';
+
+/** Stores the report of a new listen, and locks the track's plays against syncs. Returns the report's id. */
+export async function insertListen(
+  transaction: ServerConnection,
+  trackId: string,
+  startedAtMs: number,
+): Promise<number> {
+  await transaction
+    .updateTable('items')
+    .set({ playsLockedUntilMs: Number.MAX_SAFE_INTEGER })
+    .where('id', '=', trackId)
+    .execute();
+  return insertReport<ListenReport>(transaction, { kind: 'listen', itemId: trackId, payload: { startedAtMs } });
+}
+
+/** Unless a listen of the track is pending, lets a response that is requested after `nowMs` overwrite its plays. */
+export async function unlockPlays(transaction: ServerConnection, trackId: string, nowMs: number): Promise<void> {
+  await sql`
+    update items set playsLockedUntilMs = ${nowMs}
+    where id = ${trackId} and not exists (select 1 from pendingReports where itemId = ${trackId} and kind = 'listen')
+  `.execute(transaction);
+}
 
 /** Marks a listen as counted, and adds its play to the stored track. */
 export async function storeCountedPlay(
@@ -11,7 +33,7 @@ export async function storeCountedPlay(
 ): Promise<void> {
   const { increment, startedAtMs } = await queryListenPayload(transaction, reportId);
   await updateListenPayload(transaction, reportId, { isCounted: true });
-  // After the start report, a sync can already have stored a count that includes this listen.
+  // The baseline also has the plays on other devices since the last sync.
   const playCount = increment ? increment.baseline.playCount + 1 : sql<number>`playCount + 1`;
   await transaction
     .updateTable('items')

@@ -1,4 +1,5 @@
 import { sql, type SqlBool } from 'kysely';
+import { DETACHED_ID_PATTERN } from '../../database/detached-items';
 import type { ServerConnection } from '../../database/server-database';
 import { toSqlList } from '../../database/sql-values';
 import type { UserData } from '../../media-server/server-item';
@@ -77,7 +78,10 @@ const IS_FIRST_OF_ITEM = sql<SqlBool>`not exists (
   where earlier.itemId = pendingReports.itemId and earlier.kind = pendingReports.kind
     and earlier.id < pendingReports.id)`;
 
-/** Returns the oldest favorite, or else the oldest listen, that no report of the same kind and item precedes. */
+/**
+ * Returns the oldest favorite, or else the oldest listen, that no report of the same kind and item precedes. The report
+ * of a detached item waits for the item's new id.
+ */
 export async function queryNextReport(
   connection: ServerConnection,
   { excludedIds, itemId }: { excludedIds: number[]; itemId?: string },
@@ -85,6 +89,7 @@ export async function queryNextReport(
   const reports = connection.selectFrom('pendingReports').selectAll();
   const row = await (itemId === undefined ? reports : reports.where('itemId', '=', itemId))
     .where('id', 'not in', toSqlList(excludedIds))
+    .where(sql<SqlBool>`itemId not glob ${DETACHED_ID_PATTERN}`)
     .where(IS_FIRST_OF_ITEM)
     .orderBy('kind')
     .orderBy('id')

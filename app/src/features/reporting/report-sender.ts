@@ -2,10 +2,10 @@ import type { Adapters } from '../../adapters/adapters';
 import type { CancelTimer } from '../../adapters/clock';
 import { HttpError } from '../../media-server/media-server-errors';
 import type { UserData } from '../../media-server/server-item';
-import { isServerFailure } from '../connectivity/is-server-failure';
+import { logUnexpectedError } from '../connectivity/is-server-failure';
 import type { ServerSession } from '../servers/server-session';
 import { sendFavoriteReport, unlockFavorite } from './favorite-reports';
-import { storeServerPlays } from './local-plays';
+import { storeServerPlays, unlockPlays } from './local-plays';
 import { deleteReport, type PendingReport, queryNextReport } from './pending-reports';
 import { sendListenReport } from './send-listen-report';
 
@@ -40,8 +40,9 @@ export function createReportSender({ session, adapters, onRetryDue }: ReportSend
   function removeReport(report: PendingReport, userData: UserData | null): Promise<void> {
     return database.runTransaction(userData ? ['userData'] : [], async (transaction) => {
       const wasPending = await deleteReport(transaction, report.id);
-      if (wasPending && report.kind === 'favorite') {
-        await unlockFavorite(transaction, report.itemId, clock.getNowMs());
+      if (wasPending) {
+        const unlockUserData = report.kind === 'favorite' ? unlockFavorite : unlockPlays;
+        await unlockUserData(transaction, report.itemId, clock.getNowMs());
       }
       if (userData) {
         await storeServerPlays(transaction, report.itemId, userData);
@@ -69,9 +70,7 @@ export function createReportSender({ session, adapters, onRetryDue }: ReportSend
 
   async function recordFailure(report: PendingReport, error: unknown): Promise<void> {
     signal.throwIfAborted();
-    if (!isServerFailure(error)) {
-      adapters.logError(error);
-    }
+    logUnexpectedError(adapters, error);
     if ((await connection.checkConnection()) !== 'online' || signal.aborted) {
       return;
     }

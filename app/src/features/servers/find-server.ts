@@ -1,6 +1,7 @@
 import type { AuthenticationApi, ProbedServer } from '../../media-server/authentication-api';
 import { ConnectionError, type ConnectionErrorReason } from '../../media-server/media-server-errors';
 import { parseServerAddress } from '../../media-server/server-address';
+import type { ServerAddress } from '../../media-server/server-endpoint';
 import { AbortError } from '../../utilities/abort-error';
 
 /** When several candidate URLs fail, the user is told the first of these reasons that occurred. */
@@ -63,10 +64,10 @@ async function selectFirstSuccess(probes: Promise<ProbedServer>[]): Promise<Prob
 }
 
 /**
- * Returns the base URL of another address of the server `systemId`. An address that does not answer on this network
+ * Returns another address of the server `systemId`. An address that does not answer on this network
  * is accepted when it has a scheme, because its id is checked again before each use.
  */
-export async function resolveAdditionalAddress(search: ServerSearch, systemId: string): Promise<string> {
+export async function resolveAdditionalAddress(search: ServerSearch, systemId: string): Promise<ServerAddress> {
   const { candidateUrls, hasExplicitScheme } = parseServerAddress(search.addressText);
   try {
     const probedServer = await findServer(search);
@@ -74,10 +75,11 @@ export async function resolveAdditionalAddress(search: ServerSearch, systemId: s
       const message = `${probedServer.baseUrl} has systemId ${probedServer.systemId}, expected ${systemId}`;
       throw new ConnectionError('differentServer', message);
     }
-    return probedServer.baseUrl;
+    // After a redirect to another host, the probe has dropped the custom headers.
+    return { baseUrl: probedServer.baseUrl, customHeaders: probedServer.customHeaders };
   } catch (error) {
     if (hasExplicitScheme && candidateUrls[0] && error instanceof ConnectionError && error.reason === 'unreachable') {
-      return candidateUrls[0];
+      return { baseUrl: candidateUrls[0], customHeaders: search.customHeaders };
     }
     throw error;
   }

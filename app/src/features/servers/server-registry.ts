@@ -4,6 +4,7 @@ import type { AppDatabase } from '../../database/app-database';
 import type { SavedServer } from '../../database/schema/server-tables';
 import { getServerDatabaseName } from '../../database/server-database';
 import type { AuthenticationApi, ProbedServer, SignInResult } from '../../media-server/authentication-api';
+import { logUnexpectedError } from '../connectivity/is-server-failure';
 import { loadCredentials, saveCredentials } from '../connectivity/server-credentials';
 import { createServerSession } from './create-server-session';
 import type { ServerSession } from './server-session';
@@ -68,10 +69,13 @@ export async function createServerRegistry<Owner extends SessionOwner>(
     return (await loadCredentials(credentialStore, serverId))?.customHeaders ?? {};
   }
 
-  async function updateServer(serverId: string, changes: Partial<SavedServer>): Promise<void> {
+  async function storeChanges(serverId: string, changes: Partial<SavedServer>): Promise<void> {
     await appDatabase.runTransaction([], (transaction) =>
       transaction.updateTable('servers').set(changes).where('id', '=', serverId).execute(),
     );
+  }
+
+  function publishChanges(serverId: string, changes: Partial<SavedServer>): void {
     const entry = entries.get(serverId);
     if (entry) {
       entry.server = { ...entry.server, ...changes };
@@ -85,7 +89,8 @@ export async function createServerRegistry<Owner extends SessionOwner>(
     const session = await createServerSession({ adapters, authenticationApi, getServer, initialProbe });
     session.connection.store.subscribe(({ status, version }, previousState) => {
       if (status !== previousState.status || version !== previousState.version) {
-        updateServer(server.id, { lastStatus: status, version }).catch(adapters.logError);
+        publishChanges(server.id, { lastStatus: status, version });
+        storeChanges(server.id, { lastStatus: status, version }).catch(adapters.logError);
       }
     });
     entry.services = options.createSessionServices(session, adapters);
@@ -112,7 +117,8 @@ export async function createServerRegistry<Owner extends SessionOwner>(
     try {
       await appDatabase.runTransaction([], (transaction) => transaction.insertInto('servers').values(server).execute());
       await saveCredentials(credentialStore, server.id, { accessToken, customHeaders });
-      await openSession(server, probedServer);
+      // The sign-in probed only the main address, and a local one is preferred.
+      await openSession(server, localUrl === null ? probedServer : undefined);
       return server.id;
     } catch (error) {
       await deleteStoredData(server.id).catch(adapters.logError);
@@ -127,7 +133,8 @@ export async function createServerRegistry<Owner extends SessionOwner>(
   ): Promise<void> {
     const credentials = (await loadCredentials(credentialStore, serverId)) ?? { accessToken: '', customHeaders: {} };
     await saveCredentials(credentialStore, serverId, { ...credentials, ...credentialChanges });
-    await updateServer(serverId, changes);
+    await storeChanges(serverId, changes);
+    publishChanges(serverId, changes);
     void getServices(serverId).session.connection.resetConnection();
   }
 
@@ -161,7 +168,10 @@ export async function createServerRegistry<Owner extends SessionOwner>(
     async deleteServer(serverId) {
       const { session } = getServices(serverId);
       if (session.connection.store.getState().address) {
-        session.connection.getEndpoint().then(authenticationApi.signOut).catch(adapters.logError);
+        session.connection
+          .getEndpoint()
+          .then(authenticationApi.signOut)
+          .catch((error: unknown) => logUnexpectedError(adapters, error));
       }
       entries.delete(serverId);
       publishServers();

@@ -5,13 +5,16 @@ import { ConnectionError } from '../../media-server/media-server-errors';
 import { AbortError } from '../../utilities/abort-error';
 import { getClientIdentity } from '../connectivity/client-identity';
 import { selectAddress } from '../connectivity/select-address';
+import { detachServerData } from './detach-server-data';
 import { findServer, resolveAdditionalAddress } from './find-server';
 import type { ServerRegistry } from './server-registry';
+import type { ServerSwitcher } from './server-switcher';
 
 export interface SignInContext {
   adapters: Pick<Adapters, 'clock' | 'deviceInfo' | 'generateId'>;
   authenticationApi: AuthenticationApi;
   servers: ServerRegistry;
+  serverSwitcher: Pick<ServerSwitcher<unknown>, 'restartServer'>;
   /** Asks whether to use an unencrypted address that the user did not type. */
   confirmPlainHttp: (baseUrl: string) => Promise<boolean>;
   /** Asks whether a server with a new id is the user's own, rebuilt. */
@@ -57,7 +60,7 @@ async function resolveLocalUrl(context: SignInContext, addressText: string, syst
     return null;
   }
   try {
-    return await resolveAdditionalAddress({ ...context, addressText, customHeaders: {} }, systemId);
+    return (await resolveAdditionalAddress({ ...context, addressText, customHeaders: {} }, systemId)).baseUrl;
   } catch (error) {
     throw error instanceof ConnectionError ? new LocalAddressError(error.reason, error.message) : error;
   }
@@ -97,14 +100,19 @@ export async function signInToSavedServer(
     probedServer = await authenticationApi.probeServer({ baseUrl: server.baseUrl, customHeaders }, { signal });
   }
   const signInResult = await authenticate(context, probedServer, method, server.deviceId);
-  if (
-    probedServer.systemId === server.systemId &&
-    signInResult.userId !== server.userId &&
-    signInResult.userName !== server.userName
-  ) {
+  const signIn = { probedServer, signInResult, deviceId: server.deviceId };
+  if (probedServer.systemId !== server.systemId) {
+    await context.serverSwitcher.restartServer(server.id, async () => {
+      // The token is stored last, so that no request with an old id can reach the rebuilt server.
+      await detachServerData(servers.getServices(server.id).session.database, adapters);
+      await servers.renewSignIn(server.id, signIn);
+    });
+    return;
+  }
+  if (signInResult.userId !== server.userId && signInResult.userName !== server.userName) {
     throw new DifferentUserError(`The sign-in has userId ${signInResult.userId}, expected ${server.userId}`);
   }
-  await servers.renewSignIn(server.id, { probedServer, signInResult, deviceId: server.deviceId });
+  await servers.renewSignIn(server.id, signIn);
 }
 
 /** Checks the addresses that changed, and saves the edit. */
@@ -114,13 +122,13 @@ export async function saveServerEdit(
   input: AddressInput & { name: string },
 ): Promise<void> {
   const { addressText, localAddressText, customHeaders } = input;
-  const baseUrl =
+  const address =
     addressText === server.baseUrl
-      ? server.baseUrl
+      ? { baseUrl: server.baseUrl, customHeaders }
       : await resolveAdditionalAddress({ ...context, ...input }, server.systemId);
   const localUrl =
     localAddressText === server.localUrl
       ? server.localUrl
       : await resolveLocalUrl(context, localAddressText, server.systemId);
-  await context.servers.editServer(server.id, { name: input.name.trim(), baseUrl, localUrl, customHeaders });
+  await context.servers.editServer(server.id, { ...address, name: input.name.trim(), localUrl });
 }

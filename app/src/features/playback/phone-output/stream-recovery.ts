@@ -1,3 +1,4 @@
+import { isDetachedId } from '../../../database/detached-items';
 import type { LibraryItem } from '../../../database/library-item';
 import type { PlaybackContext } from '../playback-context';
 import type { BitrateLimiter } from './bitrate-limiter';
@@ -41,6 +42,9 @@ export function createStreamRecovery(
 
   /** A proxy's error page and a captive portal look like a missing or corrupt file, so the API has to confirm it. */
   async function fetchTrackStatus(signal: AbortSignal): Promise<'exists' | 'gone' | 'unknown'> {
+    if (isDetachedId(track.id)) {
+      return 'gone';
+    }
     try {
       return (await api.fetchItemsByIds('track', [track.id], { signal })).length > 0 ? 'exists' : 'gone';
     } catch {
