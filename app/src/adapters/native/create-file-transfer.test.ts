@@ -18,7 +18,7 @@ function startTransfer(headResponse?: Response) {
     blobUtil: { config },
     standardFetch: () => Promise.resolve(headResponse ?? Response.error()),
     clock,
-    hasBackgroundSession: headResponse !== undefined,
+    shouldUseBackgroundSession: () => headResponse !== undefined,
   });
   const controller = new AbortController();
   const onProgress = jest.fn();

@@ -22,8 +22,8 @@ interface FileTransferOptions {
   };
   standardFetch: StandardFetch;
   clock: Clock;
-  /** True on iOS, where a transfer outlives the app's suspension only in a background URLSession. */
-  hasBackgroundSession: boolean;
+  /** On iOS a transfer outlives the app's suspension only in a background URLSession. */
+  shouldUseBackgroundSession: () => boolean;
 }
 
 /** Returns a function that downloads a URL to an absolute `path`. */
@@ -31,7 +31,7 @@ export function createFileTransfer({
   blobUtil,
   standardFetch,
   clock,
-  hasBackgroundSession,
+  shouldUseBackgroundSession,
 }: FileTransferOptions): FileStore['downloadFile'] {
   async function runTask(
     request: FileTransferRequest,
@@ -96,7 +96,7 @@ export function createFileTransfer({
       },
     };
     try {
-      return await (hasBackgroundSession ? runBackgroundTask(timedRequest) : runTask(timedRequest));
+      return await (shouldUseBackgroundSession() ? runBackgroundTask(timedRequest) : runTask(timedRequest));
     } catch (error) {
       if (request.signal.aborted) {
         throw new AbortError();

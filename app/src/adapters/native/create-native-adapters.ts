@@ -30,7 +30,8 @@ export async function createNativeAdapters(): Promise<Adapters> {
     blobUtil,
     standardFetch: fetchUncached,
     clock,
-    hasBackgroundSession: Platform.OS === 'ios',
+    // iOS may defer a background session's transfer past the idle timeout unless it starts in the foreground.
+    shouldUseBackgroundSession: () => Platform.OS === 'ios' && appStateMonitor.getState() === 'foreground',
   });
   const fileStore = createFileStore({
     fileSystem: blobUtil.fs,
