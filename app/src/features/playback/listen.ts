@@ -11,6 +11,8 @@ export interface Listen extends OutputTrack {
   recordPlaying: () => void;
   recordPause: () => void;
   recordProgress: (positionMs: number) => void;
+  /** Counts the audio up to `positionMs` as heard, however little time has passed. */
+  recordCatchUp: (positionMs: number) => void;
   recordSeek: (positionMs: number) => void;
   recordStop: () => void;
 }
@@ -25,7 +27,8 @@ export function createListen({ listenId, track, startPositionMs, clock, emitEven
   let phase: 'pending' | 'playing' | 'paused' = 'pending';
   let stream: StreamInfo | null = null;
   let positionMs = startPositionMs;
-  let positionUpdatedAtMs = clock.getMonotonicMs();
+  // The wall clock, because a renderer plays on while the phone sleeps and its monotonic clock can stop.
+  let positionUpdatedAtMs = clock.getNowMs();
   let listenedMs = 0;
 
   function emitIfStarted(type: ListenEvent['type']): void {
@@ -36,7 +39,7 @@ export function createListen({ listenId, track, startPositionMs, clock, emitEven
 
   function setPosition(newPositionMs: number): void {
     positionMs = newPositionMs;
-    positionUpdatedAtMs = clock.getMonotonicMs();
+    positionUpdatedAtMs = clock.getNowMs();
   }
 
   return {
@@ -60,12 +63,16 @@ export function createListen({ listenId, track, startPositionMs, clock, emitEven
     },
     recordProgress(newPositionMs) {
       const advanceMs = newPositionMs - positionMs;
-      const elapsedMs = clock.getMonotonicMs() - positionUpdatedAtMs;
+      const elapsedMs = clock.getNowMs() - positionUpdatedAtMs;
       if (advanceMs > 0 && advanceMs <= elapsedMs + POSITION_TOLERANCE_MS) {
         listenedMs += advanceMs;
       }
       setPosition(newPositionMs);
       emitIfStarted('progress');
+    },
+    recordCatchUp(newPositionMs) {
+      listenedMs += newPositionMs - positionMs;
+      setPosition(newPositionMs);
     },
     recordSeek(newPositionMs) {
       setPosition(newPositionMs);

@@ -100,6 +100,9 @@ export function createOutputConnection(
         });
         currentListen.recordProgress(event.positionMs);
         break;
+      case 'catchUp':
+        currentListen.recordCatchUp(event.positionMs);
+        break;
       case 'ended': {
         const preloadedTrack = preloader.getPreloadedTrack();
         currentListen.recordProgress(event.positionMs);

@@ -26,6 +26,8 @@ export type OutputTrackEvent = { listenId: string } & (
   /** Precedes a track's first `ready` state, and follows each change of stream. `null` means no audio is loaded. */
   | { type: 'stream'; stream: StreamInfo | null }
   | { type: 'progress'; positionMs: number; bufferedPositionMs: number; durationMs: number | null }
+  /** The track had played up to `positionMs` before its listen began, as on a renderer during a suspension. */
+  | { type: 'catchUp'; positionMs: number }
   /** `nextListenId` names the next track if the output has moved on to it. Its `stream` and `state` events follow. */
   | { type: 'ended'; positionMs: number; nextListenId: string | null }
   /** The output has exhausted its own recovery. */

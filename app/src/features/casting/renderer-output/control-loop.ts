@@ -31,23 +31,24 @@ export function createControlLoop(options: ControlLoopOptions): ControlLoop {
   let runningSteps: Promise<void> | null = null;
   let cancelPollTimer: (() => void) | null = null;
   let polledAtMs = clock.getNowMs();
-  let failureCount = 0;
+  // Counted apart, so that successful polls do not keep a failing command in retry forever.
+  let failureCounts = { poll: 0, command: 0 };
 
   /** Uses the wall clock, so that a poll is due after the phone has slept. */
   function getPollDelayMs(): number {
     return POLL_INTERVAL_MS - Math.abs(clock.getNowMs() - polledAtMs);
   }
 
-  async function runStep(step: ControlStep): Promise<void> {
+  async function runStep(kind: keyof typeof failureCounts, step: ControlStep): Promise<void> {
     try {
       await step();
-      failureCount = 0;
+      failureCounts[kind] = 0;
     } catch (error) {
       if (!isRendererError(error) && !isAbortError(error)) {
         logError(error);
       }
-      failureCount += 1;
-      if (failureCount >= MAX_CONSECUTIVE_FAILURES) {
+      failureCounts[kind] += 1;
+      if (failureCounts[kind] >= MAX_CONSECUTIVE_FAILURES) {
         onUnreachable();
       } else {
         await waitForDelay(clock, POLL_INTERVAL_MS);
@@ -61,11 +62,11 @@ export function createControlLoop(options: ControlLoopOptions): ControlLoop {
       const pollStep = getPollDelayMs() <= 0 ? getPollStep() : null;
       if (pollStep) {
         polledAtMs = clock.getNowMs();
-        await runStep(pollStep);
+        await runStep('poll', pollStep);
       }
       const commandStep = getCommandStep();
       if (commandStep) {
-        await runStep(commandStep);
+        await runStep('command', commandStep);
       }
     } while (getCommandStep());
     runningSteps = null;
@@ -83,7 +84,7 @@ export function createControlLoop(options: ControlLoopOptions): ControlLoop {
   const unsubscribeFromAppState = appStateMonitor.subscribe((appState) => {
     if (appState === 'foreground') {
       // A request that was in flight during a suspension says nothing about the renderer.
-      failureCount = 0;
+      failureCounts = { poll: 0, command: 0 };
       scheduleSteps();
     }
   });

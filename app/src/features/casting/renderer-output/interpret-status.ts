@@ -3,7 +3,7 @@ import type { QueuedStream } from './next-stream-slot';
 import type { RendererStream } from './renderer-streams';
 
 /** How close to its duration a track must have come to count as finished. */
-const END_TOLERANCE_MS = 5000;
+export const END_TOLERANCE_MS = 5000;
 /** How far a reported position can lag behind the clock during normal playback. */
 const DRIFT_TOLERANCE_MS = 2000;
 
@@ -82,6 +82,9 @@ function hasRestarted(positionMs: number | null, expectation: PlaybackExpectatio
 function isFinishingTrack(positionMs: number | null, expectation: PlaybackExpectation): boolean {
   const overtimeMs = getOvertimeMs(expectation);
   const isNearEnd = overtimeMs >= -END_TOLERANCE_MS && overtimeMs <= DRIFT_TOLERANCE_MS;
+  if (positionMs === null) {
+    return isNearEnd && overtimeMs < 0;
+  }
   // Rounding down allows for a position that the clock estimated, and a renderer that reports whole seconds.
-  return isNearEnd && positionMs !== null && positionMs >= Math.floor(expectation.previousPositionMs / 1000) * 1000;
+  return isNearEnd && positionMs >= Math.floor(expectation.previousPositionMs / 1000) * 1000;
 }

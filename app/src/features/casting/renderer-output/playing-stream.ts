@@ -1,6 +1,6 @@
 import type { Clock } from '../../../adapters/clock';
 import type { RendererStatus } from '../upnp/renderer-client';
-import { interpretStatus, type StatusInterpretation } from './interpret-status';
+import { END_TOLERANCE_MS, interpretStatus, type StatusInterpretation } from './interpret-status';
 import type { QueuedStream } from './next-stream-slot';
 import type { RendererStream } from './renderer-streams';
 
@@ -8,7 +8,7 @@ import type { RendererStream } from './renderer-streams';
 const STATE_LAG_MS = 2500;
 /** One status is not enough, because a renderer can pass through STOPPED or an empty URI while it seeks. */
 const TAKEOVER_POLL_COUNT = 2;
-const STALL_POLL_COUNT = 20;
+const STALL_POLL_COUNT = 12;
 
 export type PollResult =
   | StatusInterpretation
@@ -22,6 +22,8 @@ export type PollResult =
 export interface PlayingStream {
   stream: RendererStream;
   isPlaying: () => boolean;
+  /** True from the first poll that suggests a takeover until the next poll decides. */
+  isTakeoverSuspected: () => boolean;
   /** Returns the position of the last poll or command. */
   getPositionMs: () => number;
   recordSeek: (positionMs: number) => void;
@@ -67,12 +69,17 @@ export function createPlayingStream(options: PlayingStreamOptions): PlayingStrea
       isPlaying = !isPlaying;
       return { type: 'interruption', positionMs, isPlaying };
     }
-    return stalledPollCount >= STALL_POLL_COUNT ? { type: 'stalled' } : { type: 'progress', positionMs };
+    if (stalledPollCount < STALL_POLL_COUNT) {
+      return { type: 'progress', positionMs };
+    }
+    const isAtEnd = positionMs >= (stream.durationMs ?? Infinity) - END_TOLERANCE_MS;
+    return isAtEnd ? { type: 'ended', silenceMs: 0 } : { type: 'stalled' };
   }
 
   return {
     stream,
     isPlaying: () => isPlaying,
+    isTakeoverSuspected: () => takeoverPollCount > 0,
     getPositionMs: () => positionMs,
     recordSeek: setPosition,
     recordPlayState(newIsPlaying) {

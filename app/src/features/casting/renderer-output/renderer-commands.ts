@@ -58,15 +58,16 @@ export function createRendererCommands(context: RendererCommandContext): Rendere
 
   async function loadRequest(request: TrackRequest): Promise<void> {
     isRendererInUse = true;
-    const stream = await startTrack(context, transport, request.track, request.signal);
+    const { stream, positionMs } = await startTrack(context, transport, request.track, request.signal);
     request.signal.throwIfAborted();
     failurePolicy.recordStart();
-    const positionMs = request.seekPositionMs ?? 0;
-    if (positionMs < TRACK_START_MS) {
+    const targetMs = request.seekPositionMs ?? 0;
+    if (targetMs < TRACK_START_MS) {
       request.seekPositionMs = null;
       acceptStream(request, stream, positionMs);
     } else {
-      acceptStream(request, stream, (await sendSeek(request, stream, positionMs)) ? positionMs : 0);
+      const hasMoved = await sendSeek(request, stream, targetMs);
+      acceptStream(request, stream, hasMoved ? targetMs : positionMs);
     }
   }
 
@@ -94,7 +95,7 @@ export function createRendererCommands(context: RendererCommandContext): Rendere
 
   async function stopRenderer(): Promise<void> {
     isRendererInUse = false;
-    await renderer.sendStop().catch(renderer.sendStop).catch(ignoreUpnpError);
+    await renderer.sendStop().catch(ignoreUpnpError);
     await nextSlot.clearStaleStream(requested.nextTrack);
   }
 
@@ -103,6 +104,9 @@ export function createRendererCommands(context: RendererCommandContext): Rendere
     const { nextTrack, playWhenReady } = requested;
     if (!playingStream) {
       return () => loadRequest(request);
+    }
+    if (playingStream.isTakeoverSuspected()) {
+      return null;
     }
     if (playingStream.isPlaying() !== playWhenReady) {
       return () => applyPlayState(request, playingStream);

@@ -1,3 +1,4 @@
+import type { OutputTrack } from '../../playback/playback-output';
 import type { ControlStep } from './control-loop';
 import type { QueuedStream } from './next-stream-slot';
 import type { PlayingStream } from './playing-stream';
@@ -14,11 +15,13 @@ export interface RendererPoller {
 
 export function createRendererPoller(context: RendererCommandContext, commands: RendererCommands): RendererPoller {
   const { renderer, requested, nextSlot, emitEvent } = context;
+  let reloadedListenId: string | null = null;
 
-  function emitProgress({ listenId, track, seekPositionMs }: TrackRequest, estimatedPositionMs: number): void {
+  function emitProgress(request: TrackRequest, estimatedPositionMs: number): void {
+    const { listenId, track, seekPositionMs } = request;
     // A position from before a pending seek would move the seek bar back.
     if (seekPositionMs === null) {
-      const positionMs = Math.min(estimatedPositionMs, track.durationMs ?? Infinity);
+      const positionMs = clampPosition(estimatedPositionMs, request);
       emitEvent({ type: 'progress', listenId, positionMs, bufferedPositionMs: 0, durationMs: track.durationMs });
     }
   }
@@ -45,7 +48,21 @@ export function createRendererPoller(context: RendererCommandContext, commands: 
     const nextRequest = requested.requestTrack(nextTrack, null);
     emitEnd(request, nextTrack.listenId);
     commands.acceptStream(nextRequest, stream, positionMs);
+    emitEvent({ type: 'catchUp', listenId: nextTrack.listenId, positionMs: clampPosition(positionMs, nextTrack) });
     emitProgress(nextRequest, positionMs);
+  }
+
+  /** Loading the track again either resumes it or finds the cause. A second stall means a corrupt file. */
+  function recoverFromStall(request: TrackRequest, playingStream: PlayingStream): void {
+    const { listenId, seekPositionMs } = request;
+    if (listenId === reloadedListenId) {
+      requested.clearTracks();
+      emitEvent({ type: 'failed', listenId, reason: 'unplayable' });
+    } else {
+      reloadedListenId = listenId;
+      requested.requestTrack(request, seekPositionMs ?? playingStream.getPositionMs());
+      emitEvent({ type: 'state', listenId, state: 'buffering' });
+    }
   }
 
   async function pollRenderer(request: TrackRequest, playingStream: PlayingStream): Promise<void> {
@@ -76,9 +93,7 @@ export function createRendererPoller(context: RendererCommandContext, commands: 
         requested.clearTracks();
         return emitEnd(request, null);
       case 'stalled':
-        // Loading the track again either resumes it or finds the cause.
-        requested.requestTrack(request, request.seekPositionMs ?? playingStream.getPositionMs());
-        return emitEvent({ type: 'state', listenId: request.listenId, state: 'buffering' });
+        return recoverFromStall(request, playingStream);
       case 'takeover':
         return commands.reportLoss();
       case 'inconclusive':
@@ -92,4 +107,8 @@ export function createRendererPoller(context: RendererCommandContext, commands: 
   }
 
   return { getPollStep };
+}
+
+function clampPosition(positionMs: number, { track }: OutputTrack): number {
+  return Math.min(Math.round(positionMs), track.durationMs ?? Infinity);
 }

@@ -7,12 +7,14 @@ import type { RendererStream } from './renderer-streams';
 const STATUS_INTERVAL_MS = 250;
 const STOP_TIMEOUT_MS = 2000;
 const START_TIMEOUT_MS = 10_000;
+/** A renderer that plays at position zero for this long does not report its position. */
+const POSITION_TIMEOUT_MS = 5000;
 const SEEK_TIMEOUT_MS = 2500;
 const SEEK_ATTEMPT_COUNT = 2;
 /** Covers times that are reported in whole seconds, and seeks to a frame boundary. */
 const TIME_TOLERANCE_MS = 2000;
 
-export type StartResult = 'playing' | 'mimeTypeRefused' | 'notPlaying';
+export type StartResult = { type: 'playing'; positionMs: number } | { type: 'mimeTypeRefused' | 'notPlaying' };
 
 /** The action sequences that real renderers need. A `signal` takes effect between requests, to keep them in order. */
 export interface RendererTransport {
@@ -34,17 +36,13 @@ export function createRendererTransport(client: RendererClient, clock: Clock): R
     signal: AbortSignal,
   ): Promise<RendererStatus> {
     const deadlineMs = clock.getMonotonicMs() + timeoutMs;
-    let status = await fetchStatusWithRetry();
+    let status = await client.fetchStatus();
     while (!isExpected(status) && clock.getMonotonicMs() < deadlineMs) {
       await waitForDelay(clock, STATUS_INTERVAL_MS, signal);
-      status = await fetchStatusWithRetry();
+      status = await client.fetchStatus();
     }
     signal.throwIfAborted();
     return status;
-  }
-
-  function fetchStatusWithRetry(): Promise<RendererStatus> {
-    return client.fetchStatus().catch(client.fetchStatus);
   }
 
   async function stopAndSetMedia(stream: RendererStream, signal: AbortSignal): Promise<void> {
@@ -72,23 +70,37 @@ export function createRendererTransport(client: RendererClient, clock: Clock): R
   }
 
   async function waitForPlayback(stream: RendererStream, signal: AbortSignal): Promise<StartResult> {
-    const initialStatus = await fetchStatusWithRetry();
-    const hasAdvanced = ({ state, positionMs }: RendererStatus) =>
-      state === 'playing' && (positionMs ?? 0) > 0 && positionMs !== initialStatus.positionMs;
-    const canEndUnobserved = stream.durationMs !== null && stream.durationMs <= TIME_TOLERANCE_MS;
-    const hasStarted = (status: RendererStatus) =>
-      hasAdvanced(status) ||
-      (status.state === 'playing' && positionSupport === 'missing') ||
-      (status.state === 'stopped' && canEndUnobserved);
+    const startedAtMs = clock.getMonotonicMs();
+    const getElapsedMs = () => clock.getMonotonicMs() - startedAtMs;
+    const initialStatus = await client.fetchStatus();
+
+    function hasAdvanced({ state, positionMs }: RendererStatus): boolean {
+      return state === 'playing' && (positionMs ?? 0) > 0 && positionMs !== initialStatus.positionMs;
+    }
+
+    function isPlayingWithoutPosition({ state, durationMs }: RendererStatus): boolean {
+      if (state !== 'playing' || positionSupport === 'reported') {
+        return false;
+      }
+      // gmediarender also plays at zero when its request has failed, but then it has not read the track's duration.
+      const hasReadStream = getElapsedMs() >= POSITION_TIMEOUT_MS && areTimesClose(durationMs, stream.durationMs);
+      return positionSupport === 'missing' || hasReadStream;
+    }
+
+    function hasStarted(status: RendererStatus): boolean {
+      const hasShortStreamEnded = status.state === 'stopped' && areTimesClose(stream.durationMs, 0);
+      return hasAdvanced(status) || isPlayingWithoutPosition(status) || hasShortStreamEnded;
+    }
 
     const status = await waitForStatus(hasStarted, START_TIMEOUT_MS, signal);
     if (hasAdvanced(status)) {
       positionSupport = 'reported';
-    } else if (positionSupport === 'unknown' && status.state === 'playing') {
-      // gmediarender also plays at zero when its request has failed, but then it has not read the track's duration.
-      positionSupport = areTimesClose(status.durationMs, stream.durationMs) ? 'missing' : 'unknown';
+      return { type: 'playing', positionMs: status.positionMs ?? 0 };
     }
-    return hasStarted(status) ? 'playing' : 'notPlaying';
+    if (isPlayingWithoutPosition(status)) {
+      positionSupport = 'missing';
+    }
+    return hasStarted(status) ? { type: 'playing', positionMs: getElapsedMs() } : { type: 'notPlaying' };
   }
 
   return {
@@ -97,12 +109,12 @@ export function createRendererTransport(client: RendererClient, clock: Clock): R
         await sendStream(stream, signal);
       } catch (error) {
         if (error instanceof UpnpError) {
-          return error.code === UPNP_ERROR_CODES.illegalMimeType ? 'mimeTypeRefused' : 'notPlaying';
+          return { type: error.code === UPNP_ERROR_CODES.illegalMimeType ? 'mimeTypeRefused' : 'notPlaying' };
         }
         if (error instanceof NetworkError && error.kind === 'timeout') {
           // If the renderer answers this request, it was the server that did not answer the renderer.
           await client.fetchStatus();
-          return 'notPlaying';
+          return { type: 'notPlaying' };
         }
         throw error;
       }

@@ -12,7 +12,7 @@ export async function startTrack(
   transport: RendererTransport,
   track: LibraryItem,
   signal: AbortSignal,
-): Promise<RendererStream> {
+): Promise<{ stream: RendererStream; positionMs: number }> {
   const { session, adapters, renderer } = context;
   const streams = await resolveRendererStreams(session, renderer, track, adapters.generateId);
   let failedStream: RendererStream | undefined;
@@ -25,10 +25,10 @@ export async function startTrack(
       releaseStream(session, stream);
       throw error;
     });
-    if (result === 'playing') {
-      return stream;
+    if (result.type === 'playing') {
+      return { stream, positionMs: result.positionMs };
     }
-    if (result === 'notPlaying') {
+    if (result.type === 'notPlaying') {
       failedStream = stream;
       releaseStream(session, stream);
       await assertServerHasTrack(context, track);

@@ -1,4 +1,4 @@
-import type { Fetch } from '../../../adapters/fetch';
+import { type Fetch, type HttpRequest, type HttpResponse, NetworkError } from '../../../adapters/fetch';
 import type { UpnpService } from './device-description';
 import { UpnpError } from './upnp-error';
 import { buildTextElements, getElement, getInteger, MAX_XML_BYTES, parseXml } from './xml';
@@ -21,10 +21,15 @@ export async function sendAction(fetch: Fetch, request: ActionRequest): Promise<
   if (!service) {
     throw new UpnpError(null, `The renderer has no service for action ${action}`);
   }
-  const { status, body } = await fetch({
+  const { status, body } = await fetchWithRetry(fetch, {
     method: 'POST',
     url: service.controlUrl,
-    headers: { 'Content-Type': 'text/xml; charset="utf-8"', SOAPACTION: `"${service.type}#${action}"` },
+    headers: {
+      'Content-Type': 'text/xml; charset="utf-8"',
+      SOAPACTION: `"${service.type}#${action}"`,
+      // libupnp closes the connection after each response without saying so, which fails a request that reuses it.
+      Connection: 'close',
+    },
     body: buildEnvelope(`<u:${action} xmlns:u="${service.type}">${buildTextElements(actionArguments)}</u:${action}>`),
     timeoutMs,
     maxBodyBytes: MAX_XML_BYTES,
@@ -37,6 +42,16 @@ export async function sendAction(fetch: Fetch, request: ActionRequest): Promise<
     throw new UpnpError(code, `Action ${action} failed with status ${status} and errorCode ${code}`);
   }
   return response;
+}
+
+/** iOS reserves the Connection header, so a closed connection can still be reused. Every action is idempotent. */
+function fetchWithRetry(fetch: Fetch, request: HttpRequest): Promise<HttpResponse> {
+  return fetch(request).catch((error: unknown) => {
+    if (error instanceof NetworkError && error.kind === 'unreachable') {
+      return fetch(request);
+    }
+    throw error;
+  });
 }
 
 export function buildEnvelope(bodyXml: string): string {

@@ -1,0 +1,78 @@
+import path from 'node:path';
+import { runInNetworkNamespace } from './network-namespace';
+import { RENDERER_NAME, RENDERER_PROGRAMS } from './real-renderer';
+import type { CastObservations } from './run-cast-scenario';
+
+const SCENARIO_PATH = path.join(__dirname, 'run-cast-scenario.ts');
+
+const scenarioOutputs = new Map<string, Promise<string>>();
+
+// The scenarios play in real time, so they run at once, each in its own namespace.
+beforeAll(async () => {
+  for (const program of RENDERER_PROGRAMS) {
+    scenarioOutputs.set(program, runInNetworkNamespace(SCENARIO_PATH, [program]));
+  }
+  await Promise.allSettled(scenarioOutputs.values());
+});
+
+describe.each(RENDERER_PROGRAMS)('%s', (program) => {
+  let observations: CastObservations;
+
+  beforeAll(async () => {
+    observations = JSON.parse((await scenarioOutputs.get(program)) ?? '') as CastObservations;
+  });
+
+  it('is listed within 10 s', () => {
+    expect(observations.discovery.targets).toMatchObject([{ name: RENDERER_NAME }]);
+    expect(observations.discovery.elapsedMs).toBeLessThan(10_000);
+  });
+
+  it("continues the track at the phone's position of 12 s", () => {
+    const { state, positionMs } = observations.statusAfterTransfer;
+
+    expect(state).toBe('playing');
+    expect(positionMs).toBeGreaterThanOrEqual(11_000);
+    expect(positionMs).toBeLessThan(15_000);
+  });
+
+  it('takes a volume of 37', () => {
+    // Rygel truncates its floating-point volume.
+    expect([36, 37]).toContain(observations.volume);
+  });
+
+  it('pauses and seeks to 5 s', () => {
+    expect(observations.statusAfterSeek).toMatchObject({ state: 'paused', positionMs: 5000 });
+  });
+
+  it('returns its position to the phone', () => {
+    const { phonePositionMs, rendererPositionMs } = observations.transferToPhone;
+
+    expect(Math.abs(phonePositionMs - (rendererPositionMs ?? 0))).toBeLessThanOrEqual(2000);
+  });
+
+  it('plays a lossless transcode of a format that it does not list', () => {
+    expect(observations.transcodeStatus.state).toBe('playing');
+    expect(observations.transcodeStatus.trackUri).toContain('stream.flac?AudioCodec=flac');
+  });
+
+  it('plays a three-track album to its end', () => {
+    expect(observations.album).toMatchObject({
+      status: 'ended',
+      listens: [{ name: 'First' }, { name: 'Second' }, { name: 'Third' }],
+    });
+  });
+
+  it("hands the album's tracks over by itself", () => {
+    expect(observations.album.loadCount).toBe(1);
+  });
+
+  it('leaves playback paused on the phone at the last position when it is killed', () => {
+    const { status, lastPositionMs, positionMs } = observations.kill;
+
+    expect([status, positionMs]).toEqual(['paused', lastPositionMs]);
+  });
+
+  it('causes no error and no notice but that of the kill', () => {
+    expect(observations).toMatchObject({ errors: [], noticeTypes: ['outputLost'] });
+  });
+});
