@@ -1,4 +1,5 @@
 import type { Adapters } from './adapters/adapters';
+import { type CastService, createCastService } from './features/casting/cast-service';
 import { createDownloadService, type DownloadService } from './features/downloads/download-service';
 import { createFavoriteService, type FavoriteService } from './features/favorites/favorite-service';
 import { createLibraryService, type LibraryService } from './features/library/library-service';
@@ -18,6 +19,7 @@ export interface SessionServices {
 
 /** What runs only for the active server. */
 export interface ActiveServer extends SessionServices {
+  casting: CastService;
   downloads: DownloadService;
   favorites: FavoriteService;
   library: LibraryService;
@@ -53,10 +55,12 @@ export async function createActiveServer(
       reportQueue.sendPendingReports();
     }
   });
+  const casting = createCastService({ session, adapters, playback });
   playback.favoritePresses.subscribe((track) => void favorites.toggleFavorite(track.id).catch(adapters.logError));
 
   return {
     ...sessionServices,
+    casting,
     downloads,
     favorites,
     library,
@@ -65,7 +69,13 @@ export async function createActiveServer(
     sync,
     async dispose() {
       await playback.dispose();
-      await Promise.all([reporter.dispose(), downloads.dispose(), playlists.dispose(), sync.dispose()]);
+      await Promise.all([
+        reporter.dispose(),
+        casting.dispose(),
+        downloads.dispose(),
+        playlists.dispose(),
+        sync.dispose(),
+      ]);
     },
   };
 }

@@ -66,7 +66,7 @@ it('undoes the removal of a queued track', async () => {
 it('seeks with a screen reader', async () => {
   const { app } = await openNowPlaying();
 
-  await performAccessibilityAction('Position', 'increment', 'slider');
+  await performAccessibilityAction('Position', 'increment', 'adjustable');
 
   await waitFor(() => expect(app.adapters.audioEngine.positionMs).toBe(10_000));
 });

@@ -1,4 +1,5 @@
 import { carMessages } from './messages/car-messages';
+import { castingMessages } from './messages/casting-messages';
 import { commonMessages } from './messages/common-messages';
 import { connectionErrorMessages } from './messages/connection-error-messages';
 import { downloadNotificationMessages } from './messages/download-notification-messages';
@@ -14,6 +15,7 @@ import { subscriptionMessages } from './messages/subscription-messages';
 
 export const MESSAGES = {
   car: carMessages,
+  casting: castingMessages,
   common: commonMessages,
   connectionError: connectionErrorMessages,
   downloadNotification: downloadNotificationMessages,

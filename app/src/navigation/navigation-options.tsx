@@ -2,6 +2,7 @@ import { DefaultTheme, type Theme } from '@react-navigation/native';
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
 import { Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+import type { RootScreenProps } from '../screens/routes';
 import { DARK_PALETTE } from '../ui/palette';
 import { CloseButton } from '../ui/sheet';
 import { RADIUS, usePalette } from '../ui/theme';
@@ -23,6 +24,14 @@ export function useStackOptions(): NativeStackNavigationOptions {
     headerBackButtonDisplayMode: 'minimal',
     headerTitleStyle: { fontWeight: '600' },
   };
+}
+
+/** On iOS the screen under a transparent modal sets the status bar, and `<StatusBar>` has no effect. */
+export function getMainOptions({
+  navigation,
+}: Pick<RootScreenProps<'Main'>, 'navigation'>): NativeStackNavigationOptions {
+  const isNowPlayingOpen = navigation.getState().routes.some((route) => route.name === 'NowPlaying');
+  return { headerShown: false, statusBarStyle: Platform.select({ ios: isNowPlayingOpen ? 'light' : 'auto' } as const) };
 }
 
 export function useSheetOptions(): NativeStackNavigationOptions {

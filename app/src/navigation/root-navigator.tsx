@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StatusBar } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useStore } from 'zustand';
+import { CastPickerSheet } from '../screens/cast-picker/cast-picker-sheet';
 import { HomeCustomizerScreen } from '../screens/home-customizer/home-customizer-screen';
 import { ItemActionsSheet } from '../screens/item-actions/item-actions-sheet';
 import { LibraryFilterSheet } from '../screens/library/library-filter-sheet';
@@ -23,7 +24,13 @@ import { ActiveServerProvider } from '../screens/shared/active-server-provider';
 import { useServices } from '../screens/shared/services-context';
 import { SubscriptionScreen } from '../screens/subscription/subscription-screen';
 import { MainTabs } from './main-tabs';
-import { MODAL_OPTIONS, useNavigationTheme, useSheetOptions, useStackOptions } from './navigation-options';
+import {
+  getMainOptions,
+  MODAL_OPTIONS,
+  useNavigationTheme,
+  useSheetOptions,
+  useStackOptions,
+} from './navigation-options';
 
 const Stack = createNativeStackNavigator<RootRoutes>();
 
@@ -58,7 +65,7 @@ function RootStack({ hasActiveServer }: { hasActiveServer: boolean }) {
     <Stack.Navigator screenOptions={stackOptions}>
       {hasActiveServer && (
         <>
-          <Stack.Screen name="Main" component={MainTabs} options={{ headerShown: false }} />
+          <Stack.Screen name="Main" component={MainTabs} options={getMainOptions} />
           <Stack.Screen
             name="HomeCustomizer"
             component={HomeCustomizerScreen}
@@ -93,6 +100,7 @@ function RootStack({ hasActiveServer }: { hasActiveServer: boolean }) {
             options={{ presentation: 'transparentModal', animation: nowPlayingAnimation, headerShown: false }}
           />
           <Stack.Group screenOptions={sheetOptions}>
+            <Stack.Screen name="CastPicker" component={CastPickerSheet} />
             <Stack.Screen name="ItemActions" component={ItemActionsSheet} />
             <Stack.Screen name="LibraryFilter" component={LibraryFilterSheet} />
             <Stack.Screen name="LibrarySort" component={LibrarySortSheet} />

@@ -27,6 +27,7 @@ export type RootRoutes = {
   Subscription: undefined;
   NowPlaying: undefined;
   Queue: undefined;
+  CastPicker: undefined;
   SleepTimer: undefined;
   ItemActions: { itemId: string };
   PlaylistPicker: { trackRowIds: number[] };

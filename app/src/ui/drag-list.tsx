@@ -7,7 +7,7 @@ import ReorderableList, { type ReorderableListProps, useReorderableDrag } from '
 import { usePalette } from './theme';
 import type { ScreenReaderAction } from './touchable';
 
-const DRAG_ACTIVATION_OFFSET = 4;
+const DRAG_ACTIVATION_OFFSET = 8;
 
 type DragListProps<Row> = Omit<ReorderableListProps<Row>, 'panGesture'>;
 

@@ -1,5 +1,7 @@
 import NativeSlider from '@react-native-community/slider';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { getAdjustableProps } from './adjustable-props';
 import { MIN_TARGET_SIZE, usePalette } from './theme';
 
 interface SliderProps {
@@ -10,51 +12,42 @@ interface SliderProps {
   valueText: string;
   /** How far one screen reader swipe moves the value. */
   screenReaderStep: number;
-  onDragStart?: () => void;
   onDrag?: (value: number) => void;
   onCommit: (value: number) => void;
 }
 
-const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+/** Android's default of 128 steps is too coarse for a long track. */
+const STEP_COUNT = 1000;
 
-export function Slider({
-  label,
-  value,
-  maximumValue,
-  valueText,
-  screenReaderStep,
-  onDragStart,
-  onDrag,
-  onCommit,
-}: SliderProps) {
+export function Slider({ label, value, maximumValue, valueText, screenReaderStep, onDrag, onCommit }: SliderProps) {
   const palette = usePalette();
+  // During a drag the native slider keeps the value that it started from, or each update would pull the thumb back.
+  const [dragStartValue, setDragStartValue] = useState<number | null>(null);
 
-  function adjustValue(actionName: string): void {
-    const step = actionName === 'increment' ? screenReaderStep : -screenReaderStep;
-    onCommit(Math.min(Math.max(value + step, 0), maximumValue));
+  function finishDrag(finalValue: number): void {
+    onCommit(finalValue);
+    setDragStartValue(null);
+  }
+
+  function adjustValue(direction: number): void {
+    onCommit(Math.min(Math.max(value + direction * screenReaderStep, 0), maximumValue));
   }
 
   return (
-    <View
-      accessible
-      role="slider"
-      aria-label={label}
-      aria-valuetext={valueText}
-      accessibilityActions={ADJUST_ACTIONS}
-      onAccessibilityAction={(event) => adjustValue(event.nativeEvent.actionName)}
-    >
+    <View {...getAdjustableProps(label, valueText, adjustValue)}>
       <View aria-hidden>
         <NativeSlider
           tapToSeek
-          value={value}
+          value={dragStartValue ?? value}
+          step={maximumValue / STEP_COUNT}
           maximumValue={maximumValue}
           disabled={maximumValue === 0}
           minimumTrackTintColor={palette.accent}
           maximumTrackTintColor={palette.border}
           thumbTintColor={palette.accent}
-          onSlidingStart={onDragStart}
-          onValueChange={onDrag}
-          onSlidingComplete={onCommit}
+          onSlidingStart={() => setDragStartValue(value)}
+          onValueChange={dragStartValue === null ? undefined : onDrag}
+          onSlidingComplete={finishDrag}
           style={styles.slider}
         />
       </View>

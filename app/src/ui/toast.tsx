@@ -8,7 +8,8 @@ import { Button } from './button';
 import { DARK_PALETTE } from './palette';
 import { MAX_CONTENT_WIDTH, PaletteContext, RADIUS, SPACING } from './theme';
 
-const DURATION_MS = 3500;
+const MIN_DURATION_MS = 3000;
+const READING_MS_PER_CHARACTER = 70;
 const ACTION_DURATION_MS = 8000;
 /** Clears the tab bar and the mini player. */
 const BOTTOM_OFFSET = 132;
@@ -32,7 +33,11 @@ export function ToastProvider({ children }: { children: ReactNode }) {
       return;
     }
     AccessibilityInfo.announceForAccessibility(toast.message);
-    const timeoutId = setTimeout(() => setToast(null), toast.action ? ACTION_DURATION_MS : DURATION_MS);
+    const durationMs = Math.max(
+      toast.message.length * READING_MS_PER_CHARACTER,
+      toast.action ? ACTION_DURATION_MS : MIN_DURATION_MS,
+    );
+    const timeoutId = setTimeout(() => setToast(null), durationMs);
     return () => clearTimeout(timeoutId);
   }, [toast]);
 

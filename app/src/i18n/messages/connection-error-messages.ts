@@ -3,7 +3,6 @@ import { defineMessages } from '../define-messages';
 export const connectionErrorMessages = defineMessages({
   en: {
     invalidAddress: 'Enter an address such as music.example.com or http://192.168.1.20:8096.',
-    unreachable: 'Server unreachable. Check the address and your connection.',
     untrustedCertificate:
       'This phone does not trust the server’s certificate. Renew it, or install its certificate authority on the phone.',
     starting: 'The server is still starting. Try again in a moment.',
@@ -16,10 +15,10 @@ export const connectionErrorMessages = defineMessages({
     signedOut: 'The server has ended this sign-in.',
     quickConnectUnavailable: 'Quick Connect is not available on this server.',
     quickConnectExpired: 'The code has expired. Ask for a new one.',
+    unreachable: 'Server unreachable. Check the address, your connection, and that the app may use the local network.',
   },
   es: {
     invalidAddress: 'Escribe una dirección como musica.example.com o http://192.168.1.20:8096.',
-    unreachable: 'No se puede conectar con el servidor. Comprueba la dirección y tu conexión.',
     untrustedCertificate:
       'Este teléfono no confía en el certificado del servidor. Renuévalo o instala su autoridad de certificación en el teléfono.',
     starting: 'El servidor aún se está iniciando. Inténtalo de nuevo en un momento.',
@@ -35,10 +34,11 @@ export const connectionErrorMessages = defineMessages({
     signedOut: 'El servidor ha cerrado esta sesión.',
     quickConnectUnavailable: 'Conexión rápida no está disponible en este servidor.',
     quickConnectExpired: 'El código ha caducado. Pide uno nuevo.',
+    unreachable:
+      'No se puede conectar con el servidor. Comprueba la dirección, tu conexión y que la app tiene acceso a la red local.',
   },
   ca: {
     invalidAddress: 'Escriu una adreça com ara musica.example.com o http://192.168.1.20:8096.',
-    unreachable: 'No es pot connectar amb el servidor. Comprova l’adreça i la connexió.',
     untrustedCertificate:
       'Aquest telèfon no confia en el certificat del servidor. Renova’l o instal·la’n l’autoritat de certificació al telèfon.',
     starting: 'El servidor encara s’està iniciant. Torna-ho a provar d’aquí a un moment.',
@@ -54,5 +54,7 @@ export const connectionErrorMessages = defineMessages({
     signedOut: 'El servidor ha tancat aquesta sessió.',
     quickConnectUnavailable: 'La Connexió ràpida no està disponible en aquest servidor.',
     quickConnectExpired: 'El codi ha caducat. Demana’n un de nou.',
+    unreachable:
+      'No es pot connectar amb el servidor. Comprova l’adreça, la connexió i que l’app tingui accés a la xarxa local.',
   },
 });

@@ -31,10 +31,7 @@ export function CreditDetail({ credit, isFetching }: { credit: LibraryItem; isFe
 
   const header = (
     <>
-      <DetailHeader
-        item={{ ...credit, image: credit.image ?? topTracks[0]?.image ?? null }}
-        details={trackCount ? t('library.trackCount', { count: trackCount }) : ''}
-      />
+      <DetailHeader item={credit} details={trackCount ? t('library.trackCount', { count: trackCount }) : ''} />
       {topTracks.length > 0 ? (
         <ItemSection
           title={t(hasPlays ? 'library.mostPlayed' : 'library.trackPlural')}

@@ -67,13 +67,7 @@ export function PlaylistDetail({ playlist }: { playlist: LibraryItem }) {
           <ItemRow item={item} onPress={getPressHandler(item)} />
         )
       }
-      ListHeaderComponent={
-        <DetailHeader
-          item={{ ...playlist, image: playlist.image ?? tracks[0]?.image ?? null }}
-          tracks={tracks}
-          details={describeTracks(t, tracks)}
-        />
-      }
+      ListHeaderComponent={<DetailHeader item={playlist} tracks={tracks} details={describeTracks(t, tracks)} />}
       ListEmptyComponent={<NoTracksState query={query} message={t('playlists.emptyMessage')} />}
       contentContainerStyle={styles.content}
     />

@@ -2,12 +2,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
 import { INDEX_LETTERS } from '../../features/library/list-queries';
+import { getAdjustableProps } from '../../ui/adjustable-props';
 import { AppText } from '../../ui/app-text';
 import { RADIUS, SPACING, TEXT_STYLES, usePalette } from '../../ui/theme';
 import { useServices } from '../shared/services-context';
 
 const MAX_HEIGHT = 480;
-const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 interface LetterIndexProps {
   letter: string | null;
@@ -23,6 +23,7 @@ export function LetterIndex({ letter, isDescending, onSelect }: LetterIndexProps
   const [height, setHeight] = useState(MAX_HEIGHT);
   const [touchedLetter, setTouchedLetter] = useState<string | null>(null);
   const letters = isDescending ? [...INDEX_LETTERS].reverse() : INDEX_LETTERS;
+  const currentLetter = letter ?? getLetterAt(0);
   // A low window labels only some letters, and a touch still reaches all of them.
   const labelStep = Math.ceil((letters.length * TEXT_STYLES.small.lineHeight) / height);
 
@@ -49,16 +50,9 @@ export function LetterIndex({ letter, isDescending, onSelect }: LetterIndexProps
   return (
     <View style={styles.column}>
       <View
-        accessible
-        role="slider"
-        aria-label={t('library.letterIndex')}
-        aria-valuetext={letter ?? getLetterAt(0)}
-        accessibilityActions={ADJUST_ACTIONS}
-        onAccessibilityAction={({ nativeEvent }) =>
-          onSelect(
-            getLetterAt(letters.indexOf(letter ?? getLetterAt(0)) + (nativeEvent.actionName === 'increment' ? 1 : -1)),
-          )
-        }
+        {...getAdjustableProps(t('library.letterIndex'), currentLetter, (direction) =>
+          onSelect(getLetterAt(letters.indexOf(currentLetter) + direction)),
+        )}
         onLayout={(event) => setHeight(event.nativeEvent.layout.height || MAX_HEIGHT)}
         onStartShouldSetResponder={() => true}
         onResponderGrant={previewLetter}

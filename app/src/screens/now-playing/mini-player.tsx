@@ -11,6 +11,7 @@ import { Artwork } from '../shared/artwork';
 import { useActiveServer } from '../shared/services-context';
 import { useItemNavigation } from '../shared/use-item-navigation';
 import { NextButton, PlayButton } from './transport-controls';
+import { useCastLabel } from './use-cast-label';
 
 export function MiniPlayer() {
   const { t } = useTranslation();
@@ -18,6 +19,7 @@ export function MiniPlayer() {
   const palette = usePalette();
   const { showItemActions } = useItemNavigation();
   const { currentTrack, status } = useStore(useActiveServer().playback.store);
+  const castLabel = useCastLabel();
   if (!currentTrack) {
     return null;
   }
@@ -37,7 +39,7 @@ export function MiniPlayer() {
               {title}
             </AppText>
             <AppText variant="caption" color={status === 'reconnecting' ? 'accent' : 'secondaryText'} numberOfLines={1}>
-              {status === 'reconnecting' ? t('playback.reconnecting') : getItemArtist(t, currentTrack)}
+              {status === 'reconnecting' ? t('playback.reconnecting') : (castLabel ?? getItemArtist(t, currentTrack))}
             </AppText>
           </View>
           {(status === 'buffering' || status === 'reconnecting') && <ActivityIndicator color={palette.secondaryText} />}

@@ -18,6 +18,7 @@ import { PlaybackOptions } from './playback-options';
 import { SeekBar } from './seek-bar';
 import { TrackTitles } from './track-titles';
 import { TransportControls } from './transport-controls';
+import { useCastLabel } from './use-cast-label';
 import { useSwipeToClose } from './use-swipe-to-close';
 
 /** The height of everything but the artwork in portrait, at the default text size. */
@@ -30,6 +31,7 @@ export function NowPlayingScreen({ navigation }: RootScreenProps<'NowPlaying'>) 
   const { t } = useTranslation();
   const track = useStore(useActiveServer().playback.store, (state) => state.currentTrack);
   const { showItemActions } = useItemNavigation();
+  const castLabel = useCastLabel();
   const closeScreen = () => navigation.goBack();
   const swipe = useSwipeToClose(closeScreen);
   const insets = useSafeAreaInsets();
@@ -77,7 +79,7 @@ export function NowPlayingScreen({ navigation }: RootScreenProps<'NowPlaying'>) 
                 numberOfLines={1}
                 style={styles.half}
               >
-                {t('playback.nowPlaying')}
+                {castLabel ?? t('playback.nowPlaying')}
               </AppText>
               <IconButton
                 icon={Ellipsis}

@@ -1,3 +1,4 @@
+import Cast from 'lucide-react-native/icons/cast';
 import ListMusic from 'lucide-react-native/icons/list-music';
 import Moon from 'lucide-react-native/icons/moon';
 import Radio from 'lucide-react-native/icons/radio';
@@ -12,7 +13,7 @@ export function PlaybackOptions() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { playback } = useActiveServer();
-  const { isRadioEnabled, sleepTimer } = useStore(playback.store);
+  const { isOutputRemote, isRadioEnabled, sleepTimer } = useStore(playback.store);
   return (
     <View style={styles.row}>
       <IconButton
@@ -28,6 +29,13 @@ export function PlaybackOptions() {
         label={t('playback.sleepTimer')}
         isSelected={sleepTimer !== null}
         onPress={() => navigation.navigate('SleepTimer')}
+      />
+      <IconButton
+        icon={Cast}
+        size={20}
+        label={t('casting.cast')}
+        isSelected={isOutputRemote}
+        onPress={() => navigation.navigate('CastPicker')}
       />
       <IconButton icon={ListMusic} size={20} label={t('playback.queue')} onPress={() => navigation.navigate('Queue')} />
     </View>

@@ -14,29 +14,27 @@ export function SeekBar() {
   const { t } = useTranslation();
   const { playback } = useActiveServer();
   const progress = useStore(playback.progressStore);
-  // During a drag the slider keeps the value that it started from, or each position tick would pull the thumb back.
-  const [drag, setDrag] = useState<{ startMs: number; positionMs: number } | null>(null);
-  const positionMs = drag?.positionMs ?? progress.positionMs;
+  const [draggedPositionMs, setDraggedPositionMs] = useState<number | null>(null);
+  const positionMs = draggedPositionMs ?? progress.positionMs;
   const durationMs = progress.durationMs ?? 0;
 
   function commitSeek(targetMs: number): void {
     playback.seekToPosition(Math.round(targetMs));
-    setDrag(null);
+    setDraggedPositionMs(null);
   }
 
   return (
     <View testID="playback-progress">
       <Slider
         label={t('playback.position')}
-        value={drag?.startMs ?? positionMs}
+        value={positionMs}
         maximumValue={durationMs}
         valueText={t('playback.positionValue', {
           position: formatClockTime(positionMs),
           duration: formatClockTime(durationMs),
         })}
         screenReaderStep={SCREEN_READER_STEP_MS}
-        onDragStart={() => setDrag({ startMs: positionMs, positionMs })}
-        onDrag={(draggedMs) => setDrag((currentDrag) => currentDrag && { ...currentDrag, positionMs: draggedMs })}
+        onDrag={setDraggedPositionMs}
         onCommit={commitSeek}
       />
       <View style={styles.labels}>

@@ -23,13 +23,17 @@ function getNoticeToast(t: TFunction, notice: PlaybackNotice, playback: Playback
   }
 }
 
-/** Shows each playback notice as a toast. */
+/** Shows each playback notice and each casting failure as a toast. */
 export function usePlaybackNotices(): void {
   const { t } = useTranslation();
-  const { playback } = useActiveServer();
+  const { casting, playback } = useActiveServer();
   const showToast = useShowToast();
   useEffect(
     () => playback.notices.subscribe((notice) => showToast(getNoticeToast(t, notice, playback))),
     [playback, showToast, t],
+  );
+  useEffect(
+    () => casting.failures.subscribe(({ reason }) => showToast({ message: t(`casting.${reason}Error`) })),
+    [casting, showToast, t],
   );
 }

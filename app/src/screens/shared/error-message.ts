@@ -1,4 +1,5 @@
 import type { TFunction } from 'i18next';
+import { CastError } from '../../features/casting/cast-error';
 import { isServerFailure } from '../../features/connectivity/is-server-failure';
 import { DownloadError } from '../../features/downloads/download-error';
 import { PlaylistEditError } from '../../features/playlists/playlist-edit-error';
@@ -11,6 +12,9 @@ export function getErrorMessage(t: TFunction, error: unknown): string | null {
   }
   if (error instanceof DownloadError) {
     return t(`downloads.${error.reason}Reason`);
+  }
+  if (error instanceof CastError) {
+    return t(`casting.${error.reason}Error`);
   }
   return isServerFailure(error) ? t('common.serverUnreachable') : null;
 }
