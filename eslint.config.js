@@ -30,6 +30,7 @@ function createOneWayZones(parentDirectory, names) {
   }));
 }
 
+const UNAVAILABLE_GLOBALS = ['window', 'document', 'localStorage', 'navigator', 'fetch', 'Temporal'];
 const HERMES_MESSAGE = 'Hermes does not implement it.';
 
 module.exports = defineConfig([
@@ -77,7 +78,7 @@ module.exports = defineConfig([
           ],
         },
       ],
-      'no-restricted-globals': ['error', 'window', 'document', 'localStorage', 'navigator', 'fetch', 'Temporal'],
+      'no-restricted-globals': ['error', ...UNAVAILABLE_GLOBALS],
       '@typescript-eslint/no-restricted-imports': [
         'error',
         { name: 'lucide-react-native', allowTypeImports: true, message: 'Import lucide-react-native/icons/<name>.' },
@@ -86,6 +87,7 @@ module.exports = defineConfig([
       'no-restricted-properties': [
         'error',
         { property: 'toSorted', message: HERMES_MESSAGE },
+        ...['modifyEnd', 'forUpdate'].map((property) => ({ property, message: 'Kysely implements it with toSorted.' })),
         { object: 'Array', property: 'fromAsync', message: HERMES_MESSAGE },
         { object: 'RegExp', property: 'escape', message: HERMES_MESSAGE },
         { object: 'Symbol', property: 'dispose', message: HERMES_MESSAGE },
@@ -100,6 +102,18 @@ module.exports = defineConfig([
           message: 'Spreading a large array into a call overflows the Hermes stack.',
         },
       ],
+    },
+  },
+  {
+    files: ['app/src/{features,database,media-server,utilities}/**'],
+    ignores: ['**/*.test.*'],
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        ...UNAVAILABLE_GLOBALS,
+        ...['setTimeout', 'setInterval'].map((name) => ({ name, message: 'It stops in the background. Use Clock.' })),
+      ],
+      'no-restricted-imports': ['error', 'react', 'react-native'],
     },
   },
 ]);

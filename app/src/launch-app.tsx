@@ -1,4 +1,4 @@
-import type { ComponentType, ReactNode } from 'react';
+import { type ComponentType, type ReactNode, useEffect } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { createStore, useStore } from 'zustand';
 import type { Adapters } from './adapters/adapters';
@@ -36,11 +36,13 @@ export function launchApp({
       );
       store.setState({ content });
     }
-    onReady?.();
   }
 
   void startServices();
   return function Root() {
-    return useStore(store).content;
+    const { content } = useStore(store);
+    // After a start from the car, the phone's window appears long after the services are ready.
+    useEffect(() => (content ? onReady?.() : undefined), [content]);
+    return content;
   };
 }
