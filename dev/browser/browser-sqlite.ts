@@ -19,7 +19,7 @@ export function createBrowserSqlite(): { openDatabase: OpenDatabase; deleteDatab
   return {
     openDatabase: (name) =>
       Promise.resolve({
-        // This file system has no WAL, so the reader shares the writer's connection and cannot be made read-only.
+        // A file has one connection here, which the reader shares with the writer, so it cannot be made read-only.
         runStatement: (sql, parameters) =>
           sql.startsWith('pragma query_only') ? Promise.resolve([]) : sendRequest(name, sql, parameters),
         close: () => Promise.resolve(),

@@ -31,24 +31,39 @@ export interface LibraryItem {
   downloadState: DownloadState | null;
 }
 
-/** A `LibraryItem` as JSON: one column crosses the native boundary faster than twenty. */
-export const ITEM_JSON = sql<string>`json_object(
+function getImageJson(table: string): string {
+  return `json_object(
+    'itemId', ${table}.imageItemId, 'tag', ${table}.imageTag, 'blurhash', ${table}.imageBlurhash,
+    'filePath', (select path from artworkFiles where artworkFiles.imageItemId = ${table}.imageItemId))`;
+}
+
+/**
+ * A `LibraryItem` as JSON: one column crosses the native boundary faster than twenty. An artist, a genre or a playlist
+ * without an image shows the cover of its first album or track.
+ */
+export const ITEM_JSON = sql.raw<string>(`json_object(
   'rowId', items.rowId, 'id', items.id, 'type', items.type, 'name', items.name,
   'albumId', items.albumId, 'albumName', items.albumName,
   'artistName', items.artistName, 'albumArtistName', items.albumArtistName,
   'year', items.year, 'durationMs', items.durationMs,
   'discNumber', items.discNumber, 'trackNumber', items.trackNumber,
   'container', items.container, 'codec', items.codec,
-  'image', case when items.imageTag is not null then json_object(
-    'itemId', items.imageItemId, 'tag', items.imageTag, 'blurhash', items.imageBlurhash,
-    'filePath', (select path from artworkFiles where artworkFiles.imageItemId = items.imageItemId)
-  ) end,
+  'image', json(case
+    when items.imageTag is not null then ${getImageJson('items')}
+    when items.linkKey is not null then (
+      select ${getImageJson('album')} from itemLinks as cover cross join items as album on album.rowId = cover.itemRowId
+      where cover.linkKey = items.linkKey and cover.itemType = 'album' and album.imageTag is not null
+        and album.removedAtMs is null limit 1)
+    when items.type = 'playlist' then (
+      select ${getImageJson('track')} from playlistEntries as cover cross join items as track on track.id = cover.trackId
+      where cover.playlistId = items.id and track.imageTag is not null limit 1)
+  end),
   'isFavorite', json(case when items.isFavorite then 'true' else 'false' end),
   'playCount', items.playCount,
   'downloadState', case when items.type = 'track'
     then (select state from trackFiles where trackFiles.trackId = items.id)
     else (select state from downloads where downloads.itemId = items.id) end
-)`;
+)`);
 
 /** Starts a query of `items`, removed ones included. Pass its rows to `toLibraryItem`. */
 export function selectLibraryItems(connection: ServerConnection) {

@@ -35,6 +35,11 @@
         touch-action: none !important;
       }
 
+      /* React Native Web ignores thumbColor while a switch is on. */
+      div:has(+ input[role='switch']) {
+        background: white !important;
+      }
+
       /* The stand-in for a native sheet, which React Navigation renders as a full page in a browser. */
       div:has(+ div > div > div > [data-testid='sheet']) {
         display: flex !important;

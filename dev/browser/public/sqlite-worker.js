@@ -17,7 +17,8 @@ function handleRequest(pool, { name, sql, parameters }) {
     return [];
   }
   if (!databases.has(path)) {
-    databases.set(path, new pool.OpfsSAHPoolDb(path));
+    // This file system has no shared memory, so WAL works only with an exclusive lock.
+    databases.set(path, new pool.OpfsSAHPoolDb(path).exec('pragma locking_mode = exclusive'));
   }
   return databases.get(path).selectObjects(sql, parameters.length > 0 ? parameters : undefined);
 }
