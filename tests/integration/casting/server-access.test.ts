@@ -1,6 +1,5 @@
 import type { Fetch } from '../../../app/src/adapters/fetch';
 import type { CastErrorReason } from '../../../app/src/features/casting/cast-error';
-import { createCastService } from '../../../app/src/features/casting/cast-service';
 import type { FakeMediaServer } from '../../../dev/fake-media-server/start-fake-media-server';
 import { startFakeRenderer } from '../../../dev/fake-renderer/start-fake-renderer';
 import { registerCleanup } from '../../support/cleanup';
@@ -26,12 +25,11 @@ async function castAlbum(account: TestAccount, serverUrl = account.url) {
   registerCleanup(renderer.close);
   const adapters = createTestAdapters({ ssdpClient: renderer.ssdpClient });
   const fetch: Fetch = (request) => adapters.fetch({ ...request, url: request.url.replace(account.url, serverUrl) });
-  const { getActiveServer, playAlbum, services } = await launchTestApp({
+  const { getActiveServer, playAlbum } = await launchTestApp({
     accounts: [account],
     adapters: { ...adapters, fetch },
   });
-  const { playback, session } = getActiveServer();
-  const casting = createCastService({ session, adapters: services.adapters, playback });
+  const { casting, playback } = getActiveServer();
   const failureReasons: CastErrorReason[] = [];
   casting.failures.subscribe(({ reason }) => failureReasons.push(reason));
   await playAlbum('a');

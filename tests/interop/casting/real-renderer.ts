@@ -1,5 +1,5 @@
 import type { ChildProcess } from 'node:child_process';
-import { mkdir, writeFile } from 'node:fs/promises';
+import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { systemClock, waitForDelay } from '../../../app/src/adapters/clock';
 import { fetchDeviceDescription } from '../../../app/src/features/casting/upnp/device-description';
@@ -24,7 +24,7 @@ const PROGRAM_ARGS = {
   rygel: ['-n', NAMESPACE_INTERFACE],
 };
 
-/** Rygel ignores plugin settings in a file that its command line names, so this goes into its home directory. */
+/** Rygel ignores plugin settings in a file that its command line names, so this goes into `XDG_CONFIG_HOME`. */
 const RYGEL_CONFIGURATION = `[Playbin]
 enabled=true
 title=${RENDERER_NAME}
@@ -42,10 +42,16 @@ export interface RealRenderer {
 /** Resolves when `program` answers a search. */
 export async function startRealRenderer(program: (typeof RENDERER_PROGRAMS)[number]): Promise<RealRenderer> {
   const homeDirectory = createTemporaryDirectory();
-  await mkdir(path.join(homeDirectory, '.config'));
-  await writeFile(path.join(homeDirectory, '.config/rygel.conf'), RYGEL_CONFIGURATION);
-  const { NODE_ENV, PATH } = process.env;
-  const rendererProcess = await startProgram(program, PROGRAM_ARGS[program], { NODE_ENV, PATH, HOME: homeDirectory });
+  await writeFile(path.join(homeDirectory, 'rygel.conf'), RYGEL_CONFIGURATION);
+  const environment = {
+    ...process.env,
+    HOME: homeDirectory,
+    XDG_CACHE_HOME: homeDirectory,
+    XDG_CONFIG_HOME: homeDirectory,
+    // Rygel must not register on the user's own session bus.
+    DBUS_SESSION_BUS_ADDRESS: 'disabled:',
+  };
+  const rendererProcess = await startProgram(program, PROGRAM_ARGS[program], environment);
   rendererProcess.stdout?.resume();
 
   const fetch = createNodeFetch(systemClock);

@@ -66,13 +66,21 @@ describe.each(RENDERER_PROGRAMS)('%s', (program) => {
     expect(observations.album.loadCount).toBe(1);
   });
 
+  it('begins a new listen when a track repeats', () => {
+    expect(observations.positionAfterRepeatMs).toBeLessThanOrEqual(3000);
+  });
+
+  it('skips a track that the server has deleted', () => {
+    expect(observations.trackNameAfterDeleted).toBe('Second');
+  });
+
   it('leaves playback paused on the phone at the last position when it is killed', () => {
     const { status, lastPositionMs, positionMs } = observations.kill;
 
     expect([status, positionMs]).toEqual(['paused', lastPositionMs]);
   });
 
-  it('causes no error and no notice but that of the kill', () => {
-    expect(observations).toMatchObject({ errors: [], noticeTypes: ['outputLost'] });
+  it('causes no error and no notice but those of the skip and the kill', () => {
+    expect(observations).toMatchObject({ errors: [], noticeTypes: ['trackSkipped', 'outputLost'] });
   });
 });

@@ -32,6 +32,7 @@ function createLibrary(): LibraryDefinition {
     { name: 'First', audioFile: shortFlacFile },
     { name: 'Second', audioFile: shortFlacFile },
     { name: 'Third', audioFile: encodeShortFile('alac', 'm4a') },
+    { name: 'Deleted' },
     { name: 'Transcoded', audioFile: { ...AUDIO_FILES.flac, container: 'tak', codec: 'tak' } },
   ];
   return { albums: [{ name: 'Album', tracks }] };
@@ -50,6 +51,7 @@ async function startScenario(programName: string | undefined) {
   return {
     ...testPlayback,
     renderer,
+    server,
     casting: createCastService({ session, adapters, playback }),
     getPositionMs: () => playback.progressStore.getState().positionMs,
     waitForPlayback: () => waitUntil(() => playback.store.getState().status === 'playing'),
@@ -123,6 +125,22 @@ async function playAlbum({ adapters, getState, listenEvents, playTracks }: Scena
   };
 }
 
+async function repeatTrack({ getPositionMs, listenEvents, playback, playTracks }: Scenario) {
+  const firstEventIndex = listenEvents.length;
+  playback.setRepeatMode('one');
+  await playTracks(['First']);
+  await waitUntil(() => listenEvents.slice(firstEventIndex).filter(({ type }) => type === 'start').length === 2);
+  playback.setRepeatMode('off');
+  return getPositionMs();
+}
+
+async function playDeletedTrack({ getItem, getState, playTracks, server, waitForPlayback }: Scenario) {
+  server.state.removeItem(getItem('Deleted').id);
+  await playTracks(['Deleted', 'Second']);
+  await waitForPlayback();
+  return getState().currentTrack?.name;
+}
+
 async function killRenderer({ getPositionMs, getState, playTracks, renderer }: Scenario) {
   await playTracks([LONG_TRACK_NAME]);
   await waitUntil(() => getPositionMs() >= 3000);
@@ -134,7 +152,7 @@ async function killRenderer({ getPositionMs, getState, playTracks, renderer }: S
 
 async function runCastScenario(programName: string | undefined) {
   const scenario = await startScenario(programName);
-  scenario.casting.failures.subscribe(scenario.adapters.logError);
+  scenario.casting.failures.subscribe((error) => scenario.adapters.logError(error));
   return {
     discovery: await discoverRenderer(scenario),
     statusAfterTransfer: await transferToRenderer(scenario),
@@ -143,6 +161,8 @@ async function runCastScenario(programName: string | undefined) {
     transferToPhone: await transferToPhone(scenario),
     transcodeStatus: await playTranscode(scenario),
     album: await playAlbum(scenario),
+    positionAfterRepeatMs: await repeatTrack(scenario),
+    trackNameAfterDeleted: await playDeletedTrack(scenario),
     kill: await killRenderer(scenario),
     noticeTypes: scenario.notices.map(({ type }) => type).filter((type) => type !== 'undoableEdit'),
     errors: scenario.adapters.loggedErrors.map(String),

@@ -4,7 +4,7 @@ import type { RendererStream } from './renderer-streams';
 
 /** How close to its duration a track must have come to count as finished. */
 export const END_TOLERANCE_MS = 5000;
-/** How far a reported position can lag behind the clock during normal playback. */
+/** How far a renderer can lag behind the clock during normal playback. */
 const DRIFT_TOLERANCE_MS = 2000;
 
 /** What was known before a poll. */
@@ -71,7 +71,7 @@ function interpretStop(nextStream: QueuedStream | undefined, expectation: Playba
 function hasRestarted(positionMs: number | null, expectation: PlaybackExpectation): boolean {
   const overtimeMs = getOvertimeMs(expectation);
   if (positionMs === null) {
-    return overtimeMs > 0;
+    return overtimeMs > DRIFT_TOLERANCE_MS;
   }
   // A renderer that stalls near the end also falls behind the clock, but stays closer to the old position.
   const isCloserToRestart = Math.abs(positionMs - overtimeMs) < Math.abs(positionMs - expectation.expectedPositionMs);
@@ -83,7 +83,7 @@ function isFinishingTrack(positionMs: number | null, expectation: PlaybackExpect
   const overtimeMs = getOvertimeMs(expectation);
   const isNearEnd = overtimeMs >= -END_TOLERANCE_MS && overtimeMs <= DRIFT_TOLERANCE_MS;
   if (positionMs === null) {
-    return isNearEnd && overtimeMs < 0;
+    return isNearEnd && expectation.stream.durationMs !== null;
   }
   // Rounding down allows for a position that the clock estimated, and a renderer that reports whole seconds.
   return isNearEnd && positionMs >= Math.floor(expectation.previousPositionMs / 1000) * 1000;

@@ -1,7 +1,7 @@
 import { XMLParser } from 'fast-xml-parser';
 
-/** The largest description of a real renderer is about 30 KB. */
-export const MAX_XML_BYTES = 256 * 1024;
+/** A Samsung TV's AVTransport description is 21 KB. */
+export const MAX_XML_BYTES = 128 * 1024;
 const MAX_NESTING_DEPTH = 32;
 const MAX_CODE_POINT = 0x10ffff;
 
