@@ -34,9 +34,10 @@ describe.each(SERVER_KINDS)('a rebuilt %s that gives the ids of Album 1 to Album
     }
 
     /** Starts a new server at the same address, signs in to it and syncs. */
-    async function rebuildServer(albums: AlbumDefinition[] = [ALBUM_2, ALBUM_1]) {
+    async function rebuildServer(albums: AlbumDefinition[] = [ALBUM_2, ALBUM_1], systemId?: string) {
       await stopServer();
       const rebuiltServer = await startTestServer({ kind, port: server.port, name: 'Rebuilt', library: { albums } });
+      rebuiltServer.state.systemId = systemId ?? rebuiltServer.state.systemId;
       const method = { type: 'password', userName: server.userName, password: server.password } as const;
       await signInToSavedServer(createSignInContext(app.services), session.getServer(), method);
       await session.connection.checkConnection();
@@ -57,6 +58,14 @@ describe.each(SERVER_KINDS)('a rebuilt %s that gives the ids of Album 1 to Album
     const app = await launchApp();
 
     const state = await app.rebuildServer();
+
+    expect(await queryDatabaseSnapshot(app.session.database)).toEqual(getServerSnapshot(state));
+  });
+
+  it('is recognized by its new user id when it has kept its own id', async () => {
+    const app = await launchApp();
+
+    const state = await app.rebuildServer([ALBUM_2, ALBUM_1], app.session.getServer().systemId);
 
     expect(await queryDatabaseSnapshot(app.session.database)).toEqual(getServerSnapshot(state));
   });
@@ -105,6 +114,18 @@ describe.each(SERVER_KINDS)('a rebuilt %s that gives the ids of Album 1 to Album
 
     const trackId = state.getItemByName('track', 'Track 1.1').id;
     expect(app.adapters.audioEngine.currentTrack?.source.url).toContain(`/Audio/${trackId}/`);
+  });
+
+  it('skips a queued track that it no longer has', async () => {
+    const app = await launchApp();
+    await app.playAlbum('Album 1');
+    await app.rebuildServer([ALBUM_2]);
+    app.adapters.audioEngine.getLoadResult = () => 500;
+
+    app.getActiveServer().playback.play();
+    await app.adapters.waitForIdle();
+
+    expect(app.getActiveServer().playback.store.getState().status).toBe('ended');
   });
 
   async function storeOfflineReports(app: Awaited<ReturnType<typeof launchApp>>): Promise<void> {

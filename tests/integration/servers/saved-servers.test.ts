@@ -1,9 +1,10 @@
 import { saveServerEdit } from '../../../app/src/features/servers/sign-in-flows';
-import { createNumberedLibrary } from '../../support/create-numbered-library';
+import { createNumberedAlbum, createNumberedLibrary } from '../../support/create-numbered-library';
 import { createSignInContext } from '../../support/create-sign-in-context';
 import { failDatabaseWrites } from '../../support/fail-database-writes';
 import { launchTestApp } from '../../support/launch-test-app';
 import { startTestServer } from '../../support/test-server';
+import { ARTWORK } from '../downloads/start-download-test';
 
 async function launchWithTwoServers() {
   const library = createNumberedLibrary(1, 1);
@@ -24,6 +25,22 @@ it('sends no custom header to the host that an edited address redirects to', asy
   await adapters.waitForIdle();
 
   expect(server.requests.filter(({ headers }) => 'secret' in headers)).toEqual([]);
+});
+
+it('gives the artwork of a restored track the custom headers once the address is verified', async () => {
+  const server = await startTestServer({ library: { albums: [{ ...createNumberedAlbum(1, 1), artwork: ARTWORK }] } });
+  const customHeaders = { secret: 'value' };
+  const firstApp = await launchTestApp({ accounts: [{ ...server, customHeaders }] });
+  await firstApp.playAlbum('Album 1');
+  await firstApp.adapters.waitForIdle();
+  await firstApp.adapters.killProcess();
+  const releaseProbe = server.faults.add({ type: 'hang' });
+  const { adapters } = await launchTestApp({ storage: firstApp.adapters.storage });
+
+  releaseProbe();
+  await adapters.waitForIdle();
+
+  expect(adapters.audioEngine.remotePlaybackState?.metadata.artwork?.headers).toEqual(customHeaders);
 });
 
 it('does not restart the sync of a server that is no longer active', async () => {

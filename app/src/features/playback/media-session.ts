@@ -1,5 +1,6 @@
 import type { i18n as I18n } from 'i18next';
 import type { RemotePlaybackState, SessionControls } from '../../adapters/audio-engine';
+import { subscribeToReconnection } from './phone-output/reconnection';
 import type { PlaybackContext } from './playback-context';
 import { getTrackMetadata } from './track-metadata';
 
@@ -60,6 +61,8 @@ export function startMediaSession(context: PlaybackContext, i18n: I18n): void {
   i18n.on('languageChanged', updateSession);
   context.addDisposer(() => i18n.off('languageChanged', updateSession));
   context.addDisposer(store.subscribe(updateSession));
+  // Artwork gets its address and its custom headers only from a verified address.
+  context.addDisposer(subscribeToReconnection(session.connection, updateSession));
   context.addDisposer(progressStore.subscribe(() => sendRemoteState(getRemoteState())));
   context.addDisposer(() => sendRemoteState(null));
 }

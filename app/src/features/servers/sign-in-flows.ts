@@ -101,18 +101,19 @@ export async function signInToSavedServer(
   }
   const signInResult = await authenticate(context, probedServer, method, server.deviceId);
   const signIn = { probedServer, signInResult, deviceId: server.deviceId };
-  if (probedServer.systemId !== server.systemId) {
-    await context.serverSwitcher.restartServer(server.id, async () => {
-      // The token is stored last, so that no request with an old id can reach the rebuilt server.
-      await detachServerData(servers.getServices(server.id).session.database, adapters);
-      await servers.renewSignIn(server.id, signIn);
-    });
-    return;
+  const hasSameSystemId = probedServer.systemId === server.systemId;
+  if (hasSameSystemId && signInResult.userId === server.userId) {
+    return servers.renewSignIn(server.id, signIn);
   }
-  if (signInResult.userId !== server.userId && signInResult.userName !== server.userName) {
+  // A server that was rebuilt with its id file intact shows only in the user's new id.
+  if (hasSameSystemId && signInResult.userName !== server.userName) {
     throw new DifferentUserError(`The sign-in has userId ${signInResult.userId}, expected ${server.userId}`);
   }
-  await servers.renewSignIn(server.id, signIn);
+  await context.serverSwitcher.restartServer(server.id, async () => {
+    // The token is stored last, so that no request with an old id can reach the rebuilt server.
+    await detachServerData(servers.getServices(server.id).session.database, adapters);
+    await servers.renewSignIn(server.id, signIn);
+  });
 }
 
 /** Checks the addresses that changed, and saves the edit. */
