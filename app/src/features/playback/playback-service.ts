@@ -76,6 +76,8 @@ export interface PlayOptions {
 export interface QueueCommands {
   /** Replaces the queue and plays it. */
   playTracks: (trackRowIds: readonly number[], options?: PlayOptions) => void;
+  /** Plays one track of a list at once, and queues the rest of the list around it when `loadListRowIds` resolves. */
+  playFromList: (trackRowId: number, loadListRowIds: () => Promise<number[]>) => Promise<void>;
   playNext: (trackRowIds: readonly number[]) => void;
   addToQueue: (trackRowIds: readonly number[]) => void;
   /** `targetIndex` is the item's index in the whole queue after the move. */

@@ -1,3 +1,4 @@
+import { waitForDelay } from '../../adapters/clock';
 import { getNavigationState, type PlaybackContext, refuseOfflineCommand } from './playback-context';
 import type { PlaybackController } from './playback-controller';
 import type { PlayOptions, QueueCommands } from './playback-service';
@@ -6,6 +7,7 @@ import {
   appendTracks,
   clampIndex,
   insertNextTracks,
+  insertSurroundingTracks,
   moveQueueItem,
   removeOtherItems,
   removeQueueItem,
@@ -13,6 +15,9 @@ import {
 import { findAvailableIndex, findNextIndex } from './queue/queue-navigation';
 import { disableShuffle, enableShuffle, shuffleWholeQueue } from './queue/queue-shuffle';
 import { createUndoHistory } from './undo-history';
+
+/** Lets the first track's own queries precede the long query of its list on the read connection. */
+const LIST_LOAD_DELAY_MS = 50;
 
 export interface RadioQueueCommands {
   /** Replaces the queue, turns radio on and repeat off, as one undoable edit. Returns false if that is refused. */
@@ -76,8 +81,26 @@ export function createQueueCommands(
     }
   }
 
+  function playTracks(trackRowIds: readonly number[], options?: PlayOptions): void {
+    history.recordEdit('replace', () => replaceQueue(trackRowIds, options));
+  }
+
+  async function playFromList(trackRowId: number, loadListRowIds: () => Promise<number[]>): Promise<void> {
+    const uid = getNextUid(getQueue());
+    playTracks([trackRowId]);
+    await waitForDelay(adapters.clock, LIST_LOAD_DELAY_MS);
+    const listRowIds = await loadListRowIds();
+    const listIndex = listRowIds.indexOf(trackRowId);
+    const { currentItem, isShuffleEnabled } = store.getState();
+    if (currentItem?.uid === uid && listIndex !== -1) {
+      const queue = insertSurroundingTracks(getQueue(), listRowIds, listIndex);
+      updateState({ queue: isShuffleEnabled ? shuffleWholeQueue(queue, adapters.getRandom) : queue });
+    }
+  }
+
   return {
-    playTracks: (trackRowIds, options) => history.recordEdit('replace', () => replaceQueue(trackRowIds, options)),
+    playTracks,
+    playFromList,
     playWithRadio(trackRowIds) {
       const previousQueue = getQueue();
       history.recordEdit('replace', () => {

@@ -4,6 +4,7 @@ import { getFirstPosition, queryWindowPage } from '../../features/library/list-w
 import { queryListTrackRowIds } from '../../features/library/playable-tracks';
 import { useActiveServer } from './services-context';
 import { type PagedItems, usePagedItems } from './use-paged-items';
+import { useRunAction } from './use-run-action';
 import { useTrackAction } from './use-track-action';
 
 export interface ListItems extends PagedItems {
@@ -12,20 +13,18 @@ export interface ListItems extends PagedItems {
   playFromTrack: (track: LibraryItem) => void;
 }
 
-/** The items of `query`, from the start of the list or from `letter`. */
-export function useListItems(query: ListQuery, letter: string | null = null): ListItems {
+/** The items of `query`, from the start of the list or from `letter`. A new `jumpCount` restarts there. */
+export function useListItems(query: ListQuery, letter: string | null = null, jumpCount = 0): ListItems {
   const { session, playback } = useActiveServer();
+  const runAction = useRunAction();
   const runTrackAction = useTrackAction();
   const loadRowIds = () => queryListTrackRowIds(session.database.reader, query);
   return {
-    ...usePagedItems(['list', query, letter], getFirstPosition(query, letter), (connection, position) =>
+    ...usePagedItems(['list', query, letter, jumpCount], getFirstPosition(query, letter), (connection, position) =>
       queryWindowPage(connection, query, position),
     ),
     playAll: (isShuffleEnabled) =>
       runTrackAction(loadRowIds(), (rowIds) => playback.playTracks(rowIds, { isShuffleEnabled })),
-    playFromTrack: (track) =>
-      runTrackAction(loadRowIds(), (rowIds) =>
-        playback.playTracks(rowIds, { startIndex: Math.max(rowIds.indexOf(track.rowId), 0) }),
-      ),
+    playFromTrack: (track) => runAction(playback.playFromList(track.rowId, loadRowIds)),
   };
 }

@@ -13,6 +13,13 @@ export function insertNextTracks(queue: Queue, trackRowIds: readonly number[]): 
   );
 }
 
+/** Adds the other tracks of a list around the current item, which is at `currentListIndex` of that list. */
+export function insertSurroundingTracks(queue: Queue, listRowIds: readonly number[], currentListIndex: number): Queue {
+  const withFollowingTracks = insertNextTracks(queue, listRowIds.slice(currentListIndex + 1));
+  const withAllTracks = addTracks(withFollowingTracks, listRowIds.slice(0, currentListIndex), 'user', () => 0);
+  return { ...withAllTracks, currentIndex: queue.currentIndex + currentListIndex };
+}
+
 /** The current item stays current. A move made while shuffled leaves the original order as it was. */
 export function moveQueueItem(queue: Queue, sourceIndex: number, targetIndex: number): Queue {
   const movedEntry = getEntryIndex(queue, sourceIndex);
