@@ -70,7 +70,8 @@ export function selectDownloadedRowIds(type: ItemType): RawBuilder<unknown> {
 function getRestrictions({ type, genreName, credit, libraryId, isFavoritesOnly }: ListFilter): Restriction[] {
   const restrictions: Restriction[] = [];
   if (credit) {
-    restrictions.push(getLinkRestriction(type, credit.name, credit.kinds));
+    // One artist has few items, so counting them first would only add a query.
+    restrictions.push({ ...getLinkRestriction(type, credit.name, credit.kinds), sparseRowCount: Infinity });
   }
   if (isFavoritesOnly) {
     const rowIds = sql`select rowId from items where isFavorite = 1 and type = ${type}`;
@@ -97,6 +98,9 @@ async function findSparseRestriction(
   restrictions: Restriction[],
 ): Promise<Restriction | null> {
   for (const restriction of restrictions) {
+    if (restriction.sparseRowCount === Infinity) {
+      return restriction;
+    }
     const { rows } = await sql`${restriction.rowIds} limit 1 offset ${restriction.sparseRowCount}`.execute(connection);
     if (rows.length === 0) {
       return restriction;
