@@ -1,4 +1,5 @@
-import { createTrackNames, startPlaybackTest } from './start-playback-test';
+import { playWholeList } from '../../../app/src/features/playback/play-whole-list';
+import { createAlbum, createTrackNames, startPlaybackTest } from './start-playback-test';
 
 const LIST_NAMES = createTrackNames('a', 5);
 
@@ -50,4 +51,36 @@ it('leaves a queue alone that replaced it meanwhile', async () => {
   await finishListQuery();
 
   expect(getQueuedNames()).toEqual(['a3', 'a9']);
+});
+
+describe('a whole list of albums', () => {
+  async function playAlbums(trackCounts: number[], isShuffleEnabled: boolean) {
+    const test = await startPlaybackTest({
+      albums: trackCounts.map((trackCount, index) => createAlbum('ab'.charAt(index), trackCount)),
+    });
+    const context = { playback: test.playback, connection: test.session.database.reader, getRandom: () => 0.99 };
+    const query = { type: 'album', sort: 'name', isDescending: false, isDownloadedOnly: false } as const;
+    await test.runAction(() =>
+      Promise.all([playWholeList(context, query, isShuffleEnabled), test.adapters.clock.advanceTime(1000)]),
+    );
+    return test;
+  }
+
+  it('plays album by album', async () => {
+    const { engine, getQueuedNames } = await playAlbums([2, 2], false);
+
+    expect([engine.getPlayingTitle(), getQueuedNames()]).toEqual(['a1', ['a1', 'a2', 'b1', 'b2']]);
+  });
+
+  it('starts a shuffle at a random track and queues every track once', async () => {
+    const { engine, getQueuedNames } = await playAlbums([2, 2], true);
+
+    expect([engine.getPlayingTitle(), getQueuedNames().sort()]).toEqual(['b2', ['a1', 'a2', 'b1', 'b2']]);
+  });
+
+  it('plays although its first album is empty', async () => {
+    const { engine } = await playAlbums([0, 2], false);
+
+    expect(engine.getPlayingTitle()).toBe('b1');
+  });
 });

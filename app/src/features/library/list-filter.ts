@@ -27,14 +27,14 @@ const SPARSE_ROW_COUNT = 2000;
 const SPARSE_DERIVED_ROW_COUNT = 300;
 
 function getLinkRestriction(type: ItemType, name: string, kinds: LinkKind[]): Restriction {
-  const rowIds = sql`select itemRowId from itemLinks
+  const rowIds = sql`select distinct itemRowId from itemLinks
     where itemLinks.linkKey = ${getLinkKey(name)} and itemType = ${type} and kind in (${sql.join(kinds)})`;
   return { rowIds, matchesRow: sql`exists (${rowIds} and itemRowId = items.rowId)`, sparseRowCount: SPARSE_ROW_COUNT };
 }
 
 /** Selects the artists or genres that the rows of `sourceRowIds` link to. */
 function selectLinkedRowIds(type: 'artist' | 'genre', sourceRowIds: RawBuilder<unknown>): RawBuilder<unknown> {
-  return sql`select linked.rowId from items as source
+  return sql`select distinct linked.rowId from items as source
     cross join json_each(source.links) as link
     cross join items as linked indexed by itemsByLinkKey on linked.linkKey = link.value ->> 1 and linked.type = ${type}
     where source.rowId in (${sourceRowIds}) and (link.value ->> 0 = 'genre') = (linked.type = 'genre')`;
@@ -67,7 +67,7 @@ export function selectDownloadedRowIds(type: ItemType): RawBuilder<unknown> {
   }
 }
 
-function getRestrictions({ type, genreName, credit, libraryId, isFavoritesOnly }: ListFilter): Restriction[] {
+export function getRestrictions({ type, genreName, credit, libraryId, isFavoritesOnly }: ListFilter): Restriction[] {
   const restrictions: Restriction[] = [];
   if (credit) {
     // One artist has few items, so counting them first would only add a query.

@@ -1,7 +1,7 @@
 import { type RawBuilder, sql } from 'kysely';
 import { ITEM_JSON, type LibraryItem, toLibraryItem } from '../../database/library-item';
 import type { ServerConnection } from '../../database/server-database';
-import { type ListFilter, planFilteredItems } from './list-filter';
+import { getRestrictions, type ListFilter, planFilteredItems } from './list-filter';
 
 export const PAGE_SIZE = 100;
 
@@ -97,12 +97,21 @@ export async function queryFirstItems(
   return (await queryListPage(connection, query, { cursor: null, direction: 'next', limit })).items;
 }
 
+/** Counts from the restrictions' own indexes where it can, which avoids reading a row of `items` for each match. */
 export async function queryListCount(connection: ServerConnection, filter: ListFilter): Promise<number> {
-  const filteredItems = await planFilteredItems(connection, filter);
-  const { rows } = await sql<{ itemCount: number }>`select count(*) as itemCount from ${filteredItems}`.execute(
-    connection,
-  );
-  return rows[0]?.itemCount ?? 0;
+  const [restriction, ...otherRestrictions] = getRestrictions(filter);
+  const query =
+    restriction && !filter.isDownloadedOnly
+      ? sql<{ itemCount: number }>`
+          with matches (rowId) as (${restriction.rowIds})
+          select count(*) as itemCount from matches
+          where rowId not in (select rowId from items where removedAtMs is not null)
+            ${sql.join(
+              otherRestrictions.map(({ rowIds }) => sql`and +rowId in (${rowIds})`),
+              sql` `,
+            )}`
+      : sql<{ itemCount: number }>`select count(*) as itemCount from ${await planFilteredItems(connection, filter)}`;
+  return (await query.execute(connection)).rows[0]?.itemCount ?? 0;
 }
 
 export const INDEX_LETTERS = [...'#ABCDEFGHIJKLMNOPQRSTUVWXYZ'];

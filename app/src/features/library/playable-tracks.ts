@@ -1,8 +1,8 @@
 import { type RawBuilder, sql } from 'kysely';
-import type { LibraryItem } from '../../database/library-item';
+import { type LibraryItem, queryItemsByRowId } from '../../database/library-item';
 import type { ServerConnection } from '../../database/server-database';
 import { ALBUM_TRACK_ORDER, getCreditTracksQuery, getTrackAvailability, queryAlbumTracks } from './detail-queries';
-import { type ListQuery, planSortedRows } from './list-queries';
+import { type ListQuery, planSortedRows, queryListCount } from './list-queries';
 import { queryAvailablePlaylistTracks } from './playlist-tracks';
 
 /** Returns the row ids of the tracks that playing `item` queues, in order. */
@@ -26,6 +26,23 @@ export async function queryItemTrackRowIds(
 
 export async function queryListRowIds(connection: ServerConnection, query: ListQuery): Promise<number[]> {
   return queryRowIds(connection, await planSortedRows(connection, query));
+}
+
+/**
+ * Returns a track from which to start the list, without the long query of all its tracks. `fraction` is in [0, 1), and
+ * 0 selects the first track. Returns `null` when the item at that point has no tracks.
+ */
+export async function queryStartTrackRowId(
+  connection: ServerConnection,
+  query: ListQuery,
+  fraction: number,
+): Promise<number | null> {
+  const position = fraction === 0 ? 0 : fraction * (await queryListCount(connection, query));
+  const sortedRows = await planSortedRows(connection, query);
+  const rowIds = await queryRowIds(connection, sql`${sortedRows} limit 1 offset ${Math.floor(position)}`);
+  const [item] = (await queryItemsByRowId(connection, rowIds)).values();
+  const trackRowIds = item ? await queryItemTrackRowIds(connection, item, query.isDownloadedOnly) : [];
+  return trackRowIds[Math.floor((position % 1) * trackRowIds.length)] ?? null;
 }
 
 /** Returns the row ids of the tracks of every item in the list, in the list's order. */

@@ -77,7 +77,11 @@ export interface QueueCommands {
   /** Replaces the queue and plays it. */
   playTracks: (trackRowIds: readonly number[], options?: PlayOptions) => void;
   /** Plays one track of a list at once, and queues the rest of the list around it when `loadListRowIds` resolves. */
-  playFromList: (trackRowId: number, loadListRowIds: () => Promise<number[]>) => Promise<void>;
+  playFromList: (
+    trackRowId: number,
+    loadListRowIds: () => Promise<number[]>,
+    isShuffleEnabled?: boolean,
+  ) => Promise<void>;
   playNext: (trackRowIds: readonly number[]) => void;
   addToQueue: (trackRowIds: readonly number[]) => void;
   /** `targetIndex` is the item's index in the whole queue after the move. */

@@ -85,16 +85,19 @@ export function createQueueCommands(
     history.recordEdit('replace', () => replaceQueue(trackRowIds, options));
   }
 
-  async function playFromList(trackRowId: number, loadListRowIds: () => Promise<number[]>): Promise<void> {
+  async function playFromList(
+    trackRowId: number,
+    loadListRowIds: () => Promise<number[]>,
+    isShuffleEnabled?: boolean,
+  ): Promise<void> {
     const uid = getNextUid(getQueue());
-    playTracks([trackRowId]);
+    playTracks([trackRowId], { isShuffleEnabled });
     await waitForDelay(adapters.clock, LIST_LOAD_DELAY_MS);
     const listRowIds = await loadListRowIds();
     const listIndex = listRowIds.indexOf(trackRowId);
-    const { currentItem, isShuffleEnabled } = store.getState();
-    if (currentItem?.uid === uid && listIndex !== -1) {
+    if (store.getState().currentItem?.uid === uid && listIndex !== -1) {
       const queue = insertSurroundingTracks(getQueue(), listRowIds, listIndex);
-      updateState({ queue: isShuffleEnabled ? shuffleWholeQueue(queue, adapters.getRandom) : queue });
+      updateState({ queue: queue.originalOrder ? shuffleWholeQueue(queue, adapters.getRandom) : queue });
     }
   }
 

@@ -1,11 +1,13 @@
+import { useTranslation } from 'react-i18next';
 import type { LibraryItem } from '../../database/library-item';
 import type { ListQuery } from '../../features/library/list-queries';
 import { getFirstPosition, queryWindowPage } from '../../features/library/list-window';
 import { queryListTrackRowIds } from '../../features/library/playable-tracks';
-import { useActiveServer } from './services-context';
+import { playWholeList } from '../../features/playback/play-whole-list';
+import { useShowToast } from '../../ui/toast';
+import { useActiveServer, useServices } from './services-context';
 import { type PagedItems, usePagedItems } from './use-paged-items';
 import { useRunAction } from './use-run-action';
-import { useTrackAction } from './use-track-action';
 
 export interface ListItems extends PagedItems {
   playAll: (isShuffleEnabled: boolean) => void;
@@ -15,16 +17,24 @@ export interface ListItems extends PagedItems {
 
 /** The items of `query`, from the start of the list or from `letter`. A new `jumpCount` restarts there. */
 export function useListItems(query: ListQuery, letter: string | null = null, jumpCount = 0): ListItems {
+  const { t } = useTranslation();
+  const { getRandom } = useServices().adapters;
   const { session, playback } = useActiveServer();
   const runAction = useRunAction();
-  const runTrackAction = useTrackAction();
-  const loadRowIds = () => queryListTrackRowIds(session.database.reader, query);
+  const showToast = useShowToast();
+  const { reader } = session.database;
+
+  async function playAll(isShuffleEnabled: boolean): Promise<void> {
+    if (!(await playWholeList({ playback, connection: reader, getRandom }, query, isShuffleEnabled))) {
+      showToast({ message: t('playback.nothingToPlay') });
+    }
+  }
+
   return {
     ...usePagedItems(['list', query, letter, jumpCount], getFirstPosition(query, letter), (connection, position) =>
       queryWindowPage(connection, query, position),
     ),
-    playAll: (isShuffleEnabled) =>
-      runTrackAction(loadRowIds(), (rowIds) => playback.playTracks(rowIds, { isShuffleEnabled })),
-    playFromTrack: (track) => runAction(playback.playFromList(track.rowId, loadRowIds)),
+    playAll: (isShuffleEnabled) => runAction(playAll(isShuffleEnabled)),
+    playFromTrack: (track) => runAction(playback.playFromList(track.rowId, () => queryListTrackRowIds(reader, query))),
   };
 }
