@@ -24,7 +24,7 @@ it.each([
   ['doubles after a fast page', 250, 1000, 500],
   ['stays after an ordinary page', 250, 7000, 250],
   ['halves after a slow page', 250, 20_000, 125],
-  ['has a maximum', 1000, 1000, 1500],
+  ['has a maximum', 800, 1000, 1000],
   ['has a minimum', 62, 20_000, 50],
 ])('the page size %s', (_description, pageSize, durationMs, expectedPageSize) => {
   expect(getNextPageSize(pageSize, durationMs)).toBe(expectedPageSize);

@@ -7,7 +7,8 @@ import type { SyncContext } from './sync-context';
 const PAGE_TIMEOUT_MS = 60_000;
 const MIN_PAGE_SIZE = 50;
 const INITIAL_PAGE_SIZE = 250;
-const MAX_PAGE_SIZE = 1500;
+/** Parsing a larger page as one JSON text would block JavaScript for 50 ms. */
+const MAX_PAGE_SIZE = 1000;
 const FAST_PAGE_MS = 3000;
 const SLOW_PAGE_MS = 15_000;
 /** Each page repeats this many items of the previous one, which shows whether deletions opened a gap between them. */
