@@ -1,4 +1,5 @@
 import { queryQueuedTrackRowIds } from '../../../app/src/database/queued-tracks';
+import { runOnFullDisk } from '../../support/fail-database-writes';
 import { createTrackNames, relaunchPlayback, startPlaybackTest } from './start-playback-test';
 
 it('restores shuffle, repeat, radio and the queue after a kill, paused and without the server', async () => {
@@ -99,4 +100,13 @@ it('lists only the tracks that are still queued as referenced', async () => {
   await runAction(() => playback.removeItem(getUid(1)));
 
   expect(await queryQueuedTrackRowIds(session.database.reader)).toEqual(getRowIds(['a1', 'a3']));
+});
+
+it('stores a queue that was replaced on a full disk once there is space', async () => {
+  const app = await startPlaybackTest();
+  await runOnFullDisk(app.adapters, () => app.playTracks(['a1', 'a2']));
+
+  const nextApp = await relaunchPlayback(app);
+
+  expect(nextApp.getQueuedNames()).toEqual(['a1', 'a2']);
 });

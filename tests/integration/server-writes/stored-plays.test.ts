@@ -1,6 +1,6 @@
 import { storeItems } from '../../../app/src/features/sync/store-items';
-import { DISK_FULL_MESSAGE, failDatabaseWrites } from '../../support/fail-database-writes';
-import { startWriteTest, THRESHOLD_MS, type WriteTest } from './start-write-test';
+import { runOnFullDisk } from '../../support/fail-database-writes';
+import { relaunchApp, startWriteTest, THRESHOLD_MS, type WriteTest } from './start-write-test';
 
 /** Requests the track now, and returns a function that stores the response. */
 async function fetchTrackResponse({ adapters, getItem, session }: WriteTest, name: string) {
@@ -43,20 +43,10 @@ it('takes a later play on another device', async () => {
 });
 
 describe('once a full disk has space again', () => {
-  async function runOnFullDisk({ adapters }: WriteTest, action: () => Promise<void>): Promise<void> {
-    let isDiskFull = true;
-    failDatabaseWrites(adapters.sqlite, () => isDiskFull);
-    await action();
-    isDiskFull = false;
-    await adapters.clock.advanceTime(60_000);
-    const messages = new Set(adapters.loggedErrors.splice(0).map(String));
-    expect([...messages]).toEqual([expect.stringContaining(DISK_FULL_MESSAGE)]);
-  }
-
   it('counts a play that began and ended on the full disk', async () => {
     const test = await startWriteTest('jellyfin');
 
-    await runOnFullDisk(test, () => test.playWholeTrack('a'));
+    await runOnFullDisk(test.adapters, () => test.playWholeTrack('a'));
 
     expect(test.getServerUserData('a').playCount).toBe(1);
   });
@@ -65,14 +55,26 @@ describe('once a full disk has space again', () => {
     const test = await startWriteTest('jellyfin');
     await test.playTracks(['a']);
 
-    await runOnFullDisk(test, () => test.advancePosition(THRESHOLD_MS).then(test.skipTrack));
+    await runOnFullDisk(test.adapters, () => test.advancePosition(THRESHOLD_MS).then(test.skipTrack));
+
+    expect(test.getServerUserData('a').playCount).toBe(1);
+  });
+
+  it('stores the play of a paused listen before a kill', async () => {
+    const test = await startWriteTest('jellyfin');
+    await test.playTracks(['a']);
+    await runOnFullDisk(test.adapters, () =>
+      test.advancePosition(THRESHOLD_MS).then(() => test.runAction(test.playback.pause)),
+    );
+
+    await relaunchApp(test);
 
     expect(test.getServerUserData('a').playCount).toBe(1);
   });
 
   it('sends a favorite that takes the report id of a listen that was not stored', async () => {
     const test = await startWriteTest('jellyfin');
-    await runOnFullDisk(test, () => test.playTracks(['a']));
+    await runOnFullDisk(test.adapters, () => test.playTracks(['a']));
 
     await test.runAction(() => test.favorites.setFavorite(test.getItem('b').id, true));
 

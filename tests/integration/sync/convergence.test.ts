@@ -1,5 +1,5 @@
 import * as fc from 'fast-check';
-import { createSyncService } from '../../../app/src/features/sync/sync-service';
+import { createSyncService, type SyncService } from '../../../app/src/features/sync/sync-service';
 import type { Fault } from '../../../dev/fake-media-server/http/faults';
 import type { FakeMediaServer } from '../../../dev/fake-media-server/start-fake-media-server';
 import type { FakeServerState } from '../../../dev/fake-media-server/state/fake-server-state';
@@ -108,9 +108,12 @@ async function runLaunch(
     return sendRequest(request);
   };
 
-  const session = await createTestSession(adapters, server);
-  const sync = await createSyncService({ session, adapters, isPlaybackBuffering: () => false });
-  await waitUntil(() => isKilled || sync.store.getState().activity !== 'syncing');
+  // A kill at the first request precedes the creation of the sync service, which then never settles.
+  let sync: SyncService | undefined;
+  void createTestSession(adapters, server).then(async (session) => {
+    sync = await createSyncService({ session, adapters, isPlaybackBuffering: () => false });
+  });
+  await waitUntil(() => isKilled || (sync !== undefined && sync.store.getState().activity !== 'syncing'));
   await adapters.killProcess();
   applyMutations((dueNumber) => dueNumber > requestCount);
   server.faults.clear();
@@ -135,5 +138,6 @@ it.each(SERVER_KINDS)('converges to the content of %s after random changes and i
     expect(await queryDatabaseSnapshot(session.database)).toEqual(getServerSnapshot(server.state));
   });
 
-  await fc.assert(property, { seed: 20270107, numRuns: 12 });
+  const { CONVERGENCE_SEED = '20270107', CONVERGENCE_RUNS = '12' } = process.env as Partial<Record<string, string>>;
+  await fc.assert(property, { seed: Number(CONVERGENCE_SEED), numRuns: Number(CONVERGENCE_RUNS) });
 });

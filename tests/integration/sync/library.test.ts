@@ -82,6 +82,18 @@ it('resumes the track pass after a kill', async () => {
   expect(server.requests.filter(isTrackPassRequest).map((request) => request.query.StartIndex)).toEqual(['240']);
 });
 
+it('stores a play that was made while the first pass was interrupted', async () => {
+  const { server, session, runSync } = await createUnsyncedApp(createNumberedLibrary(40, 10));
+  server.faults.add({ type: 'status', status: 500, count: 1, matches: isLaterTrackPage });
+  await expect(runSync()).rejects.toThrow('failed');
+  const trackId = server.state.getItemByName('track', 'Track 1.1').id;
+  server.state.setUserData(trackId, { playCount: 1, lastPlayedAtMs: Date.now() });
+
+  await runSync();
+
+  expect(await queryItem(session.database.reader, trackId)).toMatchObject({ playCount: 1 });
+});
+
 it('removes the tracks of a deleted album without a track pass', async () => {
   const { server, session, runSync } = await createUnsyncedApp(createNumberedLibrary(3, 2));
   await runSync();

@@ -1,9 +1,11 @@
 import { shallow } from 'zustand/vanilla/shallow';
+import type { CancelTimer } from '../../adapters/clock';
 import type { PlaybackContext } from './playback-context';
 import { type StoredPlayback, writeStoredPlayback } from './stored-playback';
 
 /** The most listening that a kill can lose. */
 const POSITION_SAVE_INTERVAL_MS = 5000;
+const RETRY_DELAY_MS = 30_000;
 
 export interface PlaybackPersistence {
   /** Resolves when the present state is stored, or when its write has failed and been logged. */
@@ -16,6 +18,8 @@ export function startPlaybackPersistence(context: PlaybackContext, restored: Sto
   let storedState = restored;
   let requestedState = restored;
   let latestWrite = Promise.resolve();
+  let cancelRetry: CancelTimer | undefined;
+  let isDisposed = false;
 
   function getSnapshot(): StoredPlayback {
     const { queue, repeatMode, isRadioEnabled } = store.getState();
@@ -32,9 +36,18 @@ export function startPlaybackPersistence(context: PlaybackContext, restored: Sto
     }
   }
 
+  /** A paused player makes no further change that would repeat the write. */
+  function handleWriteFailure(error: unknown): void {
+    adapters.logError(error);
+    cancelRetry?.();
+    if (!isDisposed) {
+      cancelRetry = adapters.clock.setTimer(() => void saveState(), RETRY_DELAY_MS);
+    }
+  }
+
   function saveState(): Promise<void> {
     requestedState = getSnapshot();
-    latestWrite = latestWrite.then(writeChanges).catch(adapters.logError);
+    latestWrite = latestWrite.then(writeChanges).catch(handleWriteFailure);
     return latestWrite;
   }
 
@@ -51,5 +64,9 @@ export function startPlaybackPersistence(context: PlaybackContext, restored: Sto
   context.addDisposer(progressStore.subscribe(saveIfChanged));
   // Leaving the foreground is the last event before the user can kill the app.
   context.addDisposer(adapters.appStateMonitor.subscribe(() => void saveState()));
+  context.addDisposer(() => {
+    isDisposed = true;
+    cancelRetry?.();
+  });
   return { saveState };
 }

@@ -1,4 +1,5 @@
 import type { Adapters } from '../../adapters/adapters';
+import type { CancelTimer } from '../../adapters/clock';
 import type { PlaybackReport } from '../../media-server/media-server-api';
 import { isAbortError } from '../../utilities/abort-error';
 import { createTaskQueue, type EnqueueTask } from '../../utilities/task-queue';
@@ -44,6 +45,8 @@ export function createLiveListen(options: LiveListenOptions): LiveListen {
   let isSkipped = false;
   let storedReportId: number | undefined;
   let isPlayStored = false;
+  let unsentStopReport: PlaybackReport | null = null;
+  let cancelRetry: CancelTimer | undefined;
 
   /** Stores whatever of the listen a full disk has kept from being stored so far. Returns its report's id. */
   function storeListen(): Promise<number> {
@@ -54,7 +57,17 @@ export function createLiveListen(options: LiveListenOptions): LiveListen {
         isPlayStored = true;
       }
       return reportId;
+    }).catch((error: unknown) => {
+      if (!isAbortError(error)) {
+        cancelRetry?.();
+        cancelRetry = clock.setTimer(retryStorage, STORAGE_RETRY_DELAY_MS);
+      }
+      throw error;
     });
+  }
+
+  function retryStorage(): void {
+    enqueueStep(unsentStopReport ? endListen : storeListen);
   }
 
   /** The report is live before its commit, so that the sender never sees it as due. */
@@ -77,7 +90,7 @@ export function createLiveListen(options: LiveListenOptions): LiveListen {
     return connection.store.getState().status === 'online';
   }
 
-  function enqueueStep(runStep: () => Promise<void>): void {
+  function enqueueStep(runStep: () => Promise<unknown>): void {
     options.enqueueRequest(runStep).catch((error: unknown) => logUnexpectedError(options.adapters, error));
   }
 
@@ -125,16 +138,13 @@ export function createLiveListen(options: LiveListenOptions): LiveListen {
     }
   }
 
-  async function endListen(report: PlaybackReport): Promise<void> {
+  async function endListen(): Promise<void> {
     // The report stays live until its play is stored, because the sender would undo it as a skip.
-    const reportId = await storeListen().catch((error: unknown) => {
-      if (!isAbortError(error)) {
-        clock.setTimer(() => enqueueStep(() => endListen(report)), STORAGE_RETRY_DELAY_MS);
-      }
-      throw error;
-    });
+    const reportId = await storeListen();
+    const report = unsentStopReport;
+    unsentStopReport = null;
     try {
-      if (isStarted && isOnline()) {
+      if (report && isStarted && isOnline()) {
         await api.reportPlaybackStop(report);
         await storeChanges(reportId, { openPlaySessionId: null });
       }
@@ -157,7 +167,8 @@ export function createLiveListen(options: LiveListenOptions): LiveListen {
     },
     reportStop(report) {
       isSkipped = !isCounted;
-      enqueueStep(() => endListen(report));
+      unsentStopReport = report;
+      enqueueStep(endListen);
     },
   };
 }

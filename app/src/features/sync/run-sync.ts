@@ -70,6 +70,10 @@ export async function syncTracks(run: SyncRun): Promise<boolean> {
     return false;
   }
   await runPasses(run, trackListings);
+  // A first pass can span days, during which `syncCatalog` requests no plays.
+  for (const listing of trackListings.filter(({ completedAtMs }) => completedAtMs === null)) {
+    await syncPlays(run, listing.libraryId);
+  }
   for (const itemType of LISTED_ITEM_TYPES) {
     if ((await queryListings(run, itemType)).every((listing) => listing.nextIndex === null)) {
       await removeUnlistedItems(run, itemType);
