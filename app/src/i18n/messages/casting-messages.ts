@@ -27,7 +27,7 @@ export const castingMessages = defineMessages({
   },
   es: {
     title: 'Reproducir en',
-    cast: 'Enviar',
+    cast: 'Enviar a un altavoz',
     thisPhone: 'Este teléfono',
     playingOn: 'Sonando en {{name}}',
     volume: 'Volumen del altavoz',
@@ -55,7 +55,7 @@ export const castingMessages = defineMessages({
   },
   ca: {
     title: 'Reprodueix a',
-    cast: 'Emet',
+    cast: 'Emet a un altaveu',
     thisPhone: 'Aquest telèfon',
     playingOn: 'Sona a {{name}}',
     volume: 'Volum de l’altaveu',

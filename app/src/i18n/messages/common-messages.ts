@@ -98,7 +98,7 @@ export const commonMessages = defineMessages({
     libraryTab: 'Biblioteca',
     searchTab: 'Cerca',
     downloadsTab: 'Baixades',
-    settingsTab: 'Configuració',
+    settingsTab: 'Ajustos',
     back: 'Enrere',
     cancel: 'Cancel·la',
     clear: 'Esborra',

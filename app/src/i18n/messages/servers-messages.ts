@@ -68,7 +68,7 @@ export const serversMessages = defineMessages({
   },
   es: {
     title: 'Servidores',
-    emptyTitle: 'Trae tu propia música',
+    emptyTitle: 'Escucha tu propia música',
     emptyMessage:
       'Conéctate a tu servidor Jellyfin o Emby. La app se comunica directamente con él, sin intermediarios.',
     addServer: 'Añadir servidor',
@@ -77,7 +77,7 @@ export const serversMessages = defineMessages({
     listHint: 'Toca un servidor para usarlo. Desliza a la izquierda para eliminarlo.',
     online: 'En línea',
     offline: 'Sin conexión',
-    authFailed: 'Hay que iniciar sesión',
+    authFailed: 'Requiere iniciar sesión',
     deleteServer: 'Eliminar servidor',
     deleteTitle: '¿Eliminar {{name}}?',
     deleteMessage: 'Se borrarán de este teléfono su sesión y sus descargas. En el servidor no cambia nada.',
@@ -136,7 +136,7 @@ export const serversMessages = defineMessages({
   },
   ca: {
     title: 'Servidors',
-    emptyTitle: 'Porta la teva música',
+    emptyTitle: 'Escolta la teva música',
     emptyMessage: 'Connecta’t al teu servidor Jellyfin o Emby. L’app s’hi comunica directament, sense intermediaris.',
     addServer: 'Afegeix un servidor',
     editServer: 'Edita el servidor',
@@ -147,7 +147,7 @@ export const serversMessages = defineMessages({
     authFailed: 'Cal iniciar la sessió',
     deleteServer: 'Suprimeix el servidor',
     deleteTitle: 'Vols suprimir {{name}}?',
-    deleteMessage: 'Se n’esborraran la sessió i les baixades d’aquest telèfon. Al servidor no canvia res.',
+    deleteMessage: 'La sessió i les baixades s’esborraran d’aquest telèfon. Al servidor no canvia res.',
     address: 'Adreça del servidor',
     addressHint: 'L’adreça amb què obres Jellyfin o Emby al navegador.',
     userName: 'Nom d’usuari',

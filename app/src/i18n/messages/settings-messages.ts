@@ -32,7 +32,7 @@ export const settingsMessages = defineMessages({
     wifiOnly: 'Descargar solo con Wi-Fi',
     language: 'Idioma',
     languageName: 'Español',
-    languageHint: 'Sigue el idioma del teléfono.',
+    languageHint: 'Se usa el idioma del teléfono.',
     about: 'Versión {{version}}. Sin analíticas, sin seguimiento y sin cuenta.',
   },
   ca: {
@@ -49,7 +49,7 @@ export const settingsMessages = defineMessages({
     wifiOnly: 'Baixa només amb Wi-Fi',
     language: 'Idioma',
     languageName: 'Català',
-    languageHint: 'Segueix l’idioma del telèfon.',
+    languageHint: 'S’utilitza l’idioma del telèfon.',
     about: 'Versió {{version}}. Sense analítiques, sense seguiment i sense compte.',
   },
 });
