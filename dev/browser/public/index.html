@@ -22,6 +22,8 @@
       }
       * {
         scrollbar-width: none;
+        /* FlashList anchors its own scroll position. */
+        overflow-anchor: none;
       }
       input:focus {
         outline: none;
@@ -101,6 +103,24 @@
     <script>
       // A press outside a sheet closes it, through its first button.
       addEventListener('click', ({ target }) => target.querySelector(':scope > [data-testid="sheet"] button')?.click());
+
+      // A browser ends a swipe made with the mouse with a click on the row, and a phone cancels the press.
+      const MAX_CLICK_DISTANCE = 20;
+      let pointerDownX = 0;
+      addEventListener('pointerdown', (event) => (pointerDownX = event.x), true);
+      addEventListener(
+        'click',
+        (event) => event.detail > 0 && Math.abs(event.x - pointerDownX) > MAX_CLICK_DISTANCE && event.stopPropagation(),
+        true,
+      );
+
+      // A browser resets the scroll offsets inside an element that React moves, and a native view keeps them.
+      addEventListener('scroll', ({ target }) => target.setAttribute?.('data-scroll-top', target.scrollTop), true);
+      new MutationObserver((records) => {
+        for (const node of records.flatMap((record) => [...record.addedNodes])) {
+          node.querySelectorAll?.('[data-scroll-top]').forEach((view) => (view.scrollTop = view.dataset.scrollTop));
+        }
+      }).observe(document.body, { childList: true, subtree: true });
     </script>
   </body>
 </html>
