@@ -1,7 +1,7 @@
 import { screen, waitFor, within } from '@testing-library/react-native';
 import { createNumberedLibrary } from '../support/create-numbered-library';
 import { relaunchTestApp, renderTestApp } from '../support/render-test-app';
-import { findControl, performAccessibilityAction, pressControl } from '../support/screen-actions';
+import { findControl, performAccessibilityAction, pressControl, setWindowSize } from '../support/screen-actions';
 import { startTestServer } from '../support/test-server';
 
 async function openNowPlaying() {
@@ -69,4 +69,35 @@ it('seeks with a screen reader', async () => {
   await performAccessibilityAction('Position', 'increment', 'adjustable');
 
   await waitFor(() => expect(app.adapters.audioEngine.positionMs).toBe(10_000));
+});
+
+it('withdraws the undo offer after a later edit', async () => {
+  await openNowPlaying();
+  await pressControl('Queue');
+  await performAccessibilityAction(/^Track 1\.2, /, 'Remove');
+  await findControl('Undo');
+
+  await performAccessibilityAction(/^Track 1\.4, /, 'Move up');
+
+  // The toast would also time out, but later than this.
+  await waitFor(() => expect(screen.queryByText('Undo')).toBeNull(), { timeout: 4000 });
+});
+
+it('shows the queue beside Now Playing on a tablet', async () => {
+  await openNowPlaying();
+
+  await setWindowSize(820, 1180);
+
+  await waitFor(() => expect(getQueuedNumbers()).toEqual([1, 2, 3, 4, 5]));
+});
+
+it('starts the queue list at the track that was jumped to', async () => {
+  await openNowPlaying();
+  await pressControl('Next');
+  await pressControl('Queue');
+  await pressControl('Show earlier tracks');
+
+  await pressControl(/^Track 1\.4, /);
+
+  await waitFor(() => expect(getQueuedNumbers()).toEqual([4, 5]));
 });

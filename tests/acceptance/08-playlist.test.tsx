@@ -96,3 +96,14 @@ it("offers no edit controls for another user's playlist", async () => {
   expect(screen.queryByText(/^(Rename|Delete) playlist$/)).toBeNull();
   expect(screen.queryByTestId('drag-handle', { includeHiddenElements: true })).toBeNull();
 });
+
+it('offers the edit controls while the entries are still being reloaded', async () => {
+  const playlists = [{ name: 'Drive', itemNames: ['Track 1.1'] }];
+  const server = await startTestServer({ library: { ...createNumberedLibrary(1, 1), playlists } });
+  await renderTestApp({ accounts: [server] });
+  server.faults.add({ type: 'hang', matches: ({ path }) => /Playlists\/\w+\/Items$/.test(path) });
+
+  await pressControl('Drive');
+
+  expect(await screen.findAllByTestId('drag-handle', { includeHiddenElements: true })).toHaveLength(1);
+});

@@ -99,3 +99,12 @@ it('keeps the display awake where downloads need the app open', async () => {
   await screen.findByText(/^Keep the app open/);
   expect(adapters.systemUi.isDisplayKeptAwake).toBe(true);
 });
+
+it('refuses "Add to playlist" before a playlist is chosen', async () => {
+  await relaunchOffline();
+
+  await chooseItemAction(/^Album 1/, 'Add to playlist');
+
+  expect(await screen.findByText('Server unreachable')).toBeOnTheScreen();
+  expect(screen.queryByText('New playlist')).toBeNull();
+});

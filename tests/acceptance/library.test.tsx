@@ -3,7 +3,14 @@ import type { LibraryDefinition } from '../../dev/fake-media-server/library-defi
 import { createNumberedLibrary } from '../support/create-numbered-library';
 import { MOBILE_DATA } from '../support/create-test-adapters';
 import { relaunchTestApp, renderTestApp } from '../support/render-test-app';
-import { chooseItemAction, findControl, pressControl, setWindowSize, typeText } from '../support/screen-actions';
+import {
+  chooseItemAction,
+  findControl,
+  performAccessibilityAction,
+  pressControl,
+  setWindowSize,
+  typeText,
+} from '../support/screen-actions';
 import { startTestServer } from '../support/test-server';
 
 const TWO_DISC_TRACKS = [1, 2].flatMap((discNumber) =>
@@ -158,4 +165,15 @@ it('shows a recovery screen after a render error while the music goes on', async
 
   expect(await findControl('Pause')).toBeOnTheScreen();
   expect(app.adapters.audioEngine.getPlayingTitle()).toBe('Part 1.1');
+});
+
+it('returns from a letter to the top of the list when the Library tab is pressed again', async () => {
+  const { albums } = createNumberedLibrary(20, 1);
+  await renderLibrary({ albums: [{ name: '1999', tracks: [{ name: 'Intro' }] }, ...albums] });
+  await performAccessibilityAction('Jump to letter', 'increment', 'adjustable');
+  expect(await findControl('Jump to letter', 'adjustable')).toHaveAccessibilityValue({ text: 'A' });
+
+  await pressControl('Library');
+
+  await waitFor(() => expect(screen.getByLabelText('Jump to letter')).toHaveAccessibilityValue({ text: '#' }));
 });

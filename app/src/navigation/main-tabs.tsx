@@ -51,7 +51,7 @@ const TABS: ({ name: TabName; icon: LucideIcon } & TabStackProps)[] = [
 export function MainTabs() {
   const { t } = useTranslation();
   const palette = usePalette();
-  const { hasSideNavigation, hasQueuePane } = useWindowLayout();
+  const { isCompactLandscape, hasSideNavigation, hasQueuePane } = useWindowLayout();
   usePlaybackNotices();
 
   function renderTabBar(props: BottomTabBarProps) {
@@ -72,6 +72,8 @@ export function MainTabs() {
             headerShown: false,
             tabBarPosition: hasSideNavigation ? 'left' : 'bottom',
             tabBarVariant: hasSideNavigation ? 'material' : 'uikit',
+            tabBarShowLabel: !isCompactLandscape,
+            tabBarAllowFontScaling: false,
             tabBarLabelPosition: 'below-icon',
             tabBarLabelStyle: TEXT_STYLES.small,
             tabBarInactiveTintColor: palette.secondaryText,

@@ -23,7 +23,9 @@ export function Banner({ icon: Icon, message, action, progressFraction }: Banner
     <View style={[styles.banner, { backgroundColor: palette.surface }]}>
       <Icon size={18} color={palette.accent} />
       <View style={styles.content}>
-        <AppText variant="caption">{message}</AppText>
+        <AppText variant="caption" aria-live={progressFraction === undefined ? 'polite' : 'off'}>
+          {message}
+        </AppText>
         {progressFraction !== undefined && <ProgressBar fraction={progressFraction} height={3} />}
       </View>
       {action && <Button variant="text" style={styles.action} {...action} />}

@@ -9,6 +9,7 @@ interface ButtonProps extends Pick<TouchableProps, 'disabled' | 'style' | 'aria-
   onPress: () => void;
   variant?: 'primary' | 'tonal' | 'text';
   icon?: LucideIcon;
+  isIconFilled?: boolean;
   isBusy?: boolean;
 }
 
@@ -17,6 +18,7 @@ export function Button({
   onPress,
   variant = 'primary',
   icon: Icon,
+  isIconFilled,
   isBusy,
   style,
   ...touchableProps
@@ -35,7 +37,9 @@ export function Button({
       {isBusy ? (
         <ActivityIndicator color={palette[color]} />
       ) : (
-        Icon && <Icon size={18} strokeWidth={2.5} color={palette[color]} />
+        Icon && (
+          <Icon size={18} strokeWidth={2.5} color={palette[color]} fill={isIconFilled ? palette[color] : 'none'} />
+        )
       )}
       <AppText variant={variant === 'text' ? 'label' : 'headline'} color={color} isCentered style={styles.label}>
         {label}

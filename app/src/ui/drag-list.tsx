@@ -3,24 +3,34 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
+import { useAnimatedScrollHandler } from 'react-native-reanimated';
 import ReorderableList, { type ReorderableListProps, useReorderableDrag } from 'react-native-reorderable-list';
+import { scheduleOnRN } from 'react-native-worklets';
 import { usePalette } from './theme';
 import type { ScreenReaderAction } from './touchable';
 
 const DRAG_ACTIVATION_OFFSET = 8;
 
-type DragListProps<Row> = Omit<ReorderableListProps<Row>, 'panGesture'>;
+interface DragListProps<Row> extends Omit<ReorderableListProps<Row>, 'panGesture' | 'onScroll'> {
+  onScroll?: (offset: number) => void;
+}
 
 /** The library types `panGesture` with a name that Gesture Handler 3 has given to its new API, so it is omitted here. */
-const UntypedGestureList: <Row>(props: DragListProps<Row>) => ReactNode = ReorderableList;
+const UntypedGestureList: <Row>(props: Omit<ReorderableListProps<Row>, 'panGesture'>) => ReactNode = ReorderableList;
 
 /** A list whose rows move by their `DragHandle`. */
-export function DragList<Row>(props: DragListProps<Row>) {
+export function DragList<Row>({ onScroll, ...listProps }: DragListProps<Row>) {
   // Only vertical movement starts a drag, which leaves horizontal movement to a row's swipe action.
   const [gestureProps] = useState(() => ({
     panGesture: Gesture.Pan().activeOffsetY([-DRAG_ACTIVATION_OFFSET, DRAG_ACTIVATION_OFFSET]),
   }));
-  return <UntypedGestureList {...gestureProps} {...props} />;
+  const scrollHandler = useAnimatedScrollHandler((event) => {
+    'worklet';
+    if (onScroll) {
+      scheduleOnRN(onScroll, event.contentOffset.y);
+    }
+  });
+  return <UntypedGestureList onScroll={scrollHandler} {...gestureProps} {...listProps} />;
 }
 
 /** Hidden from screen readers, which get `useMoveActions` instead. */

@@ -3,6 +3,7 @@ import { type ReactNode, use } from 'react';
 import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_CONTENT_WIDTH, SPACING } from './theme';
+import { useTabScrollRef } from './use-tab-scroll-ref';
 
 /** A padded, scrolling page that stays clear of the keyboard and the home bar. */
 export function ScrollScreen({ children }: { children: ReactNode }) {
@@ -16,6 +17,7 @@ export function ScrollScreen({ children }: { children: ReactNode }) {
       style={styles.screen}
     >
       <ScrollView
+        ref={useTabScrollRef()}
         automaticallyAdjustKeyboardInsets
         contentInsetAdjustmentBehavior="automatic"
         keyboardShouldPersistTaps="handled"

@@ -18,10 +18,12 @@ export function SectionHeading({ title, children }: { title: string; children?: 
 const styles = StyleSheet.create({
   heading: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACING.md,
     alignItems: 'center',
     minHeight: MIN_TARGET_SIZE,
     marginTop: SPACING.md,
     paddingHorizontal: SPACING.lg,
   },
-  title: { flex: 1 },
+  title: { flexGrow: 1, flexShrink: 1 },
 });

@@ -10,15 +10,23 @@ import { Touchable } from './touchable';
 interface SwipeableRowProps {
   actionLabel: string;
   onAction: () => void;
+  isEnabled?: boolean;
   backgroundColor?: keyof Palette;
   children: ReactNode;
 }
 
 /** A swipe to the left reveals a destructive action. Give the row the same action for screen readers. */
-export function SwipeableRow({ actionLabel, onAction, backgroundColor = 'background', children }: SwipeableRowProps) {
+export function SwipeableRow({
+  actionLabel,
+  onAction,
+  isEnabled = true,
+  backgroundColor = 'background',
+  children,
+}: SwipeableRowProps) {
   const palette = usePalette();
   return (
     <Swipeable
+      enabled={isEnabled}
       overshootRight={false}
       childrenContainerStyle={{ backgroundColor: palette[backgroundColor] }}
       renderRightActions={(_progress, _translation, swipeable) => (

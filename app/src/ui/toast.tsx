@@ -1,4 +1,5 @@
-import { createContext, Fragment, type ReactNode, use, useEffect, useState } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { createContext, Fragment, type ReactNode, use, useCallback, useEffect, useState } from 'react';
 import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
@@ -7,16 +8,23 @@ import type { LabeledAction } from './banner';
 import { Button } from './button';
 import { DARK_PALETTE } from './palette';
 import { MAX_CONTENT_WIDTH, PaletteContext, RADIUS, SPACING } from './theme';
+import { useWindowLayout } from './use-window-layout';
 
 const MIN_DURATION_MS = 3000;
 const READING_MS_PER_CHARACTER = 70;
 const ACTION_DURATION_MS = 8000;
 /** Clears the tab bar and the mini player. */
 const BOTTOM_OFFSET = 132;
+/** Clears the mini player alone. */
+const SIDE_NAVIGATION_BOTTOM_OFFSET = 76;
+/** Clears a header. */
+const TOP_OFFSET = 60;
 
 export interface Toast {
   message: string;
   action?: LabeledAction;
+  /** Dismisses the toast early. */
+  signal?: AbortSignal;
 }
 
 const ToastContext = createContext<(toast: Toast) => void>(() => undefined);
@@ -25,8 +33,21 @@ export function useShowToast(): (toast: Toast) => void {
   return use(ToastContext);
 }
 
+const SetToastAtTopContext = createContext<(isAtTop: boolean) => void>(() => undefined);
+
+/** Moves toasts to the top while the calling screen, whose controls they would cover, is focused. */
+export function useToastAtTop(): void {
+  const setIsAtTop = use(SetToastAtTopContext);
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    setIsAtTop(isFocused);
+    return () => setIsAtTop(false);
+  }, [isFocused, setIsAtTop]);
+}
+
 export function ToastProvider({ children }: { children: ReactNode }) {
   const [toast, setToast] = useState<Toast | null>(null);
+  const [isAtTop, setIsAtTop] = useState(false);
 
   useEffect(() => {
     if (!toast) {
@@ -41,10 +62,17 @@ export function ToastProvider({ children }: { children: ReactNode }) {
     return () => clearTimeout(timeoutId);
   }, [toast]);
 
+  const showToast = useCallback((newToast: Toast) => {
+    setToast(newToast);
+    newToast.signal?.addEventListener('abort', () =>
+      setToast((shownToast) => (shownToast === newToast ? null : shownToast)),
+    );
+  }, []);
+
   return (
-    <ToastContext value={setToast}>
-      {children}
-      {toast && <ToastView toast={toast} onDismiss={() => setToast(null)} />}
+    <ToastContext value={showToast}>
+      <SetToastAtTopContext value={setIsAtTop}>{children}</SetToastAtTopContext>
+      {toast && <ToastView toast={toast} isAtTop={isAtTop} onDismiss={() => setToast(null)} />}
     </ToastContext>
   );
 }
@@ -56,8 +84,15 @@ function IosOverlay({ children }: { children: ReactNode }) {
 
 const Overlay = Platform.OS === 'ios' ? IosOverlay : Fragment;
 
-function ToastView({ toast: { message, action }, onDismiss }: { toast: Toast; onDismiss: () => void }) {
+interface ToastViewProps {
+  toast: Toast;
+  isAtTop: boolean;
+  onDismiss: () => void;
+}
+
+function ToastView({ toast: { message, action }, isAtTop, onDismiss }: ToastViewProps) {
   const insets = useSafeAreaInsets();
+  const bottom = insets.bottom + (useWindowLayout().hasSideNavigation ? SIDE_NAVIGATION_BOTTOM_OFFSET : BOTTOM_OFFSET);
 
   function handleAction(): void {
     onDismiss();
@@ -67,7 +102,7 @@ function ToastView({ toast: { message, action }, onDismiss }: { toast: Toast; on
   return (
     <Overlay>
       <PaletteContext value={DARK_PALETTE}>
-        <View style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
+        <View style={[styles.container, isAtTop ? { top: insets.top + TOP_OFFSET } : { bottom }]}>
           <View style={[styles.toast, !action && styles.passive]}>
             <AppText variant="label" style={styles.message}>
               {message}

@@ -5,19 +5,28 @@ const QUEUE_PANE_MIN_WIDTH = 740;
 const SPLIT_LIBRARY_MIN_WIDTH = 1000;
 /** A phone in landscape is as wide as a small tablet, but too low for panes. */
 const PANE_MIN_HEIGHT = 520;
+const QUEUE_PANE_WIDTH_FRACTION = 0.26;
+const NARROWEST_QUEUE_PANE_WIDTH = 290;
 
 export interface WindowLayout {
+  /** A phone in landscape. */
+  isCompactLandscape: boolean;
   hasSideNavigation: boolean;
   hasQueuePane: boolean;
+  /** 0 without a queue pane. */
+  queuePaneWidth: number;
   hasSplitLibrary: boolean;
 }
 
 /** Follows the window and not the device, so rotation and split screen change it. */
 export function useWindowLayout(): WindowLayout {
   const { width, height } = useWindowDimensions();
+  const hasQueuePane = width >= QUEUE_PANE_MIN_WIDTH && height >= PANE_MIN_HEIGHT;
   return {
+    isCompactLandscape: width > height && height < PANE_MIN_HEIGHT,
     hasSideNavigation: width >= SIDE_NAVIGATION_MIN_WIDTH,
-    hasQueuePane: width >= QUEUE_PANE_MIN_WIDTH && height >= PANE_MIN_HEIGHT,
+    hasQueuePane,
+    queuePaneWidth: hasQueuePane ? Math.max(width * QUEUE_PANE_WIDTH_FRACTION, NARROWEST_QUEUE_PANE_WIDTH) : 0,
     hasSplitLibrary: width >= SPLIT_LIBRARY_MIN_WIDTH && height >= PANE_MIN_HEIGHT,
   };
 }

@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import CircleArrowDown from 'lucide-react-native/icons/circle-arrow-down';
 import { useTranslation } from 'react-i18next';
 import { queryDownloadPage, queryDownloadSummary } from '../../features/downloads/download-queries';
 import { PAGE_SIZE } from '../../features/library/list-queries';
 import { createOffsetPage } from '../../features/library/list-window';
-import { EmptyState, ErrorState } from '../../ui/state-view';
+import { EmptyState } from '../../ui/state-view';
+import { PagedList } from '../shared/paged-list';
 import { useDatabaseQuery } from '../shared/use-database-query';
 import { usePagedItems } from '../shared/use-paged-items';
 import { usePlayFromTrack } from '../shared/use-play-from-track';
@@ -20,31 +20,21 @@ export function DownloadsScreen() {
     return createOffsetPage(downloads, offset, downloads.length === PAGE_SIZE);
   });
   const getPressHandler = usePlayFromTrack(list.items.map((download) => download.item));
-  const placeholders = {
-    pending: null,
-    error: <ErrorState onRetry={list.retry} />,
-    success: (
-      <EmptyState icon={CircleArrowDown} title={t('downloads.emptyTitle')} message={t('downloads.emptyMessage')} />
-    ),
-  };
 
   return (
-    <FlashList
+    <PagedList
       contentInsetAdjustmentBehavior="automatic"
-      data={list.items}
-      keyExtractor={(download) => download.item.id}
-      renderItem={({ item: download }) => <DownloadRow download={download} onPress={getPressHandler(download.item)} />}
+      list={list}
+      renderItem={(download) => <DownloadRow download={download} onPress={getPressHandler(download.item)} />}
       ListHeaderComponent={
         <>
           <DownloadBanner />
           {summary && <DownloadSummaryCard summary={summary} />}
         </>
       }
-      ListEmptyComponent={placeholders[list.status]}
-      // At the top of the list, a new download must come into view instead of appearing above it.
-      maintainVisibleContentPosition={{ disabled: list.offset === 0 && list.items.length < PAGE_SIZE }}
-      onStartReached={list.loadPrevious}
-      onEndReached={list.loadNext}
+      emptyState={
+        <EmptyState icon={CircleArrowDown} title={t('downloads.emptyTitle')} message={t('downloads.emptyMessage')} />
+      }
     />
   );
 }

@@ -55,11 +55,15 @@ export function useDownloadActions(item: LibraryItem, download: Download | null)
   }
 
   const retryAction = createAction(RotateCw, t('downloads.retryDownload'), () => downloads.retryDownload(item.id));
+  const updateDownload = () => downloads.updateDownload(item.id);
+  // An artist or a genre counts as changed while some of its albums are not downloaded.
+  const updateAction =
+    item.type === 'artist' || item.type === 'genre'
+      ? createAction(CircleArrowDown, t('downloads.download'), updateDownload)
+      : createAction(RefreshCw, t('downloads.updateDownload'), updateDownload);
   if (download) {
     return [
-      ...(download.hasChanged
-        ? [createAction(RefreshCw, t('downloads.updateDownload'), () => downloads.updateDownload(item.id))]
-        : []),
+      ...(download.hasChanged ? [updateAction] : []),
       ...(download.state === 'failed' ? [retryAction] : []),
       isPending(download)
         ? createAction(CircleStop, t('downloads.cancelDownload'), deleteDownload)
@@ -67,7 +71,7 @@ export function useDownloadActions(item: LibraryItem, download: Download | null)
     ];
   }
   // A track with a state but no download of its own belongs to a downloaded album or playlist.
-  if (item.downloadState !== null) {
+  if (item.type === 'track' && item.downloadState !== null) {
     return item.downloadState === 'failed' ? [retryAction] : [];
   }
   return [createAction(CircleArrowDown, t('downloads.download'), startDownload)];

@@ -11,6 +11,7 @@ import { IconButton } from '../../ui/icon-button';
 import { SectionHeading } from '../../ui/section-heading';
 import { EmptyState, ErrorState, LoadingState } from '../../ui/state-view';
 import { SPACING } from '../../ui/theme';
+import { useTabScrollRef } from '../../ui/use-tab-scroll-ref';
 import { useAppNavigation } from '../routes';
 import { ItemCarousel } from '../shared/item-carousel';
 import { useActiveServer, useServices } from '../shared/services-context';
@@ -44,6 +45,7 @@ export function HomeScreen() {
 
   return (
     <ScrollView
+      ref={useTabScrollRef()}
       contentInsetAdjustmentBehavior="automatic"
       contentContainerStyle={styles.content}
       refreshControl={<RefreshControl refreshing={refreshing} onRefresh={refreshHome} />}

@@ -24,6 +24,7 @@ import { useActiveServer } from '../shared/services-context';
 import { useCreditedArtists } from '../shared/use-credited-artists';
 import { useDatabaseQuery } from '../shared/use-database-query';
 import { useItemNavigation } from '../shared/use-item-navigation';
+import { useRequireOnline } from '../shared/use-require-online';
 import { useTrackAction } from '../shared/use-track-action';
 import { PlaylistActions } from './playlist-actions';
 
@@ -39,10 +40,10 @@ function ItemSummary({ item }: { item: LibraryItem }) {
     <View style={styles.summary}>
       <Artwork item={item} size={56} />
       <View style={styles.texts}>
-        <AppText role="heading" variant="headline">
+        <AppText role="heading" variant="headline" numberOfLines={3}>
           {getItemTitle(t, item)}
         </AppText>
-        <AppText variant="caption" color="secondaryText">
+        <AppText variant="caption" color="secondaryText" numberOfLines={1}>
           {joinDetails([t(`library.${item.type}`), getItemArtist(t, item)])}
         </AppText>
       </View>
@@ -58,6 +59,7 @@ function ItemActions({ item }: { item: LibraryItem }) {
   const artists = useCreditedArtists(item);
   const runTrackAction = useTrackAction();
   const showToast = useShowToast();
+  const requireOnline = useRequireOnline();
   const favoriteAction = useFavoriteAction(item);
   const downloadActions = useDownloadActions(item, useDownload(item.id));
   const { albumId } = item;
@@ -77,6 +79,12 @@ function ItemActions({ item }: { item: LibraryItem }) {
     });
   }
 
+  function openPlaylistPicker(): void {
+    runTrackAction(library.loadTrackRowIds(item), (trackRowIds) =>
+      navigation.replace('PlaylistPicker', { trackRowIds }),
+    );
+  }
+
   return (
     <>
       <ListRow
@@ -89,15 +97,7 @@ function ItemActions({ item }: { item: LibraryItem }) {
         title={t('playback.addToQueue')}
         onPress={() => closeWithTracks(playback.addToQueue, t('playback.addedToQueue'))}
       />
-      <ListRow
-        icon={ListPlus}
-        title={t('playlists.addToPlaylist')}
-        onPress={() =>
-          runTrackAction(library.loadTrackRowIds(item), (trackRowIds) =>
-            navigation.replace('PlaylistPicker', { trackRowIds }),
-          )
-        }
-      />
+      <ListRow icon={ListPlus} title={t('playlists.addToPlaylist')} onPress={() => requireOnline(openPlaylistPicker)} />
       <ListRow
         icon={Radio}
         title={t('playback.startRadio')}

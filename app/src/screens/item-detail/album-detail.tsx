@@ -3,7 +3,6 @@ import ListEnd from 'lucide-react-native/icons/list-end';
 import Play from 'lucide-react-native/icons/play';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { LibraryItem } from '../../database/library-item';
 import { type AlbumDisc, getAlbumRows } from '../../features/library/album-rows';
 import { queryAlbumTracks } from '../../features/library/detail-queries';
 import { joinDetails } from '../../i18n/format-values';
@@ -15,10 +14,10 @@ import { ItemRow } from '../shared/item-row';
 import { useActiveServer, useIsDownloadedOnly } from '../shared/services-context';
 import { useDatabaseQuery } from '../shared/use-database-query';
 import { usePlayFromTrack } from '../shared/use-play-from-track';
-import { describeTracks, DetailHeader } from './detail-header';
+import { describeTracks, DetailHeader, type DetailProps } from './detail-header';
 import { NoTracksState } from './no-tracks-state';
 
-export function AlbumDetail({ album, isFetching }: { album: LibraryItem; isFetching: boolean }) {
+export function AlbumDetail({ item: album, isFetching, onScroll }: DetailProps) {
   const { t } = useTranslation();
   const isDownloadedOnly = useIsDownloadedOnly();
   const query = useDatabaseQuery(['albumTracks', album.id, isDownloadedOnly], (connection) =>
@@ -48,6 +47,7 @@ export function AlbumDetail({ album, isFetching }: { album: LibraryItem; isFetch
         />
       }
       ListEmptyComponent={<NoTracksState query={query} isFetching={isFetching} />}
+      onScroll={(event) => onScroll?.(event.nativeEvent.contentOffset.y)}
       contentContainerStyle={styles.content}
     />
   );

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import type { LibraryItem } from '../../database/library-item';
 import { getCreditAlbumsQuery, getCreditTracksQuery, queryCreditOverview } from '../../features/library/detail-queries';
 import { queryListCount } from '../../features/library/list-queries';
 import { SectionHeading } from '../../ui/section-heading';
@@ -10,11 +9,11 @@ import { ItemSection } from '../shared/item-section';
 import { useIsDownloadedOnly } from '../shared/services-context';
 import { useDatabaseQuery } from '../shared/use-database-query';
 import { useListItems } from '../shared/use-list-items';
-import { DetailHeader } from './detail-header';
+import { DetailHeader, type DetailProps } from './detail-header';
 import { NoTracksState } from './no-tracks-state';
 
 /** An artist or a genre. */
-export function CreditDetail({ credit, isFetching }: { credit: LibraryItem; isFetching: boolean }) {
+export function CreditDetail({ item: credit, isFetching, onScroll }: DetailProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const isDownloadedOnly = useIsDownloadedOnly();
@@ -50,5 +49,13 @@ export function CreditDetail({ credit, isFetching }: { credit: LibraryItem; isFe
       <ItemCarousel items={appearances} />
     </>
   );
-  return <ItemList list={albums} layout="grid" header={header} footer={appearances.length > 0 ? footer : undefined} />;
+  return (
+    <ItemList
+      list={albums}
+      layout="grid"
+      header={header}
+      onScroll={onScroll}
+      footer={appearances.length > 0 ? footer : undefined}
+    />
+  );
 }

@@ -12,6 +12,7 @@ import { Button } from '../../ui/button';
 import { IconButton } from '../../ui/icon-button';
 import { MAX_CONTENT_WIDTH, SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
+import { useWindowLayout } from '../../ui/use-window-layout';
 import { DownloadButton } from '../downloads/download-button';
 import { Artwork } from '../shared/artwork';
 import { FavoriteButton } from '../shared/favorite-button';
@@ -21,7 +22,30 @@ import { useItemNavigation } from '../shared/use-item-navigation';
 import { useTrackAction } from '../shared/use-track-action';
 
 const MAX_ARTWORK_SIZE = 224;
+const LANDSCAPE_ARTWORK_SIZE = 164;
 const ARTWORK_HEIGHT_FRACTION = 0.3;
+const TITLE_HEIGHT = 52;
+const LONG_TITLE_LENGTH = 70;
+
+export interface DetailProps {
+  item: LibraryItem;
+  /** True while the item's content is being requested from the server. */
+  isFetching: boolean;
+  onScroll?: (offset: number) => void;
+}
+
+function useArtworkSize(): number {
+  const { height } = useWindowDimensions();
+  return useWindowLayout().isCompactLandscape
+    ? LANDSCAPE_ARTWORK_SIZE
+    : Math.min(height * ARTWORK_HEIGHT_FRACTION, MAX_ARTWORK_SIZE);
+}
+
+/** Returns the scroll offset at which the first line of the header's title leaves the viewport. */
+export function useTitleBottom(): number {
+  const artworkSize = useArtworkSize();
+  return TITLE_HEIGHT + (useWindowLayout().isCompactLandscape ? 0 : artworkSize);
+}
 
 /** Returns "12 tracks · 48 min". */
 export function describeTracks(t: TFunction, tracks: LibraryItem[]): string {
@@ -44,7 +68,8 @@ export function DetailHeader({ item, details, tracks }: DetailHeaderProps) {
   const { library, playback } = useActiveServer();
   const { showItemActions } = useItemNavigation();
   const runTrackAction = useTrackAction();
-  const artworkSize = Math.min(useWindowDimensions().height * ARTWORK_HEIGHT_FRACTION, MAX_ARTWORK_SIZE);
+  const { isCompactLandscape } = useWindowLayout();
+  const title = getItemTitle(t, item);
 
   function playItem(isShuffleEnabled: boolean): void {
     const rowIds = tracks?.length ? Promise.resolve(tracks.map((track) => track.rowId)) : library.loadTrackRowIds(item);
@@ -52,34 +77,46 @@ export function DetailHeader({ item, details, tracks }: DetailHeaderProps) {
   }
 
   return (
-    <View style={styles.header}>
-      <Artwork item={item} size={artworkSize} />
-      <AppText role="heading" variant="title" isCentered style={styles.title}>
-        {getItemTitle(t, item)}
-      </AppText>
-      {item.type === 'album' && <ArtistLink album={item} />}
-      <View style={styles.row}>
-        <AppText variant="caption" color="secondaryText" style={styles.details}>
-          {details}
+    <View style={[styles.header, isCompactLandscape && styles.landscape]}>
+      <Artwork item={item} size={useArtworkSize()} />
+      <View style={isCompactLandscape ? styles.besideArtwork : styles.belowArtwork}>
+        <AppText
+          role="heading"
+          variant={title.length > LONG_TITLE_LENGTH ? 'headline' : 'title'}
+          isCentered={!isCompactLandscape}
+        >
+          {title}
         </AppText>
-        <FavoriteButton item={item} />
-        <DownloadButton item={item} />
-        <IconButton
-          icon={Ellipsis}
-          color="accent"
-          label={t('common.moreActionsFor', { name: item.name })}
-          onPress={() => showItemActions(item)}
-        />
-      </View>
-      <View style={[styles.row, styles.buttons]}>
-        <Button icon={Play} label={t('playback.play')} onPress={() => playItem(false)} style={styles.button} />
-        <Button
-          icon={Shuffle}
-          variant="tonal"
-          label={t('playback.shuffle')}
-          onPress={() => playItem(true)}
-          style={styles.button}
-        />
+        {item.type === 'album' && <ArtistLink album={item} />}
+        <View style={styles.row}>
+          <AppText variant="caption" color="secondaryText" style={styles.details}>
+            {details}
+          </AppText>
+          <FavoriteButton item={item} />
+          <DownloadButton item={item} />
+          <IconButton
+            icon={Ellipsis}
+            color="accent"
+            label={t('common.moreActionsFor', { name: title })}
+            onPress={() => showItemActions(item)}
+          />
+        </View>
+        <View style={[styles.row, styles.buttons]}>
+          <Button
+            icon={Play}
+            isIconFilled
+            label={t('playback.play')}
+            onPress={() => playItem(false)}
+            style={styles.button}
+          />
+          <Button
+            icon={Shuffle}
+            variant="tonal"
+            label={t('playback.shuffle')}
+            onPress={() => playItem(true)}
+            style={styles.button}
+          />
+        </View>
       </View>
     </View>
   );
@@ -96,7 +133,7 @@ function ArtistLink({ album }: { album: LibraryItem }) {
       onPress={() => (artist && !secondArtist ? openItem(artist) : showItemActions(album))}
       style={styles.artist}
     >
-      <AppText variant="headline" color="accent" isCentered>
+      <AppText variant="headline" color="accent" isCentered numberOfLines={2}>
         {getItemArtist(t, album)}
       </AppText>
     </Touchable>
@@ -107,13 +144,16 @@ const styles = StyleSheet.create({
   header: {
     alignItems: 'center',
     alignSelf: 'center',
+    gap: SPACING.lg + SPACING.xs,
     width: '100%',
     maxWidth: MAX_CONTENT_WIDTH,
     padding: SPACING.lg,
     paddingTop: SPACING.sm,
   },
-  title: { marginTop: SPACING.lg + SPACING.xs },
-  artist: { justifyContent: 'center', marginVertical: -SPACING.sm },
+  landscape: { flexDirection: 'row', maxWidth: '100%' },
+  besideArtwork: { flex: 1, alignItems: 'flex-start' },
+  belowArtwork: { alignSelf: 'stretch', alignItems: 'center' },
+  artist: { justifyContent: 'center', marginVertical: -SPACING.sm, paddingVertical: SPACING.sm + 2 },
   row: { flexDirection: 'row', alignItems: 'center', alignSelf: 'stretch', marginTop: SPACING.sm },
   details: { flex: 1 },
   buttons: { flexWrap: 'wrap', gap: SPACING.md },

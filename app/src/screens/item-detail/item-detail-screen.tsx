@@ -1,8 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { type ComponentType, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { queryDetailItem } from '../../features/library/detail-queries';
+import { getItemTitle } from '../../features/library/item-text';
 import { getItemContentRequest } from '../../features/library/library-service';
 import { EmptyState, ErrorState, LoadingState } from '../../ui/state-view';
 import type { BrowseScreenProps, ItemKey } from '../routes';
@@ -12,15 +13,28 @@ import { useDatabaseQuery } from '../shared/use-database-query';
 import { useServerContent } from '../shared/use-server-content';
 import { AlbumDetail } from './album-detail';
 import { CreditDetail } from './credit-detail';
+import { type DetailProps, useTitleBottom } from './detail-header';
 import { PlaylistDetail } from './playlist-detail';
+
+const DETAIL_COMPONENTS: Partial<Record<ItemKey['type'], ComponentType<DetailProps>>> = {
+  album: AlbumDetail,
+  playlist: PlaylistDetail,
+};
 
 function useDetailItem({ id }: ItemKey) {
   return useDatabaseQuery(['detailItem', id], (connection) => queryDetailItem(connection, id));
 }
 
 export function ItemDetailScreen({ navigation, route }: BrowseScreenProps<'ItemDetail'>) {
-  const isDeletedPlaylist = useDetailItem(route.params).data === null && route.params.type === 'playlist';
+  const { t } = useTranslation();
+  const item = useDetailItem(route.params).data;
+  const titleBottom = useTitleBottom();
+  const [isTitleHidden, setIsTitleHidden] = useState(false);
+  const title = item && isTitleHidden ? getItemTitle(t, item) : t(`library.${route.params.type}`);
+  const isDeletedPlaylist = item === null && route.params.type === 'playlist';
   const isFocused = useIsFocused();
+
+  useEffect(() => navigation.setOptions({ title }), [navigation, title]);
 
   useEffect(() => {
     if (isDeletedPlaylist && isFocused) {
@@ -28,10 +42,10 @@ export function ItemDetailScreen({ navigation, route }: BrowseScreenProps<'ItemD
     }
   }, [isDeletedPlaylist, isFocused, navigation]);
 
-  return <ItemDetail itemKey={route.params} />;
+  return <ItemDetail itemKey={route.params} onScroll={(offset) => setIsTitleHidden(offset > titleBottom)} />;
 }
 
-export function ItemDetail({ itemKey }: { itemKey: ItemKey }) {
+export function ItemDetail({ itemKey, onScroll }: { itemKey: ItemKey; onScroll?: (offset: number) => void }) {
   const { t } = useTranslation();
   const { data: item, isPending, isError, refetch } = useDetailItem(itemKey);
   const { isFetching, isStored } = useServerContent('track', getItemContentRequest(itemKey));
@@ -52,14 +66,8 @@ export function ItemDetail({ itemKey }: { itemKey: ItemKey }) {
         />
       );
     }
-    if (item.type === 'album') {
-      return <AlbumDetail album={item} isFetching={isFetching} />;
-    }
-    return item.type === 'playlist' ? (
-      <PlaylistDetail playlist={item} />
-    ) : (
-      <CreditDetail credit={item} isFetching={isFetching} />
-    );
+    const Detail = DETAIL_COMPONENTS[item.type] ?? CreditDetail;
+    return <Detail item={item} isFetching={isFetching} onScroll={onScroll} />;
   }
 
   return (

@@ -7,13 +7,12 @@ import { queryAvailablePlaylistTracks } from '../../features/library/playlist-tr
 import { DragList } from '../../ui/drag-list';
 import { SPACING } from '../../ui/theme';
 import { EditableTrackRow } from '../shared/editable-track-row';
-import { ItemRow } from '../shared/item-row';
 import { useActiveServer, useIsDownloadedOnly } from '../shared/services-context';
 import { useDatabaseQuery } from '../shared/use-database-query';
 import { usePlayFromTrack } from '../shared/use-play-from-track';
 import { usePlaylistAccess } from '../shared/use-playlist-access';
 import { useRunAction } from '../shared/use-run-action';
-import { describeTracks, DetailHeader } from './detail-header';
+import { describeTracks, DetailHeader, type DetailProps } from './detail-header';
 import { NoTracksState } from './no-tracks-state';
 
 /** Returns a key for each of `tracks` that tells the copies of one track apart, and survives a move. */
@@ -26,7 +25,7 @@ function getEntryKeys(tracks: LibraryItem[]): string[] {
   });
 }
 
-export function PlaylistDetail({ playlist }: { playlist: LibraryItem }) {
+export function PlaylistDetail({ item: playlist, onScroll }: DetailProps) {
   const { t } = useTranslation();
   const { playlists } = useActiveServer();
   const queryClient = useQueryClient();
@@ -36,7 +35,7 @@ export function PlaylistDetail({ playlist }: { playlist: LibraryItem }) {
   const query = useDatabaseQuery(key, (connection) =>
     queryAvailablePlaylistTracks(connection, playlist.id, isDownloadedOnly),
   );
-  const { canEdit } = usePlaylistAccess(playlist.id);
+  const access = usePlaylistAccess(playlist.id);
   const tracks = query.data ?? [];
   const entryKeys = getEntryKeys(tracks);
   const getTrackIds = () => tracks.map((track) => track.id);
@@ -53,22 +52,24 @@ export function PlaylistDetail({ playlist }: { playlist: LibraryItem }) {
       data={tracks}
       keyExtractor={(track, index) => entryKeys[index] ?? track.id}
       onReorder={({ from, to }) => moveEntry(from, to)}
-      renderItem={({ item, index }) =>
-        canEdit ? (
-          <EditableTrackRow
-            item={item}
-            index={index}
-            rowCount={tracks.length}
-            onPress={getPressHandler(item)}
-            onMove={(targetIndex) => moveEntry(index, targetIndex)}
-            onRemove={() => runAction(playlists.removeEntry(playlist.id, getTrackIds(), index))}
-          />
-        ) : (
-          <ItemRow item={item} onPress={getPressHandler(item)} />
-        )
-      }
+      renderItem={({ item, index }) => (
+        <EditableTrackRow
+          isEditable={access.canEdit}
+          // Neither a drag handle nor the actions button, until it is known which one belongs there.
+          trailing={access.isPending ? false : undefined}
+          item={item}
+          index={index}
+          rowCount={tracks.length}
+          onPress={getPressHandler(item)}
+          onMove={(targetIndex) => moveEntry(index, targetIndex)}
+          onRemove={() => runAction(playlists.removeEntry(playlist.id, getTrackIds(), index))}
+        />
+      )}
       ListHeaderComponent={<DetailHeader item={playlist} tracks={tracks} details={describeTracks(t, tracks)} />}
-      ListEmptyComponent={<NoTracksState query={query} message={t('playlists.emptyMessage')} />}
+      ListEmptyComponent={
+        <NoTracksState query={query} isFetching={access.isRefreshing} message={t('playlists.emptyMessage')} />
+      }
+      onScroll={onScroll}
       contentContainerStyle={styles.content}
     />
   );

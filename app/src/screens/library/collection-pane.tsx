@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { type ListQuery, PAGE_SIZE } from '../../features/library/list-queries';
@@ -13,6 +14,7 @@ import { ItemList } from '../shared/item-list';
 import { NotDownloadedState, StatusBanner } from '../shared/status-banner';
 import { useLibraryScope } from '../shared/use-library-scope';
 import { useListItems } from '../shared/use-list-items';
+import { useRequireOnline } from '../shared/use-require-online';
 import { useIsSynced, useServerContent } from '../shared/use-server-content';
 import { CollectionToolbar, isFiltered } from './collection-toolbar';
 import { LetterIndex } from './letter-index';
@@ -41,10 +43,14 @@ export function CollectionPane() {
 
 function Collection({ query }: { query: ListQuery }) {
   const navigation = useAppNavigation();
+  const requireOnline = useRequireOnline();
   const { view } = useCollectionView();
   // `count` makes a second jump to the same letter scroll again.
   const [jump, setJump] = useState<{ letter: string | null; count: number }>({ letter: null, count: 0 });
-  const list = useListItems(query, jump.letter);
+  const list = useListItems(query, jump.letter, jump.count);
+  const jumpToLetter = (letter: string | null) => setJump(({ count }) => ({ letter, count: count + 1 }));
+  // The top of the list can be outside the window of loaded pages.
+  useScrollToTop(useRef({ scrollToTop: () => jumpToLetter(null) }));
   const hasLetterIndex =
     (query.sort === 'name' || query.sort === 'artist') &&
     (jump.letter !== null || list.items.length >= MIN_INDEXED_ITEM_COUNT);
@@ -68,23 +74,21 @@ function Collection({ query }: { query: ListQuery }) {
       <CollectionToolbar query={query} onPlayAll={list.playAll} />
       <View style={styles.listRow}>
         <ItemList
-          key={`${view.layout}/${jump.count}`}
+          key={jump.count}
           list={list}
           layout={view.layout}
           onPressTrack={list.playFromTrack}
           header={
             query.type === 'playlist' ? (
-              <NewPlaylistRow onPress={() => navigation.navigate('NewPlaylist', { trackRowIds: [] })} />
+              <NewPlaylistRow
+                onPress={() => requireOnline(() => navigation.navigate('NewPlaylist', { trackRowIds: [] }))}
+              />
             ) : undefined
           }
           emptyState={<EmptyCollection query={query} />}
         />
         {hasLetterIndex && (
-          <LetterIndex
-            letter={jump.letter}
-            isDescending={query.isDescending}
-            onSelect={(letter) => setJump({ letter, count: jump.count + 1 })}
-          />
+          <LetterIndex letter={jump.letter} isDescending={query.isDescending} onSelect={jumpToLetter} />
         )}
       </View>
     </>

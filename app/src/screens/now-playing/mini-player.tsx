@@ -24,13 +24,18 @@ export function MiniPlayer() {
     return null;
   }
   const title = getItemTitle(t, currentTrack);
+  const subtitle =
+    status === 'reconnecting' ? t('playback.reconnecting') : (castLabel ?? getItemArtist(t, currentTrack));
+  const showActions = () => showItemActions(currentTrack);
   return (
     <View style={[styles.player, { backgroundColor: palette.elevated }]}>
       <View style={styles.row}>
         <Touchable
           aria-label={t('playback.openNowPlaying', { title })}
           onPress={() => navigation.navigate('NowPlaying')}
-          onLongPress={() => showItemActions(currentTrack)}
+          onLongPress={showActions}
+          aria-valuetext={subtitle ?? undefined}
+          screenReaderActions={[{ label: t('common.moreActions'), onActivate: showActions }]}
           style={styles.track}
         >
           <Artwork item={currentTrack} size={42} />
@@ -39,7 +44,7 @@ export function MiniPlayer() {
               {title}
             </AppText>
             <AppText variant="caption" color={status === 'reconnecting' ? 'accent' : 'secondaryText'} numberOfLines={1}>
-              {status === 'reconnecting' ? t('playback.reconnecting') : (castLabel ?? getItemArtist(t, currentTrack))}
+              {subtitle}
             </AppText>
           </View>
           {(status === 'buffering' || status === 'reconnecting') && <ActivityIndicator color={palette.secondaryText} />}

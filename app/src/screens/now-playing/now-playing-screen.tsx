@@ -6,10 +6,14 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
+import type { LibraryImage } from '../../database/library-item';
 import { AppText } from '../../ui/app-text';
 import { IconButton } from '../../ui/icon-button';
-import { ARTWORK_PALETTE, ARTWORK_SCRIM } from '../../ui/palette';
+import { ARTWORK_PALETTE, ARTWORK_SCRIM, DARK_PALETTE } from '../../ui/palette';
 import { MAX_CONTENT_WIDTH, PaletteContext, SPACING } from '../../ui/theme';
+import { useToastAtTop } from '../../ui/toast';
+import { useWindowLayout } from '../../ui/use-window-layout';
+import { QueuePane } from '../queue/queue-screen';
 import type { RootScreenProps } from '../routes';
 import { Artwork, ItemImage } from '../shared/artwork';
 import { useActiveServer } from '../shared/services-context';
@@ -22,7 +26,7 @@ import { useCastLabel } from './use-cast-label';
 import { useSwipeToClose } from './use-swipe-to-close';
 
 /** The height of everything but the artwork in portrait, at the default text size. */
-const CONTROLS_HEIGHT = 400;
+const CONTROLS_HEIGHT = 420;
 const HEADER_HEIGHT = 84;
 const MIN_ARTWORK_SIZE = 140;
 const BACKDROP_IMAGE_SIZE = 32;
@@ -35,8 +39,9 @@ export function NowPlayingScreen({ navigation }: RootScreenProps<'NowPlaying'>) 
   const closeScreen = () => navigation.goBack();
   const swipe = useSwipeToClose(closeScreen);
   const insets = useSafeAreaInsets();
-  const { width, height } = useWindowDimensions();
-  const isLandscape = width > height;
+  const { isCompactLandscape: isLandscape, hasQueuePane, queuePaneWidth } = useWindowLayout();
+  const { width: windowWidth, height } = useWindowDimensions();
+  const width = windowWidth - queuePaneWidth;
   const availableWidth = Math.min((width - insets.left - insets.right) / (isLandscape ? 2 : 1), MAX_CONTENT_WIDTH);
   const availableHeight = height - insets.top - insets.bottom - (isLandscape ? HEADER_HEIGHT : CONTROLS_HEIGHT);
   const artworkSize = Math.max(Math.min(availableWidth - 2 * SPACING.xl, availableHeight), MIN_ARTWORK_SIZE);
@@ -46,69 +51,79 @@ export function NowPlayingScreen({ navigation }: RootScreenProps<'NowPlaying'>) 
     paddingLeft: insets.left,
     paddingRight: insets.right,
   };
+  useToastAtTop();
 
   return (
     <PaletteContext value={ARTWORK_PALETTE}>
       <StatusBar barStyle="light-content" />
-      <Animated.View
-        onAccessibilityEscape={closeScreen}
-        style={[styles.screen, safeArea, isLandscape && styles.landscape, swipe.style]}
-      >
-        {track?.image && (
-          <View aria-hidden style={StyleSheet.absoluteFill}>
-            <ItemImage
-              image={track.image}
-              size={BACKDROP_IMAGE_SIZE}
-              blurRadius={60}
-              transition={400}
-              recyclingKey={null}
-              style={styles.backdrop}
-            />
-            <View style={styles.scrim} />
-          </View>
+      <Animated.View onAccessibilityEscape={closeScreen} style={[styles.panes, swipe.style]}>
+        <View style={[styles.screen, safeArea, isLandscape && styles.landscape]}>
+          {track?.image && <Backdrop image={track.image} />}
+          <GestureDetector gesture={swipe.gesture}>
+            <View collapsable={false} style={[styles.artworkPane, isLandscape && styles.half]}>
+              <View style={styles.header}>
+                <IconButton icon={ChevronDown} size={26} label={t('common.close')} onPress={closeScreen} />
+                <AppText
+                  role="heading"
+                  variant="label"
+                  color="secondaryText"
+                  isCentered
+                  numberOfLines={1}
+                  style={styles.half}
+                >
+                  {castLabel ?? t('playback.nowPlaying')}
+                </AppText>
+                <IconButton
+                  icon={Ellipsis}
+                  label={t('common.moreActions')}
+                  disabled={!track}
+                  onPress={() => track && showItemActions(track)}
+                />
+              </View>
+              <View style={styles.artwork}>
+                <Artwork item={track ?? { type: 'track', image: null }} size={artworkSize} />
+              </View>
+            </View>
+          </GestureDetector>
+          <ScrollView
+            alwaysBounceVertical={false}
+            style={isLandscape ? styles.half : styles.controlsPane}
+            contentContainerStyle={styles.controls}
+          >
+            {track && <TrackTitles track={track} />}
+            <SeekBar />
+            <TransportControls />
+            <PlaybackOptions />
+          </ScrollView>
+        </View>
+        {hasQueuePane && (
+          <PaletteContext value={DARK_PALETTE}>
+            <QueuePane />
+          </PaletteContext>
         )}
-        <GestureDetector gesture={swipe.gesture}>
-          <View collapsable={false} style={[styles.artworkPane, isLandscape && styles.half]}>
-            <View style={styles.header}>
-              <IconButton icon={ChevronDown} size={26} label={t('common.close')} onPress={closeScreen} />
-              <AppText
-                role="heading"
-                variant="label"
-                color="secondaryText"
-                isCentered
-                numberOfLines={1}
-                style={styles.half}
-              >
-                {castLabel ?? t('playback.nowPlaying')}
-              </AppText>
-              <IconButton
-                icon={Ellipsis}
-                label={t('common.moreActions')}
-                disabled={!track}
-                onPress={() => track && showItemActions(track)}
-              />
-            </View>
-            <View style={styles.artwork}>
-              <Artwork item={track ?? { type: 'track', image: null }} size={artworkSize} />
-            </View>
-          </View>
-        </GestureDetector>
-        <ScrollView
-          alwaysBounceVertical={false}
-          style={isLandscape ? styles.half : styles.controlsPane}
-          contentContainerStyle={styles.controls}
-        >
-          {track && <TrackTitles track={track} />}
-          <SeekBar />
-          <TransportControls />
-          <PlaybackOptions />
-        </ScrollView>
       </Animated.View>
     </PaletteContext>
   );
 }
 
+function Backdrop({ image }: { image: LibraryImage }) {
+  return (
+    <View aria-hidden style={StyleSheet.absoluteFill}>
+      <ItemImage
+        image={image}
+        size={BACKDROP_IMAGE_SIZE}
+        blurRadius={60}
+        transition={400}
+        recyclingKey={null}
+        style={styles.backdrop}
+      />
+      <View style={styles.scrim} />
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
+  panes: { flex: 1, flexDirection: 'row' },
   screen: { flex: 1, overflow: 'hidden', backgroundColor: ARTWORK_PALETTE.background },
   landscape: { flexDirection: 'row' },
   half: { flex: 1 },

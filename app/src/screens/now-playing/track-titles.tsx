@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { LibraryItem } from '../../database/library-item';
 import { getItemArtist, getItemTitle } from '../../features/library/item-text';
-import { joinDetails } from '../../i18n/format-values';
 import { AppText } from '../../ui/app-text';
 import { SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
@@ -24,9 +23,14 @@ export function TrackTitles({ track }: { track: LibraryItem }) {
         <AppText variant="title" numberOfLines={3}>
           {getItemTitle(t, track)}
         </AppText>
-        <AppText color="secondaryText" numberOfLines={2}>
-          {joinDetails([getItemArtist(t, track), track.albumName])}
+        <AppText color="secondaryText" numberOfLines={1}>
+          {getItemArtist(t, track)}
         </AppText>
+        {track.albumName !== null && (
+          <AppText variant="caption" color="secondaryText" numberOfLines={1}>
+            {track.albumName}
+          </AppText>
+        )}
       </Touchable>
       <FavoriteButton item={track} />
     </View>

@@ -2,24 +2,21 @@ import type { TFunction } from 'i18next';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getItemTitle } from '../../features/library/item-text';
-import type { PlaybackNotice, PlaybackService } from '../../features/playback/playback-service';
-import { type Toast, useShowToast } from '../../ui/toast';
+import type { PlaybackNotice } from '../../features/playback/playback-service';
+import { useShowToast } from '../../ui/toast';
 import { useActiveServer } from '../shared/services-context';
 
-function getNoticeToast(t: TFunction, notice: PlaybackNotice, playback: PlaybackService): Toast {
+function getNoticeMessage(t: TFunction, notice: PlaybackNotice): string {
   switch (notice.type) {
     case 'trackSkipped':
-      return { message: t(`playback.${notice.reason}Skip`, { title: getItemTitle(t, notice.track ?? { name: '' }) }) };
+      return t(`playback.${notice.reason}Skip`, { title: getItemTitle(t, notice.track ?? { name: '' }) });
     case 'undoableEdit':
-      return {
-        message: t(`playback.${notice.edit}Edit`),
-        action: { label: t('common.undo'), onPress: playback.undoEdit },
-      };
+      return t(`playback.${notice.edit}Edit`);
     case 'refused':
-      return { message: t(`playback.${notice.reason}Refusal`) };
+      return t(`playback.${notice.reason}Refusal`);
     case 'stoppedAfterFailures':
     case 'outputLost':
-      return { message: t(`playback.${notice.type}`) };
+      return t(`playback.${notice.type}`);
   }
 }
 
@@ -28,10 +25,28 @@ export function usePlaybackNotices(): void {
   const { t } = useTranslation();
   const { casting, playback } = useActiveServer();
   const showToast = useShowToast();
-  useEffect(
-    () => playback.notices.subscribe((notice) => showToast(getNoticeToast(t, notice, playback))),
-    [playback, showToast, t],
-  );
+  useEffect(() => {
+    let undoOffer: AbortController | undefined;
+    const unsubscribeFromNotices = playback.notices.subscribe((notice) => {
+      const message = getNoticeMessage(t, notice);
+      if (notice.type === 'undoableEdit') {
+        undoOffer = new AbortController();
+        showToast({
+          message,
+          action: { label: t('common.undo'), onPress: playback.undoEdit },
+          signal: undoOffer.signal,
+        });
+      } else {
+        showToast({ message });
+      }
+    });
+    const unsubscribeFromState = playback.store.subscribe((state) => state.undoableEdit === null && undoOffer?.abort());
+    return () => {
+      unsubscribeFromNotices();
+      unsubscribeFromState();
+      undoOffer?.abort();
+    };
+  }, [playback, showToast, t]);
   useEffect(
     () => casting.failures.subscribe(({ reason }) => showToast({ message: t(`casting.${reason}Error`) })),
     [casting, showToast, t],

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,6 +11,7 @@ import { ListRow } from '../../ui/list-row';
 import { useShowToast } from '../../ui/toast';
 import type { RootScreenProps } from '../routes';
 import { ItemRow } from '../shared/item-row';
+import { PagedList } from '../shared/paged-list';
 import { useActiveServer, useServices } from '../shared/services-context';
 import { useListItems } from '../shared/use-list-items';
 import { useRunAction } from '../shared/use-run-action';
@@ -61,19 +61,17 @@ export function PlaylistPickerScreen({ navigation, route }: RootScreenProps<'Pla
   }
 
   return (
-    <FlashList
-      data={list.items}
-      keyExtractor={(playlist) => playlist.id}
-      renderItem={({ item }) => (
+    <PagedList
+      list={list}
+      renderItem={(playlist) => (
         <ItemRow
-          item={item}
-          onPress={() => selectPlaylist(item)}
-          trailing={item.id === busyPlaylistId && <ActivityIndicator />}
+          item={playlist}
+          onPress={() => selectPlaylist(playlist)}
+          trailing={playlist.id === busyPlaylistId && <ActivityIndicator />}
         />
       )}
       ListHeaderComponent={<NewPlaylistRow onPress={() => navigation.replace('NewPlaylist', { trackRowIds })} />}
-      onStartReached={list.loadPrevious}
-      onEndReached={list.loadNext}
+
       contentContainerStyle={{ paddingBottom: insets.bottom }}
     />
   );

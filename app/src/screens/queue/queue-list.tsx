@@ -20,6 +20,8 @@ import { QueueToolbar } from './queue-toolbar';
 const WINDOW_SIZE = 200;
 /** Successive windows overlap, so that a track can be dragged from one into the next. */
 const WINDOW_STEP = WINDOW_SIZE - 10;
+/** Played tracks are revealed a screenful at a time, so that the latest ones are in view. */
+const HISTORY_STEP = 8;
 
 /** The current and the upcoming tracks. It is the Queue screen, and the tablet's queue pane. */
 export function QueueList() {
@@ -30,9 +32,13 @@ export function QueueList() {
   const isDownloadedOnly = useIsDownloadedOnly();
   // The window follows the current track until the user moves it, and again when the queue is replaced.
   const [movedWindow, setMovedWindow] = useState<{ firstUid: number; startIndex: number } | null>(null);
+  // A jump remounts the list, so that the new current track is in view at its top.
+  const [jumpCount, setJumpCount] = useState(0);
   const queueLength = getQueueLength(queue);
   const isWindowMoved = movedWindow?.firstUid === queue.firstUid && movedWindow.startIndex < queueLength;
   const startIndex = isWindowMoved ? movedWindow.startIndex : queue.currentIndex;
+  const earlierStep =
+    startIndex > queue.currentIndex ? Math.min(startIndex - queue.currentIndex, WINDOW_STEP) : HISTORY_STEP;
   const items = getQueueItems(queue, startIndex, startIndex + WINDOW_SIZE);
   const rowIds = items.map((item) => item.trackRowId).sort();
   const tracks = useDatabaseQuery(['queueTracks', rowIds], (connection) => queryItemsByRowId(connection, rowIds), {
@@ -41,6 +47,12 @@ export function QueueList() {
 
   function moveWindow(step: number): void {
     setMovedWindow({ firstUid: queue.firstUid, startIndex: Math.max(startIndex + step, 0) });
+  }
+
+  function jumpToItem(uid: number): void {
+    playback.jumpToItem(uid);
+    setMovedWindow(null);
+    setJumpCount(jumpCount + 1);
   }
 
   function moveItem(fromIndex: number, toIndex: number): void {
@@ -60,14 +72,14 @@ export function QueueList() {
       <QueueToolbar queue={queue} />
       {tracks && (
         <DragList
-          key={isWindowMoved ? startIndex : 'current'}
+          key={[queue.firstUid, jumpCount, isWindowMoved && startIndex].join()}
           data={items}
           keyExtractor={(item) => String(item.uid)}
           onReorder={({ from, to }) => moveItem(from, to)}
           contentContainerStyle={{ paddingBottom: insets.bottom + SPACING.lg }}
           ListHeaderComponent={
             startIndex > 0 ? (
-              <Button variant="text" label={t('playback.showEarlier')} onPress={() => moveWindow(-WINDOW_STEP)} />
+              <Button variant="text" label={t('playback.showEarlier')} onPress={() => moveWindow(-earlierStep)} />
             ) : undefined
           }
           ListFooterComponent={
@@ -85,7 +97,7 @@ export function QueueList() {
                 subtitle={joinDetails([item.source === 'radio' && t('playback.radio'), getItemArtist(t, track)])}
                 isCurrent={startIndex + index === queue.currentIndex}
                 isDimmed={isDownloadedOnly && track.downloadState !== 'done'}
-                onPress={() => playback.jumpToItem(item.uid)}
+                onPress={() => jumpToItem(item.uid)}
                 onMove={(targetIndex) => moveItem(index, targetIndex)}
                 onRemove={() => playback.removeItem(item.uid)}
               />

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { SectionHeading } from '../../ui/section-heading';
 import { usePalette } from '../../ui/theme';
+import { useWindowLayout } from '../../ui/use-window-layout';
 import { QueueList } from './queue-list';
 
 export function QueueScreen() {
@@ -13,11 +14,13 @@ export function QueueScreen() {
   );
 }
 
-/** The queue beside the tabs, on a tablet. */
+/** The queue beside the tabs and beside Now Playing, on a tablet. */
 export function QueuePane() {
   const { t } = useTranslation();
+  const { background, border } = usePalette();
+  const width = useWindowLayout().queuePaneWidth;
   return (
-    <SafeAreaView edges={['top']} style={[styles.pane, { borderColor: usePalette().border }]}>
+    <SafeAreaView edges={['top']} style={[styles.pane, { width, backgroundColor: background, borderColor: border }]}>
       <SectionHeading title={t('playback.queue')} />
       <QueueList />
     </SafeAreaView>
@@ -26,5 +29,5 @@ export function QueuePane() {
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  pane: { width: '26%', minWidth: 270, maxWidth: 360, borderLeftWidth: StyleSheet.hairlineWidth },
+  pane: { borderLeftWidth: StyleSheet.hairlineWidth },
 });

@@ -9,12 +9,14 @@ import { IconButton } from '../../ui/icon-button';
 import { SPACING } from '../../ui/theme';
 import { useAppNavigation } from '../routes';
 import { useActiveServer } from '../shared/services-context';
+import { useRequireOnline } from '../shared/use-require-online';
 
 export function QueueToolbar({ queue }: { queue: Queue }) {
   const { t } = useTranslation();
   const { playback } = useActiveServer();
   const length = getQueueLength(queue);
   const navigation = useAppNavigation();
+  const requireOnline = useRequireOnline();
 
   function saveQueue(): void {
     // One track past the limit is enough for the refusal.
@@ -27,7 +29,12 @@ export function QueueToolbar({ queue }: { queue: Queue }) {
       <AppText variant="caption" color="secondaryText" style={styles.position}>
         {t('playback.queuePosition', { position: queue.currentIndex + 1, length })}
       </AppText>
-      <IconButton icon={ListPlus} color="accent" label={t('playlists.saveQueue')} onPress={saveQueue} />
+      <IconButton
+        icon={ListPlus}
+        color="accent"
+        label={t('playlists.saveQueue')}
+        onPress={() => requireOnline(saveQueue)}
+      />
       <Button variant="text" label={t('playback.clearQueue')} disabled={length === 1} onPress={playback.clearQueue} />
     </View>
   );

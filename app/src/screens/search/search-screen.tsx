@@ -8,6 +8,7 @@ import { MAX_QUERY_LENGTH, MIN_QUERY_LENGTH } from '../../features/search/search
 import { IconButton } from '../../ui/icon-button';
 import { TextField } from '../../ui/text-field';
 import { SPACING, usePalette } from '../../ui/theme';
+import { useTabScrollRef } from '../../ui/use-tab-scroll-ref';
 import { useActiveServer } from '../shared/services-context';
 import { StatusBanner } from '../shared/status-banner';
 import { useRunAction } from '../shared/use-run-action';
@@ -21,6 +22,7 @@ export function SearchScreen() {
   const palette = usePalette();
   const { views } = useActiveServer().library;
   const runAction = useRunAction();
+  const scrollRef = useTabScrollRef();
   const [text, setText] = useState('');
   const [searchedText, setSearchedText] = useState('');
   const hasQuery = Math.min(text.trim().length, searchedText.length) >= MIN_QUERY_LENGTH;
@@ -29,6 +31,10 @@ export function SearchScreen() {
     const timeoutId = setTimeout(() => setSearchedText(text.trim()), DEBOUNCE_MS);
     return () => clearTimeout(timeoutId);
   }, [text]);
+
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [scrollRef, searchedText]);
 
   function searchImmediately(newText: string): void {
     setText(newText);
@@ -71,6 +77,7 @@ export function SearchScreen() {
       </View>
       <StatusBanner itemType="track" />
       <ScrollView
+        ref={scrollRef}
         automaticallyAdjustKeyboardInsets
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"

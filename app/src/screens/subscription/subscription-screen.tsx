@@ -25,14 +25,16 @@ export function SubscriptionScreen() {
           />
         </Section>
         <Section>
-          {(['manage', 'terms', 'privacy'] as const).map((page) => (
-            <LinkRow
-              key={page}
-              role="link"
-              title={t(`subscription.${page}`)}
-              onPress={() => runAction(adapters.systemUi.openUrl(entitlementService.links[`${page}Url`]))}
-            />
-          ))}
+          {(['manage', 'terms', 'privacy'] as const)
+            .filter((page) => entitlementService.links[`${page}Url`] !== '')
+            .map((page) => (
+              <LinkRow
+                key={page}
+                role="link"
+                title={t(`subscription.${page}`)}
+                onPress={() => runAction(adapters.systemUi.openUrl(entitlementService.links[`${page}Url`]))}
+              />
+            ))}
         </Section>
       </ScrollScreen>
     </>
