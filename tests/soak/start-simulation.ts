@@ -18,7 +18,8 @@ import type { ReportViolation, Violation } from './violations';
 
 const STEP_MS = 1000;
 const RECENT_EVENT_COUNT = 12;
-const ACTION_TIMEOUT_MS = 60_000;
+/** A truncated response hangs in the proxy, and a sync waits 60 s for each such page. */
+const ACTION_TIMEOUT_MS = 5 * 60_000;
 
 export type Simulation = Awaited<ReturnType<typeof startSimulation>>;
 
