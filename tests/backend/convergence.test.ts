@@ -100,7 +100,7 @@ describe.each(STORE_NAMES)('%s', (store) => {
     expect(system.stores.requestUrls.filter((url) => url.includes('/subscriptions'))).toHaveLength(1);
   });
 
-  it.each([200, 401, 429, 500])(
+  it.each([200, 400, 401, 404, 429, 500])(
     'keeps access past the renewal date on an empty response with status %i',
     async (status) => {
       const { installId } = await system.createSubscriber(store);

@@ -114,6 +114,20 @@ describe('linkedPurchaseToken', () => {
     expect(await system.backend.fetchEntitlement(installId)).toMatchObject({ active: true, expiresAtMs: NEXT_WEEK_MS });
   });
 
+  it('follows two replacements whose notifications arrive in reverse order', async () => {
+    const { installId, receipt } = await system.createSubscriber('google');
+    const second = system.stores.google.createSubscription({ linkedPurchaseToken: receipt, state: 'EXPIRED' });
+    const third = system.stores.google.createSubscription({
+      linkedPurchaseToken: second.token,
+      expiryMs: NEXT_WEEK_MS,
+    });
+
+    await postNotification(third);
+    await postNotification(second);
+
+    expect(await system.backend.fetchEntitlement(installId)).toMatchObject({ active: true, expiresAtMs: NEXT_WEEK_MS });
+  });
+
   it('grants nothing for an old token that arrives after its replacement', async () => {
     const oldToken = createToken();
     await postNotification(system.stores.google.createSubscription({ linkedPurchaseToken: oldToken }));

@@ -6,8 +6,8 @@ const TIMEOUT_MS = 5000;
 
 interface SubscriptionTable extends PurchaseKey, SubscriptionState {
   id: Generated<string>;
-  /** True once Google has issued another purchase token for the same subscription. */
-  isReplaced: Generated<boolean>;
+  /** The row of the purchase token that Google has issued in place of this one. */
+  replacementId: string | null;
   refreshAt: Date;
   /** Orders the store requests of all replicas. */
   revision: string;

@@ -12,7 +12,7 @@ async function createTables(database: Kysely<unknown>): Promise<void> {
     .addColumn('hasAccess', 'boolean', (column) => column.notNull())
     .addColumn('inTrial', 'boolean', (column) => column.notNull())
     .addColumn('willRenew', 'boolean', (column) => column.notNull())
-    .addColumn('isReplaced', 'boolean', (column) => column.notNull().defaultTo(false))
+    .addColumn('replacementId', 'bigint')
     .addColumn('expiresAt', 'timestamptz', (column) => column.notNull())
     .addColumn('refreshAt', 'timestamptz', (column) => column.notNull())
     .addColumn('revision', 'bigint', (column) => column.notNull())

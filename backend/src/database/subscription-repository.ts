@@ -17,24 +17,26 @@ export interface SubscriptionRepository {
 
 const ENDED_STATE: SubscriptionState = { hasAccess: false, inTrial: false, willRenew: false, expiresAt: new Date(0) };
 
-/** Retires `oldKey`, even if it is not known yet, and links its installs to `subscriptionId`. */
-async function replaceSubscription(transaction: Database, oldKey: PurchaseKey, subscriptionId: string): Promise<void> {
+/**
+ * Retires `oldKey`, even if it is not known yet. Links its installs to `replacementId` and to every later replacement,
+ * because the notification of a later one can arrive first.
+ */
+async function replaceSubscription(transaction: Database, oldKey: PurchaseKey, replacementId: string): Promise<void> {
   const oldSubscription = await transaction
     .insertInto('subscriptions')
-    .values({ ...oldKey, ...ENDED_STATE, isReplaced: true, refreshAt: new Date(), revision: '0' })
-    .onConflict((conflict) => conflict.columns(['store', 'reference']).doUpdateSet({ isReplaced: true }))
+    .values({ ...oldKey, ...ENDED_STATE, replacementId, refreshAt: new Date(), revision: '0' })
+    .onConflict((conflict) => conflict.columns(['store', 'reference']).doUpdateSet({ replacementId }))
     .returning('id')
     .executeTakeFirstOrThrow();
-  const newLinks = transaction
-    .selectFrom('installs')
-    .select(['installId', sql`${subscriptionId}::bigint`.as('subscriptionId')])
-    .where('subscriptionId', '=', oldSubscription.id);
-  await transaction
-    .insertInto('installs')
-    .columns(['installId', 'subscriptionId'])
-    .expression(newLinks)
-    .onConflict((conflict) => conflict.doNothing())
-    .execute();
+  await sql`
+    with recursive replacements (id) as (
+      select ${replacementId}::bigint
+      union
+      select "replacementId" from subscriptions join replacements using (id) where "replacementId" is not null
+    )
+    insert into installs ("installId", "subscriptionId")
+    select "installId", replacements.id from installs, replacements where "subscriptionId" = ${oldSubscription.id}
+    on conflict do nothing`.execute(transaction);
 }
 
 export function createSubscriptionRepository(database: Database): SubscriptionRepository {
@@ -48,7 +50,7 @@ export function createSubscriptionRepository(database: Database): SubscriptionRe
         .innerJoin('subscriptions', 'id', 'subscriptionId')
         .select(['store', 'reference', 'hasAccess', 'inTrial', 'willRenew', 'expiresAt', 'refreshAt'])
         .where('installId', '=', installId)
-        .where('isReplaced', '=', false)
+        .where('replacementId', 'is', null)
         .execute(),
 
     async allocateRevision() {

@@ -18,18 +18,23 @@ const ACCESS_STATES = [
 ];
 
 const HttpErrorSchema = v.object({ status: v.number() });
-const UnknownApplicationErrorSchema = v.object({
+const PlayApiErrorSchema = v.object({
+  status: v.number(),
   response: v.object({
-    data: v.object({ error: v.object({ errors: v.tuple([v.object({ reason: v.literal('applicationNotFound') })]) }) }),
+    data: v.object({ error: v.object({ errors: v.optional(v.array(v.object({ reason: v.string() })), []) }) }),
   }),
 });
 
-/** Google answers 400 or 404 to a forged or another app's token, and 410 from 60 days after expiry. */
+/**
+ * Google answers 400 or 404 to a forged or another app's token, and 410 from 60 days after expiry. Without the API's
+ * error object, such a status is a proxy's or a front end's, and says nothing about the token.
+ */
 function isUnknownTokenError(error: unknown): boolean {
+  const { success, output } = v.safeParse(PlayApiErrorSchema, error);
   return (
-    v.is(HttpErrorSchema, error) &&
-    [400, 404, 410].includes(error.status) &&
-    !v.is(UnknownApplicationErrorSchema, error)
+    success &&
+    [400, 404, 410].includes(output.status) &&
+    output.response.data.error.errors.every(({ reason }) => reason !== 'applicationNotFound')
   );
 }
 
