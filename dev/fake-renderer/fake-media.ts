@@ -1,5 +1,6 @@
 import { request as sendRequest } from 'node:http';
 import { getText, parseXml } from '../../app/src/features/casting/upnp/xml';
+import { TICKS_PER_MS } from '../../app/src/media-server/parse-item';
 import type { FakeRendererSettings } from './fake-renderer-settings';
 import { UpnpFault } from './upnp-fault';
 
@@ -10,6 +11,8 @@ export interface FakeMedia {
   title: string;
   mimeType: string;
   isReadable: boolean;
+  /** The part of the track that a transcode omits, from the URI's `StartTimeTicks`. */
+  offsetMs: number;
 }
 
 /** Checks the metadata and requests `uri`. Rygel refuses media that it cannot read; gmediarender accepts it. */
@@ -22,7 +25,7 @@ export async function openMedia(uri: string, didlLite: string, settings: FakeRen
   if (!settings.mimeTypes.includes(mimeType)) {
     throw new UpnpFault(714, `Illegal MIME type ${mimeType}`);
   }
-  const { protocol, hostname } = new URL(uri);
+  const { protocol, hostname, searchParams } = new URL(uri);
   const isRygel = settings.profile === 'rygel';
   const isReadable =
     protocol === 'http:' &&
@@ -32,7 +35,8 @@ export async function openMedia(uri: string, didlLite: string, settings: FakeRen
   if (isRygel && !isReadable) {
     throw new UpnpFault(716, 'Resource not found');
   }
-  return { uri, title: getText(document, 'DIDL-Lite/item/title'), mimeType, isReadable };
+  const offsetMs = Number(searchParams.get('StartTimeTicks')) / TICKS_PER_MS;
+  return { uri, title: getText(document, 'DIDL-Lite/item/title'), mimeType, isReadable, offsetMs };
 }
 
 function fetchStatusCode(method: string, url: string): Promise<number | undefined> {

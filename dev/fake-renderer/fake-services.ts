@@ -63,7 +63,7 @@ export function createFakeServices(
       const { media, positionMs, reportedUri } = transport.getState();
       return {
         Track: media ? 1 : 0,
-        TrackDuration: formatTime(media?.isReadable ? settings.trackDurationMs : 0),
+        TrackDuration: formatTime(media?.isReadable ? settings.trackDurationMs - media.offsetMs : 0),
         // Rygel escapes the URI twice.
         TrackURI: isRygel ? reportedUri.replaceAll('&', '&amp;') : reportedUri,
         RelTime: formatTime(settings.isPositionReported ? positionMs : 0),

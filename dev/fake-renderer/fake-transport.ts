@@ -38,20 +38,24 @@ export function createFakeTransport(settings: FakeRendererSettings): FakeTranspo
   let positionMs = 0;
   let updatedAtMs = settings.clock.getNowMs();
 
+  function getDurationMs(): number {
+    return settings.trackDurationMs - (media?.offsetMs ?? 0);
+  }
+
   function applyElapsedTime(): void {
     const nowMs = settings.clock.getNowMs();
     if (mode === 'PLAYING' && media?.isReadable) {
       positionMs += nowMs - updatedAtMs;
     }
     updatedAtMs = nowMs;
-    if (mode === 'PLAYING' && positionMs >= settings.trackDurationMs && nextMedia) {
-      positionMs = nextMedia.isReadable ? positionMs - settings.trackDurationMs : -PREROLL_MS;
+    if (mode === 'PLAYING' && positionMs >= getDurationMs() && nextMedia) {
+      positionMs = nextMedia.isReadable ? positionMs - getDurationMs() : -PREROLL_MS;
       media = nextMedia;
       nextMedia = null;
     }
-    if (mode === 'PLAYING' && positionMs >= settings.trackDurationMs) {
+    if (mode === 'PLAYING' && positionMs >= getDurationMs()) {
       mode = 'STOPPED';
-      positionMs = isRygel ? 0 : settings.trackDurationMs;
+      positionMs = isRygel ? 0 : getDurationMs();
       media = isRygel ? media : null;
     }
   }
@@ -64,7 +68,7 @@ export function createFakeTransport(settings: FakeRendererSettings): FakeTranspo
   }
 
   function getReportedUri(): string {
-    const isFinishing = mode !== 'STOPPED' && positionMs >= settings.trackDurationMs - EARLY_URI_CHANGE_MS;
+    const isFinishing = mode !== 'STOPPED' && positionMs >= getDurationMs() - EARLY_URI_CHANGE_MS;
     const reportedMedia = !isRygel && isFinishing && nextMedia ? nextMedia : media;
     return reportedMedia?.uri ?? '';
   }

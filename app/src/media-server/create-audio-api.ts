@@ -1,5 +1,6 @@
 import { type ApiRoute, buildResource, buildUrl, encodePath, type QueryParameters } from './api-request';
 import type { AudioApi, AudioRequest } from './media-server-api';
+import { TICKS_PER_MS } from './parse-item';
 import type { GetCallContext, ServerKindApi } from './server-kind-api';
 import { PROGRESSIVE_TRANSCODES } from './transcode-parameters';
 
@@ -20,7 +21,10 @@ export function createAudioApi(getCallContext: GetCallContext): AudioApi {
       }
       const { endpoint, kindApi } = await getCallContext();
       // DeviceId is omitted for length. PlaySessionId alone identifies the transcode.
-      const route = getAudioRoute(kindApi, request, { PlaySessionId: request.playSessionId });
+      const route = getAudioRoute(kindApi, request, {
+        PlaySessionId: request.playSessionId,
+        StartTimeTicks: request.offsetMs ? Math.round(request.offsetMs * TICKS_PER_MS) : undefined,
+      });
       const tokenParameter = { [kindApi.tokenParameterName]: endpoint.accessToken };
       const url = buildUrl(endpoint.baseUrl, addParameters(route, tokenParameter));
       if (url.length > MAX_RENDERER_URL_LENGTH) {

@@ -218,6 +218,20 @@ describe.each(SERVER_KINDS)('audio addresses on %s', (kind) => {
     );
   });
 
+  it('fits the renderer URL of a transcode that starts after two hours below a long base URL', async () => {
+    const { api, endpoint } = await startSession(kind);
+    endpoint.baseUrl = 'https://media.example/'.padEnd(75, 'a');
+
+    const url = await api.getRendererUrl({
+      track: TRACK,
+      format: { type: 'progressiveMp3' },
+      playSessionId: randomUUID().slice(-12),
+      offsetMs: 2 * 3_600_000,
+    });
+
+    expect(url).toContain('StartTimeTicks=72000000000&');
+  });
+
   it('refuses a renderer URL over 255 characters', async () => {
     const { api, endpoint } = await startSession(kind);
     endpoint.baseUrl = 'https://media.example/'.padEnd(200, 'a');

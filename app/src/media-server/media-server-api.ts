@@ -70,6 +70,8 @@ export interface AudioRequest {
 
 export interface RendererAudioRequest extends AudioRequest {
   format: Extract<AudioFormat, { type: 'original' | 'progressiveFlac' | 'progressiveMp3' }>;
+  /** Where a transcode starts in the track. Jellyfin starts no later than 5 s before the end. */
+  offsetMs?: number;
 }
 
 export interface AudioApi {

@@ -2,7 +2,13 @@ import type { FakeMedia } from '../../../dev/fake-renderer/fake-media';
 import { RENDERER_PROFILES } from '../../../dev/fake-renderer/fake-renderer-settings';
 import { REQUESTS_PER_LOST_ACTION, START_WAIT_MS, startCastTest, TRACK_DURATION_MS } from './start-cast-test';
 
-const OTHER_MEDIA: FakeMedia = { uri: 'x-input:radio', title: 'Radio', mimeType: 'audio/mpeg', isReadable: true };
+const OTHER_MEDIA: FakeMedia = {
+  uri: 'x-input:radio',
+  title: 'Radio',
+  mimeType: 'audio/mpeg',
+  isReadable: true,
+  offsetMs: 0,
+};
 
 describe('a lost renderer', () => {
   it('leaves playback paused on the phone at the last position', async () => {
@@ -101,6 +107,20 @@ describe.each(RENDERER_PROFILES)('after a suspension, with %s', (profile) => {
     await suspendApp(20_000);
 
     expect(renderer.getState().positionMs - getPositionMs()).toBeLessThan(1000);
+  });
+
+  it('keeps a track that was skipped to and then paused on the renderer', async () => {
+    const { advanceTime, getState, playback, renderer, startCasting, suspendApp } = await startCastTest({
+      renderer: { profile },
+    });
+    await startCasting();
+    playback.skipToNext();
+    await advanceTime(5000);
+
+    renderer.transport.pausePlayback();
+    await suspendApp(TRACK_DURATION_MS);
+
+    expect(getState()).toMatchObject({ status: 'paused', currentTrack: { name: 'a2' } });
   });
 
   it('catches up with a handover, and queues the track after it', async () => {

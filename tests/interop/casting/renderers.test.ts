@@ -55,6 +55,17 @@ describe.each(RENDERER_PROGRAMS)('%s', (program) => {
     expect(observations.transcodeStatus.trackUri).toContain('stream.flac?AudioCodec=flac');
   });
 
+  it("starts a transcode at the phone's position of 12 s", () => {
+    expect(observations.transcodeStatus.trackUri).toContain('StartTimeTicks=120000000&');
+  });
+
+  it('seeks to 20 s in a transcode by starting another', () => {
+    const { rendererStatus, phonePositionMs } = observations.transcodeSeek;
+
+    expect(rendererStatus.trackUri).toContain('StartTimeTicks=200000000&');
+    expect(Math.abs(phonePositionMs - 20_000 - (rendererStatus.positionMs ?? 0))).toBeLessThanOrEqual(2000);
+  });
+
   it('plays a three-track album to its end', () => {
     expect(observations.album).toMatchObject({
       status: 'ended',

@@ -107,8 +107,15 @@ async function transferToPhone({ adapters, casting, getPositionMs, playback, ren
 
 async function playTranscode(scenario: Scenario) {
   await scenario.playTracks(['Transcoded']);
+  scenario.adapters.audioEngine.advancePosition(12_000);
   await selectRenderer(scenario);
   return scenario.renderer.client.fetchStatus();
+}
+
+async function seekInTranscode({ getPositionMs, playback, renderer }: Scenario) {
+  playback.seekToPosition(20_000);
+  await waitUntil(() => getPositionMs() > 20_000);
+  return { rendererStatus: await renderer.client.fetchStatus(), phonePositionMs: getPositionMs() };
 }
 
 async function playAlbum({ adapters, getState, listenEvents, playTracks }: Scenario) {
@@ -160,6 +167,7 @@ async function runCastScenario(programName: string | undefined) {
     statusAfterSeek: await pauseAndSeek(scenario),
     transferToPhone: await transferToPhone(scenario),
     transcodeStatus: await playTranscode(scenario),
+    transcodeSeek: await seekInTranscode(scenario),
     album: await playAlbum(scenario),
     positionAfterRepeatMs: await repeatTrack(scenario),
     trackNameAfterDeleted: await playDeletedTrack(scenario),

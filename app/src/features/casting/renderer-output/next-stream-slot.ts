@@ -17,6 +17,8 @@ export interface NextStreamSlot {
   clearStaleStream: (nextTrack: OutputTrack | null) => Promise<void>;
   /** Returns the queued stream, then the one that it replaced, which the renderer can have started just before. */
   listSentStreams: () => QueuedStream[];
+  /** Call it once the renderer can no longer have started the replaced stream. */
+  discardReplacedStream: () => void;
   /** Records that the renderer has moved on to `stream`. */
   recordHandover: (stream: QueuedStream) => void;
 }
@@ -70,6 +72,9 @@ export function createNextStreamSlot({ session, adapters, renderer }: RendererCo
       }
     },
     listSentStreams: () => [queuedStream, replacedStream].filter((stream) => stream !== undefined),
+    discardReplacedStream() {
+      replacedStream = undefined;
+    },
     recordHandover(stream) {
       replacedStream = undefined;
       if (stream === queuedStream) {

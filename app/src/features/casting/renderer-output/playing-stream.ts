@@ -18,7 +18,10 @@ export type PollResult =
   | { type: 'stalled' }
   | { type: 'inconclusive' };
 
-/** What is known about the stream that the renderer has started. It sends no requests. */
+/**
+ * What is known about the stream that the renderer has started. It sends no requests. It receives positions in the
+ * stream, as the renderer reports them, and returns positions in the track.
+ */
 export interface PlayingStream {
   stream: RendererStream;
   isPlaying: () => boolean;
@@ -26,6 +29,7 @@ export interface PlayingStream {
   isTakeoverSuspected: () => boolean;
   /** Returns the position of the last poll or command. */
   getPositionMs: () => number;
+  isNearEnd: () => boolean;
   recordSeek: (positionMs: number) => void;
   recordPlayState: (isPlaying: boolean) => void;
   recordStatus: (status: RendererStatus, nextStreams: QueuedStream[]) => PollResult;
@@ -54,6 +58,14 @@ export function createPlayingStream(options: PlayingStreamOptions): PlayingStrea
     return positionMs + (isPlaying ? Math.max(clock.getNowMs() - positionUpdatedAtMs, 0) : 0);
   }
 
+  function getTrackPositionMs(): number {
+    return stream.offsetMs + positionMs;
+  }
+
+  function isNearEnd(): boolean {
+    return positionMs >= (stream.durationMs ?? Infinity) - END_TOLERANCE_MS;
+  }
+
   function setPosition(newPositionMs: number): void {
     positionMs = newPositionMs;
     positionUpdatedAtMs = clock.getNowMs();
@@ -67,20 +79,20 @@ export function createPlayingStream(options: PlayingStreamOptions): PlayingStrea
     setPosition(isStalled ? positionMs : newPositionMs);
     if (status.state === (isPlaying ? 'paused' : 'playing') && clock.getMonotonicMs() >= stateSettlesAtMs) {
       isPlaying = !isPlaying;
-      return { type: 'interruption', positionMs, isPlaying };
+      return { type: 'interruption', positionMs: getTrackPositionMs(), isPlaying };
     }
     if (stalledPollCount < STALL_POLL_COUNT) {
-      return { type: 'progress', positionMs };
+      return { type: 'progress', positionMs: getTrackPositionMs() };
     }
-    const isAtEnd = positionMs >= (stream.durationMs ?? Infinity) - END_TOLERANCE_MS;
-    return isAtEnd ? { type: 'ended', silenceMs: 0 } : { type: 'stalled' };
+    return isNearEnd() ? { type: 'ended', silenceMs: 0 } : { type: 'stalled' };
   }
 
   return {
     stream,
     isPlaying: () => isPlaying,
     isTakeoverSuspected: () => takeoverPollCount > 0,
-    getPositionMs: () => positionMs,
+    getPositionMs: getTrackPositionMs,
+    isNearEnd,
     recordSeek: setPosition,
     recordPlayState(newIsPlaying) {
       setPosition(getExpectedPositionMs());

@@ -58,11 +58,18 @@ export function createRendererCommands(context: RendererCommandContext): Rendere
 
   async function loadRequest(request: TrackRequest): Promise<void> {
     isRendererInUse = true;
-    const { stream, positionMs } = await startTrack(context, transport, request.track, request.signal);
+    const initialSeekPositionMs = request.seekPositionMs;
+    const { stream, positionMs } = await startTrack(context, transport, request);
     request.signal.throwIfAborted();
     failurePolicy.recordStart();
     const targetMs = request.seekPositionMs ?? 0;
-    if (targetMs < TRACK_START_MS) {
+    if (stream.type !== 'original') {
+      // The transcode starts at the initial position. A seek made while it was loading stays pending.
+      if (request.seekPositionMs === initialSeekPositionMs) {
+        request.seekPositionMs = null;
+      }
+      acceptStream(request, stream, positionMs);
+    } else if (targetMs < TRACK_START_MS) {
       request.seekPositionMs = null;
       acceptStream(request, stream, positionMs);
     } else {
@@ -72,7 +79,11 @@ export function createRendererCommands(context: RendererCommandContext): Rendere
   }
 
   async function applySeek(request: TrackRequest, playingStream: PlayingStream, positionMs: number): Promise<void> {
-    if (await sendSeek(request, playingStream.stream, positionMs)) {
+    if (playingStream.stream.type !== 'original') {
+      // A transcode has no Range support, so another one starts at `positionMs`.
+      requested.requestTrack(request, positionMs);
+      emitEvent({ type: 'state', listenId: request.listenId, state: 'buffering' });
+    } else if (await sendSeek(request, playingStream.stream, positionMs)) {
       playingStream.recordSeek(positionMs);
     } else if (positionMs < TRACK_START_MS) {
       // A stream that cannot seek can still start again.

@@ -74,6 +74,10 @@ export function createRendererPoller(context: RendererCommandContext, commands: 
     switch (result.type) {
       case 'progress':
         emitProgress(request, result.positionMs);
+        // A renderer opens its next URI only near the end. After a skip, the replaced URI is the current track's own.
+        if (!playingStream.isNearEnd()) {
+          nextSlot.discardReplacedStream();
+        }
         // A queue edit unsets the next track and then sets another, so clearing waits for a poll.
         return nextSlot.clearStaleStream(requested.nextTrack);
       case 'interruption':

@@ -11,23 +11,33 @@ import type { RendererMedia } from '../upnp/renderer-client';
 import { listRendererFormats, type RendererFormat } from './renderer-formats';
 
 const MP3_BITRATE_KBPS = 320;
+/** Jellyfin moves a later start back to this long before the end. */
+const MIN_TRANSCODE_DURATION_MS = 5000;
+/** The last group of a UUID. A whole one would leave the URL no room for `offsetMs`. */
+const PLAY_SESSION_ID_LENGTH = 12;
 
 /** One way to play a track on a renderer. */
 export interface RendererStream extends RendererMedia {
   type: RendererFormat['type'];
   /** Holds the track's id. It identifies the stream in a `trackUri`, whose query some renderers change. */
   urlPath: string;
-  /** From the library, because a renderer can report the previous track's duration. */
+  /** The position in the track at which the stream starts. A renderer's times are relative to it. */
+  offsetMs: number;
+  /** From `offsetMs` to the end. It is the library's, because a renderer can report the previous track's duration. */
   durationMs: number | null;
   info: StreamInfo;
 }
 
-/** Returns at least one stream of `track`, best first, or rejects with `CastError`. It sends the renderer nothing. */
+/**
+ * Returns at least one stream of `track`, best first, or rejects with `CastError`. It sends the renderer nothing.
+ * A transcode has no Range support, so it starts at `positionMs`. An original starts at zero, and needs a seek.
+ */
 export async function resolveRendererStreams(
   session: ServerSession,
   { mimeTypes }: RendererCapabilities,
   track: LibraryItem,
   generateId: () => string,
+  positionMs = 0,
 ): Promise<RendererStream[]> {
   await assertTrackIsCastable(session, track);
   const canTranscode = session.connection.store.getState().policy?.canTranscode ?? false;
@@ -38,7 +48,8 @@ export async function resolveRendererStreams(
   const streams: RendererStream[] = [];
   for (const format of formats) {
     try {
-      streams.push(await createStream(session, track, format, generateId()));
+      const playSessionId = generateId().slice(-PLAY_SESSION_ID_LENGTH);
+      streams.push(await createStream(session, track, format, playSessionId, positionMs));
     } catch (error) {
       if (error instanceof ConnectionError) {
         throw await createUnavailableError(session, track, 'serverOffline');
@@ -84,21 +95,30 @@ async function assertTrackIsCastable(session: ServerSession, track: LibraryItem)
   }
 }
 
+function getTranscodeOffsetMs({ durationMs }: LibraryItem, positionMs: number): number {
+  return Math.max(Math.min(positionMs, (durationMs ?? Infinity) - MIN_TRANSCODE_DURATION_MS), 0);
+}
+
 async function createStream(
   session: ServerSession,
   track: LibraryItem,
   { type, mimeType }: RendererFormat,
   playSessionId: string,
+  positionMs: number,
 ): Promise<RendererStream> {
-  const url = await session.api.getRendererUrl({ track, format: { type }, playSessionId });
+  const isTranscoded = type !== 'original';
+  const offsetMs = isTranscoded ? getTranscodeOffsetMs(track, positionMs) : 0;
+  const durationMs = track.durationMs === null ? null : track.durationMs - offsetMs;
+  const url = await session.api.getRendererUrl({ track, format: { type }, playSessionId, offsetMs });
   // A renderer cannot read the downloaded copy of the artwork.
   const metadata = getTrackMetadata(session, { ...track, image: track.image && { ...track.image, filePath: null } });
   return {
     type,
     url,
     urlPath: new URL(url).pathname,
-    didlLite: buildDidlLite(metadata, { url, mimeType, isTranscoded: type !== 'original' }),
-    durationMs: track.durationMs,
+    didlLite: buildDidlLite({ ...metadata, durationMs }, { url, mimeType, isTranscoded }),
+    offsetMs,
+    durationMs,
     info: { mode: 'cast', bitrateKbps: type === 'progressiveMp3' ? MP3_BITRATE_KBPS : null, playSessionId },
   };
 }

@@ -122,10 +122,6 @@ export function createRendererTransport(client: RendererClient, clock: Clock): R
     },
 
     async seekInStream(stream, positionMs, signal) {
-      // A transcode has no Range support.
-      if (stream.type !== 'original') {
-        return false;
-      }
       // After a seek to the last second, the stream can end before its position is read.
       const hasLeftStream = ({ state, trackUri }: RendererStatus) =>
         state === 'stopped' || (trackUri !== '' && !trackUri.includes(stream.urlPath));

@@ -3,6 +3,7 @@ import { CastError } from '../cast-error';
 import type { RendererContext } from './renderer-context';
 import { createUnavailableError, releaseStream, type RendererStream, resolveRendererStreams } from './renderer-streams';
 import type { RendererTransport } from './renderer-transport';
+import type { TrackRequest } from './requested-state';
 
 const SERVER_TIMEOUT_MS = 10_000;
 
@@ -10,11 +11,10 @@ const SERVER_TIMEOUT_MS = 10_000;
 export async function startTrack(
   context: RendererContext,
   transport: RendererTransport,
-  track: LibraryItem,
-  signal: AbortSignal,
+  { track, seekPositionMs, signal }: TrackRequest,
 ): Promise<{ stream: RendererStream; positionMs: number }> {
   const { session, adapters, renderer } = context;
-  const streams = await resolveRendererStreams(session, renderer, track, adapters.generateId);
+  const streams = await resolveRendererStreams(session, renderer, track, adapters.generateId, seekPositionMs ?? 0);
   let failedStream: RendererStream | undefined;
   for (const stream of streams) {
     // Another spelling of the same format helps only where the MIME type was refused.
