@@ -5,6 +5,9 @@ export type JsonObject = Partial<Record<string, unknown>>;
 
 /** Jellyfin's ids are hexadecimal and Emby's decimal. This also makes an id safe in a list or a file name. */
 const ID_PATTERN = /^[\w-]{1,64}$/;
+/** Bounds the cost of a corrupt tag in the index, on screen, and in messages to the car and to renderers. */
+const MAX_TEXT_LENGTH = 1000;
+const TRAILING_HIGH_SURROGATE = /[\ud800-\udbff]$/;
 
 export function readObject(value: unknown): JsonObject | null {
   return typeof value === 'object' && !Array.isArray(value) ? value : null;
@@ -14,9 +17,15 @@ export function readArray(value: unknown): unknown[] {
   return Array.isArray(value) ? value : [];
 }
 
-/** Trims the text, and treats blank text as missing. */
+/** Trims the text, truncates it to `MAX_TEXT_LENGTH`, and treats blank text as missing. */
 export function readText(value: unknown): string | null {
-  return typeof value === 'string' ? value.trim() || null : null;
+  if (typeof value !== 'string') {
+    return null;
+  }
+  const text = value.trim();
+  return text.length > MAX_TEXT_LENGTH
+    ? text.slice(0, MAX_TEXT_LENGTH).replace(TRAILING_HIGH_SURROGATE, '')
+    : text || null;
 }
 
 /** Emby sends some ids as numbers. */

@@ -89,3 +89,9 @@ it('keeps a track whatever value one of its optional fields has', async () => {
     { seed: 1, numRuns: 500 },
   );
 });
+
+it('truncates a name to 1,000 code units without splitting a surrogate pair', () => {
+  const item = parseItem({ Id: 'a1', Type: 'Audio', Name: `a${'🎧'.repeat(500_000)}` }, 'track');
+
+  expect(item?.name.length).toBe(999);
+});

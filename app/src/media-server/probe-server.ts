@@ -4,6 +4,7 @@ import { API_TIMEOUT_MS } from './api-request';
 import { isRedirectStatus, isSuccessStatus, parseJson } from './api-response';
 import type { ProbedServer } from './authentication-api';
 import { getUnexpectedResponseReason, sendConnectionRequest } from './connection-request';
+import { readText } from './json-values';
 import { ConnectionError } from './media-server-errors';
 import { getBaseUrl, isServerPageUrl } from './server-address';
 import type { ServerAddress, ServerKind } from './server-endpoint';
@@ -75,7 +76,7 @@ function parseProbeResponse({ baseUrl, customHeaders }: ServerAddress, response:
   if (!isVersionAtLeast(body.Version, MINIMUM_VERSIONS[kind])) {
     throw new ConnectionError('unsupportedVersion', `${kind} ${body.Version} is older than ${MINIMUM_VERSIONS[kind]}`);
   }
-  const name = body.ServerName?.trim() || new URL(baseUrl).hostname;
+  const name = readText(body.ServerName) ?? new URL(baseUrl).hostname;
   return { baseUrl, customHeaders, kind, systemId: body.Id, name, version: body.Version };
 }
 

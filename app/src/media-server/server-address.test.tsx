@@ -17,12 +17,22 @@ it.each([
   ['https://example.com/web/index.html?start=1#!/item?id=7', 'https://example.com'],
   ['https://example.com/web/jellyfin', 'https://example.com/web/jellyfin'],
   ['https://web', 'https://web'],
+  ['<https://music.example.com>', 'https://music.example.com'],
+  ['“https://music.example.com/jellyfin”', 'https://music.example.com/jellyfin'],
+  ['(http://nas:8096).', 'http://nas:8096'],
+  ['https://music.example.com.', 'https://music.example.com'],
+  ['https://example.com/web/index.html,', 'https://example.com'],
+  ['http://https://music.example.com', 'https://music.example.com'],
+  ['http:\\\\nas:8096', 'http://nas:8096'],
+  ['http:nas:8096', 'http://nas:8096'],
+  ['http：／／nas：８０９６', 'http://nas:8096'],
 ])('reads %p as only %s', (text, expectedUrl) => {
   expect(parseServerAddress(text)).toEqual({ candidateUrls: [expectedUrl], hasExplicitScheme: true });
 });
 
 it.each([
   ['nas:8096', ['https://nas:8096', 'http://nas:8096']],
+  ['"nas:8096"', ['https://nas:8096', 'http://nas:8096']],
   ['nas:443', ['https://nas', 'http://nas:443']],
   ['[::1]:8096/web/', ['https://[::1]:8096', 'http://[::1]:8096']],
   ['NAS/media', ['https://nas/media', 'https://nas:8920/media', 'http://nas:8096/media', 'http://nas/media']],

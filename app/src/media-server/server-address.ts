@@ -10,8 +10,13 @@ const DEFAULT_HTTPS_PORT = 8920;
 const DEFAULT_HTTP_PORT = 8096;
 const MAX_ADDRESS_LENGTH = 2048;
 
-/** Also matches the typing errors `http:/` and `http//`. */
-const HTTP_SCHEME = /^(https?)(?::\/+|\/\/)/i;
+/**
+ * Also matches the typing errors `http:`, `http:/` and `http//`. When a URL was pasted after a typed scheme, it
+ * captures the pasted one.
+ */
+const HTTP_SCHEME = /^(?:(https?)(?::\/*|\/\/))+/i;
+/** The quotes, brackets and sentence punctuation around an address that was copied from a message. */
+const SURROUNDING_PUNCTUATION = /^["'`“‘«<(]+|["'`”’»>).,;!]+$/g;
 const ANY_SCHEME = /^[a-z][a-z\d+.-]*:\//i;
 const UNBRACKETED_IPV6_HOST = /^(?:[\da-f]{0,4}:){2,7}[\da-f]{0,4}(?=\/|$)/i;
 
@@ -25,9 +30,12 @@ export function parseServerAddress(text: string): ParsedServerAddress {
   }
   // Chat apps add invisible characters, and phone keyboards add a space after punctuation.
   const address = text
+    .normalize('NFKC')
     .replace(/\p{Cf}/gu, '')
+    .replaceAll('\\', '/')
     .replace(/\s*([.:/])\s*/g, '$1')
-    .trim();
+    .trim()
+    .replace(SURROUNDING_PUNCTUATION, '');
 
   const scheme = HTTP_SCHEME.exec(address)?.[1];
   if (scheme !== undefined) {
@@ -48,7 +56,7 @@ export function parseServerAddress(text: string): ParsedServerAddress {
 }
 
 export function isServerPageUrl(url: URL): boolean {
-  return SERVER_PAGE_PATH.test(url.pathname);
+  return url.pathname.length <= MAX_ADDRESS_LENGTH && SERVER_PAGE_PATH.test(url.pathname);
 }
 
 export function getBaseUrl(url: URL): string {
