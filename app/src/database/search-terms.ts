@@ -10,6 +10,10 @@ const PUNCTUATION = /[^\p{L}\p{M}\p{N}]+/u;
 /** Thai, kana, Han and Hangul, where spaces do not separate the words that people search for. */
 const UNSPACED_TEXT = /([\u0e01-\u0e5b\u3041-\u30ff\u3400-\u9fff\uac00-\ud7a3]+)/;
 const FULLWIDTH_OFFSET = 0xfee0;
+/** Keeps the index linear in the number of a word's parts. */
+const MAX_JOINED_PART_COUNT = 4;
+/** What people type or say for "&" and "+", in each of the app's languages. */
+const CONJUNCTIONS = ['and', 'y', 'i'];
 
 /** Returns the indexed form of `text`. A word with punctuation, such as AC/DC, is indexed joined and in parts. */
 export function getIndexTerms(type: ItemType, text: string): string {
@@ -22,8 +26,8 @@ export function getIndexTerms(type: ItemType, text: string): string {
   return [...terms].join(' ');
 }
 
-/** Returns the FTS5 expression that requires each word of `query` as a prefix, or `null` for a blank `query`. */
-export function getMatchExpression(type: ItemType, query: string): string | null {
+/** Returns one FTS5 expression for each word of `query`, which matches that word as a prefix. */
+export function getWordExpressions(type: ItemType, query: string): string[] {
   const toPrefixQuery = (term: string) => `"${TYPE_PREFIXES[type]}${term}"*`;
   const requireParts = (parts: string[]) =>
     parts.flatMap(getQueryTerms).slice(0, MAX_QUERY_TERM_COUNT).map(toPrefixQuery).join(' AND ');
@@ -36,8 +40,7 @@ export function getMatchExpression(type: ItemType, query: string): string | null
       parts.length === 1 ? requireParts(parts) : `(${requireParts([parts.join('')])} OR ${requireParts(parts)})`,
     );
   // Beside other words, "&" or "-" is a separator. Alone, as in "!!!", punctuation is the name.
-  const expressions = wordExpressions.length > 0 ? wordExpressions : words.map(encodePunctuation).map(toPrefixQuery);
-  return expressions.length > 0 ? expressions.join(' AND ') : null;
+  return wordExpressions.length > 0 ? wordExpressions : words.map(encodePunctuation).map(toPrefixQuery);
 }
 
 function splitWords(text: string): string[] {
@@ -56,11 +59,19 @@ function splitByScript(part: string): string[] {
 function getWordIndexTerms(word: string): string[] {
   const parts = splitAtPunctuation(word);
   if (parts.length === 0) {
-    return [encodePunctuation(word)];
+    return [encodePunctuation(word), ...(word === '&' || word === '+' ? CONJUNCTIONS : [])];
   }
-  return [parts.join(''), ...parts]
+  // A query matches a term's prefix, so "illusio" and "il" both find the second part of "l'il·lusio".
+  const joinedParts = parts.map((_part, index) => parts.slice(index, index + MAX_JOINED_PART_COUNT).join(''));
+  const spelledWord = splitAtPunctuation(replaceStylizedLetters(word)).join('');
+  return [...new Set([parts.join(''), spelledWord, ...joinedParts])]
     .flatMap(splitByScript)
     .flatMap((segment) => (UNSPACED_TEXT.test(segment) ? getBigrams(segment) : [segment]));
+}
+
+/** Spells names such as "a$ap" and "p!nk" as they are read. */
+function replaceStylizedLetters(word: string): string {
+  return word.replace(/\$(?!\d)/g, 's').replace(/!(?=[a-z])/g, 'i');
 }
 
 function getQueryTerms(part: string): string[] {

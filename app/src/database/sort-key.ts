@@ -1,6 +1,8 @@
 import { normalizeText } from '../utilities/normalize-text';
 
 const PUNCTUATION = /[^\p{L}\p{M}\p{N} ]/gu;
+/** Keeps the two numbers of "1962–1966" or "27/2" apart, unlike the digit groups of "10,000". */
+const NUMBER_SEPARATOR = /(\d)[\p{Pd}/:](?=\d)/gu;
 const NUMBER = /0*(\d+)/g;
 
 /**
@@ -9,7 +11,12 @@ const NUMBER = /0*(\d+)/g;
  */
 export function getSortKey(name: string): string {
   const normalizedName = normalizeText(name);
-  const words = normalizedName.replace(PUNCTUATION, '').replace(/ +/g, ' ').trim().replace(/^the /, '');
+  const words = normalizedName
+    .replace(NUMBER_SEPARATOR, '$1 ')
+    .replace(PUNCTUATION, '')
+    .replace(/ +/g, ' ')
+    .trim()
+    .replace(/^the /, '');
   if (words === '') {
     return `!${normalizedName}`;
   }

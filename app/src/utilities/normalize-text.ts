@@ -11,7 +11,10 @@ const LETTER_REPLACEMENTS: Record<string, string> = {
   ß: 'ss',
   þ: 'th',
   ς: 'σ',
+  ʻ: "'",
   ʼ: "'",
+  ʾ: "'",
+  ʿ: "'",
 };
 
 const REPLACED_LETTERS = new RegExp(`[${Object.keys(LETTER_REPLACEMENTS).join('')}]`, 'g');

@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 import { createServerItem } from '../../../../tests/support/create-server-item';
 import { createTestDatabase } from '../../../../tests/support/create-test-database';
 import type { ServerItem } from '../../media-server/server-item';
-import { querySearchGroups, querySearchResults } from './search-queries';
+import { MAX_QUERY_LENGTH, querySearchGroups, querySearchResults } from './search-queries';
 
 const ARTIST_NAMES = [
   'Björk',
@@ -18,6 +18,10 @@ const ARTIST_NAMES = [
   'Кино',
   'فَيروز',
   'Simon & Garfunkel',
+  'L’Il·lusionista',
+  'Israel Kamakawiwoʻole',
+  'A$AP Rocky',
+  'P!nk',
 ];
 
 function createTracks(names: string[]): ServerItem[] {
@@ -49,6 +53,14 @@ it.each([
   ['КИНО', 'Кино'],
   ['فيروز', 'فَيروز'],
   ['garfunkel - simon', 'Simon & Garfunkel'],
+  ['simon and garfunkel', 'Simon & Garfunkel'],
+  ['simon y garfunkel', 'Simon & Garfunkel'],
+  ['illusionista', 'L’Il·lusionista'],
+  ['kamakawiwoole', 'Israel Kamakawiwoʻole'],
+  ["kamakawiwo'ole", 'Israel Kamakawiwoʻole'],
+  ['asap rocky', 'A$AP Rocky'],
+  ['rocky a$ap', 'A$AP Rocky'],
+  ['pink', 'P!nk'],
 ])('finds only the expected artist for "%s"', async (text, expectedName) => {
   const artists = ARTIST_NAMES.map((name) => createServerItem({ name, type: 'artist' }));
 
@@ -67,6 +79,17 @@ it('ranks an exact name, then a prefix, then a word of the name, then the album'
   const names = await searchNames([albumMatch, ...createTracks(['All My Love', 'Lovesong', 'Love'])], 'love');
 
   expect(names).toEqual(['Love', 'Lovesong', 'All My Love', 'Another']);
+});
+
+it('ranks a track named by one of the words before the other tracks of its album', async () => {
+  const album = { albumName: 'Purple Rain', artistNames: ['Prince'] };
+  const tracks = ['Computer Blue', 'Purple Rain'].map((name) => createServerItem({ name, ...album }));
+
+  expect(await searchNames(tracks, 'prince purple rain')).toEqual(['Purple Rain', 'Computer Blue']);
+});
+
+it('ignores the text past MAX_QUERY_LENGTH', async () => {
+  expect(await searchNames(createTracks(['Love']), `${'love'.padEnd(MAX_QUERY_LENGTH)}other`)).toEqual(['Love']);
 });
 
 it('treats OR as a word', async () => {

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { ITEM_JSON, type LibraryItem, toLibraryItem } from '../../database/library-item';
-import { getMatchExpression } from '../../database/search-terms';
+import { getWordExpressions } from '../../database/search-terms';
 import type { ServerConnection } from '../../database/server-database';
 import { getSortKey } from '../../database/sort-key';
 import type { ItemType } from '../../media-server/server-item';
@@ -24,23 +24,36 @@ export interface SearchGroup {
   hasMore: boolean;
 }
 
+/** Returns the FTS5 expressions of the matches whose name contains all, some and none of the words. */
+function getTierExpressions(wordExpressions: string[]): string[] {
+  const allWords = `(${wordExpressions.join(' AND ')})`;
+  const allWordsInName = `(nameTerms : ${allWords})`;
+  const anyWordInName = `(nameTerms : (${wordExpressions.join(' OR ')}))`;
+  return [
+    allWordsInName,
+    ...(wordExpressions.length > 1 ? [`(${allWords} AND ${anyWordInName}) NOT ${allWordsInName}`] : []),
+    `${allWords} NOT ${anyWordInName}`,
+  ];
+}
+
 /**
- * Returns matches in three tiers: names that equal or start with the text, names that contain its words, and then
- * matches across name, artist and album. SQLite stops at `limit`, so a common word costs no more than a rare one.
+ * Returns the items that have every word in their name, artist or album, in four tiers: names that equal or start with
+ * the text, and names that contain all, some and none of its words. SQLite stops at `limit`, so a common word costs no
+ * more than a rare one.
  */
 export async function querySearchResults(
   connection: ServerConnection,
-  { text, isDownloadedOnly }: SearchQuery,
+  query: SearchQuery,
   { type, offset, limit }: { type: ItemType; offset: number; limit: number },
 ): Promise<SearchGroup> {
-  const anyColumnMatch = getMatchExpression(type, text);
-  if (anyColumnMatch === null) {
+  const text = query.text.slice(0, MAX_QUERY_LENGTH);
+  const wordExpressions = getWordExpressions(type, text);
+  if (wordExpressions.length === 0) {
     return { type, items: [], hasMore: false };
   }
-  const nameMatch = `nameTerms : (${anyColumnMatch})`;
   const sortKey = getSortKey(text);
   const hasPrefix = sql`items.nameSortKey between ${sortKey} and ${sortKey + HIGHEST_CHARACTER}`;
-  const isAvailable = isDownloadedOnly
+  const isAvailable = query.isDownloadedOnly
     ? sql`+items.rowId in (${selectDownloadedRowIds(type)})`
     : sql`items.removedAtMs is null`;
   const isPrefixMatch = sql`(items.removedAtMs is null and ${hasPrefix})`;
@@ -53,8 +66,7 @@ export async function querySearchResults(
       select * from (
         select rowId from items where type = ${type} and ${isPrefixMatch} and ${isAvailable}
         order by nameSortKey limit ${offset + limit + 1})
-      union all ${selectWordMatches(nameMatch)}
-      union all ${selectWordMatches(`(${anyColumnMatch}) NOT (${nameMatch})`)}
+      union all ${sql.join(getTierExpressions(wordExpressions).map(selectWordMatches), sql` union all `)}
       limit ${limit + 1} offset ${offset}
     ) as matches cross join items on items.rowId = matches.rowId`.execute(connection);
   return { type, items: rows.slice(0, limit).map(toLibraryItem), hasMore: rows.length > limit };
