@@ -14,7 +14,7 @@ export interface LibraryService {
   views: PreferenceStore<ViewPreferences>;
   /** Returns true while the server cannot stream, when lists show only what is downloaded. */
   isDownloadedOnly: () => boolean;
-  /** Returns the row ids of the tracks of `item`. Until the first sync is complete, it requests them first. */
+  /** Returns the row ids of the tracks of `item`. It requests them first unless they are synced or downloaded. */
   loadTrackRowIds: (item: LibraryItem) => Promise<number[]>;
 }
 
@@ -42,7 +42,7 @@ export async function createLibraryService(session: ServerSession, sync: SyncSer
     views: await loadViewPreferences(session.database),
     isDownloadedOnly,
     async loadTrackRowIds(item) {
-      const request = getItemContentRequest(item);
+      const request = item.downloadState === 'done' ? null : getItemContentRequest(item);
       if (request && !isDownloadedOnly() && !sync.store.getState().completeTypes.includes('track')) {
         await sync.fetchContent(request, session.signal);
       }

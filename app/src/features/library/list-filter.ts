@@ -60,10 +60,15 @@ export function selectDownloadedRowIds(type: ItemType): RawBuilder<unknown> {
     case 'album':
       return sql`select rowId from items where id in (select track.albumId from ${tracks})`;
     case 'playlist':
-      return sql`select rowId from items where id in (select itemId from downloads where itemType = 'playlist')`;
+      return sql`select rowId from items
+        where id in (select itemId from downloads where itemType = 'playlist' and readyTrackCount > 0)`;
     case 'artist':
     case 'genre':
-      return selectLinkedRowIds(type, selectDownloadedRowIds('track'));
+      // A name whose id has changed also has a removed row, so this selects one row for each name.
+      return sql`select (
+          select rowId from items indexed by itemsByLinkKey where linkKey = credit.linkKey and type = credit.type
+          order by removedAtMs desc nulls first limit 1)
+        from items as credit where credit.rowId in (${selectLinkedRowIds(type, selectDownloadedRowIds('track'))})`;
   }
 }
 

@@ -51,7 +51,7 @@ export async function queryListTrackRowIds(connection: ServerConnection, query: 
     return queryListRowIds(connection, query);
   }
   const sortedRows = await planSortedRows(connection, query);
-  const { join, order } = TRACK_JOINS[query.type];
+  const { join, order } = query.type === 'playlist' && query.isDownloadedOnly ? DOWNLOAD_JOIN : TRACK_JOINS[query.type];
   const direction = sql.raw(query.isDescending ? 'desc' : 'asc');
   const rowIds = await queryRowIds(
     connection,
@@ -68,6 +68,12 @@ const CREDIT_JOIN = {
     and (kind = 'genre') = (parent.type = 'genre')
     cross join items on items.rowId = itemLinks.itemRowId`,
   order: sql`items.yearSortKey`,
+};
+
+/** Offline, a playlist has the entries of the time of its download. */
+const DOWNLOAD_JOIN = {
+  join: sql`cross join downloadTracks on downloadItemId = parent.id cross join items on items.id = downloadTracks.trackId`,
+  order: sql`trackIndex`,
 };
 
 const TRACK_JOINS = {
