@@ -23,6 +23,11 @@ async function launchFromCar(library = LIBRARY, prepareApp?: (app: TestApp) => P
   return { server, adapters, startApp: () => launchTestApp({ adapters }) };
 }
 
+async function downloadSecondAlbum({ findItem, getActiveServer }: TestApp): Promise<void> {
+  await getActiveServer().downloads.downloadItem(await findItem('album', 'Album 2'));
+  await waitUntil(async () => (await findItem('album', 'Album 2')).downloadState === 'done');
+}
+
 /** Opens the rows named `titles`, one after the other, and returns the last list. */
 async function browsePath({ adapters }: Pick<TestApp, 'adapters'>, titles: string[]): Promise<CarNode[]> {
   let nodes = await adapters.carBridge.browseNode(CAR_ROOT_NODE_ID);
@@ -83,6 +88,19 @@ it('plays a playlist from the second copy of a track', async () => {
   expect(await waitForEngineTitles(app)).toEqual(['Track 2.1', 'Track 1.3']);
 });
 
+it('plays a carousel of tracks in the order shown', async () => {
+  const { server, startApp } = await launchFromCar(createNumberedLibrary(1, 3));
+  for (const playCount of [1, 2, 3]) {
+    server.state.setUserData(server.state.getItemByName('track', `Track 1.${playCount}`).id, { playCount });
+  }
+  const app = await startApp();
+  await app.getActiveServer().sync.refreshLibrary();
+
+  await selectRow(app, ['Home', 'Most played'], 2);
+
+  expect(await waitForEngineTitles(app)).toEqual(['Track 1.2', 'Track 1.1']);
+});
+
 it('shuffles a list from its first row', async () => {
   const app = await (await launchFromCar()).startApp();
 
@@ -138,6 +156,63 @@ it('tells two tracks of one name apart by the spoken artist', async () => {
   expect(await waitForEngineTitles(app)).toEqual(['Home', 'Encore of Bob']);
 });
 
+it('prefers the exact title of a spoken request to longer titles of the same artist', async () => {
+  const albums = [
+    { name: 'One Night', artistNames: ['Ann'], tracks: [{ name: 'One More' }, { name: 'Last' }] },
+    { name: 'Debut', artistNames: ['Ann'], tracks: [{ name: 'One' }, { name: 'Two' }] },
+  ];
+  const app = await (await launchFromCar({ albums })).startApp();
+
+  app.adapters.carBridge.emit({ type: 'playFromSearch', query: 'One by Ann' });
+
+  expect(await waitForEngineTitles(app)).toEqual(['One', 'Two']);
+});
+
+describe('before the track sync is complete', () => {
+  async function launchWithIncompleteSync(prepareApp?: (app: TestApp) => Promise<unknown>) {
+    const { server, startApp } = await launchFromCar(LIBRARY, prepareApp);
+    const app = await startApp();
+    await app.adapters.waitForIdle();
+    app.getActiveServer().sync.store.setState({ completeTypes: ['album', 'playlist'] });
+    return { app, server };
+  }
+
+  it('opens a downloaded album without the server', async () => {
+    const { app, server } = await launchWithIncompleteSync(downloadSecondAlbum);
+
+    server.faults.add({ type: 'stopped' });
+
+    expect(await browseTitles(app, ['Downloads', 'Album 2'])).toContain('Track 2.1');
+  });
+
+  it('keeps playing the latest choice when an earlier one loads late', async () => {
+    const { app, server } = await launchWithIncompleteSync();
+    const removeFault = server.faults.add({ type: 'hang' });
+    app.adapters.carBridge.emit({ type: 'playFromSearch', query: 'album 1' });
+    app.adapters.carBridge.emit({ type: 'playFromSearch', query: 'drive' });
+    await waitForEngineTitles(app);
+
+    removeFault();
+    await app.adapters.waitForIdle();
+
+    expect(app.adapters.audioEngine.getPlayingTitle()).toBe('Track 2.1');
+  });
+});
+
+it('explains a row that was listed before the server became unreachable', async () => {
+  const { server, startApp } = await launchFromCar();
+  const app = await startApp();
+  const { carBridge } = app.adapters;
+  const [, trackNode] = await browsePath(app, ['Albums', 'Album 1']);
+  await server.stop();
+  await app.getActiveServer().session.connection.checkConnection();
+
+  carBridge.emit({ type: 'select', nodeId: trackNode?.id ?? '' });
+  await app.adapters.waitForIdle();
+
+  expect(carBridge.errorMessages).toEqual([app.services.i18n.t('playback.offlineRefusal')]);
+});
+
 it('resumes the last queue from a play button', async () => {
   const app = await (await launchFromCar(LIBRARY, (phoneApp) => phoneApp.playAlbum('Album 2'))).startApp();
 
@@ -147,10 +222,7 @@ it('resumes the last queue from a play button', async () => {
 });
 
 it('lists and plays only downloads when the server is unreachable', async () => {
-  const { server, startApp } = await launchFromCar(LIBRARY, async ({ findItem, getActiveServer }) => {
-    await getActiveServer().downloads.downloadItem(await findItem('album', 'Album 2'));
-    await waitUntil(async () => (await findItem('album', 'Album 2')).downloadState === 'done');
-  });
+  const { server, startApp } = await launchFromCar(LIBRARY, downloadSecondAlbum);
   await server.stop();
   const app = await startApp();
   await waitUntil(app.getActiveServer().library.isDownloadedOnly);
@@ -159,6 +231,16 @@ it('lists and plays only downloads when the server is unreachable', async () => 
 
   expect(await browseTitles(app, ['Albums'])).toEqual(['Shuffle', 'Album 2']);
   expect(await waitForEngineTitles(app)).toEqual(['Track 2.1', 'Track 2.2']);
+});
+
+it('omits a download that has no finished track', async () => {
+  const { server, startApp } = await launchFromCar();
+  const app = await startApp();
+  server.faults.add({ type: 'hang', matches: ({ path }) => path.endsWith('/Download') });
+
+  await app.getActiveServer().downloads.downloadItem(await app.findItem('album', 'Album 2'));
+
+  expect(await browseTitles(app, ['Downloads'])).toEqual(['Nothing found.']);
 });
 
 it('shows a message when there is no server', async () => {

@@ -1,5 +1,5 @@
 import type { TFunction } from 'i18next';
-import { type LibraryItem, queryItem, queryItemsByRowId } from '../../database/library-item';
+import { type LibraryItem, queryItem } from '../../database/library-item';
 import { queryCarouselItems } from '../library/home-queries';
 import type { LibraryService } from '../library/library-service';
 import type { ListQuery } from '../library/list-queries';
@@ -31,7 +31,10 @@ export async function loadListRowIds({ session, library, randomSeed }: CarContex
     case 'playlists':
       return queryListRowIds(reader, getNameQuery('playlist', isDownloadedOnly));
     case 'downloads': {
-      const downloads = reader.selectFrom('downloads').innerJoin('items', 'items.id', 'downloads.itemId');
+      const downloads = reader
+        .selectFrom('downloads')
+        .innerJoin('items', 'items.id', 'downloads.itemId')
+        .where('readyTrackCount', '>', 0);
       return (await downloads.select('items.rowId').orderBy('items.nameSortKey').execute()).map((row) => row.rowId);
     }
     case 'carousel':
@@ -54,10 +57,8 @@ export async function loadListTrackRowIds(context: CarContext, list: CarList): P
     case 'playlists':
       return queryListTrackRowIds(reader, getNameQuery('playlist', isDownloadedOnly));
     case 'carousel': {
-      const items = await queryItemsByRowId(reader, await loadListRowIds(context, list));
-      const rowIds = await Promise.all(
-        [...items.values()].map((item) => queryItemTrackRowIds(reader, item, isDownloadedOnly)),
-      );
+      const items = await queryCarouselItems(reader, list.key, { isDownloadedOnly, randomSeed: context.randomSeed });
+      const rowIds = await Promise.all(items.map((item) => queryItemTrackRowIds(reader, item, isDownloadedOnly)));
       return [...new Set(rowIds.flat())];
     }
     case 'item':

@@ -1,65 +1,65 @@
 import { type LibraryItem, queryItem } from '../../database/library-item';
-import { getSortKey } from '../../database/sort-key';
 import type { PlayOptions } from '../playback/playback-service';
-import { querySearchGroups } from '../search/search-queries';
 import { type CarContext, loadListTrackRowIds } from './car-lists';
 import type { CarList, CarRoute } from './car-route';
+import { querySpokenItem } from './query-spoken-item';
 
-/** The word between a title and its artist in a spoken request, in each of the app's languages. */
-const ARTIST_PREPOSITION = / (?:by |de |dels? |por |d['’])/gi;
+/** What the driver has asked to hear. */
+export type CarSelection = { trackRowIds: number[]; options?: PlayOptions } | 'currentQueue';
 
-/** Each function here returns false when there is nothing to play. */
-function playTracks({ playback }: CarContext, trackRowIds: number[], options: PlayOptions): boolean {
-  playback.playTracks(trackRowIds, options);
-  return trackRowIds.length > 0;
+const EMPTY_SELECTION: CarSelection = { trackRowIds: [] };
+
+/** Selects `list` from `track`, or the track alone when the list no longer has it. */
+async function loadTrackSelection(
+  context: CarContext,
+  track: LibraryItem,
+  list?: CarList,
+  index = 0,
+): Promise<CarSelection> {
+  const trackRowIds = await loadListTrackRowIds(context, list ?? { type: 'item', itemId: track.albumId ?? track.id });
+  const startIndex = trackRowIds[index] === track.rowId ? index : trackRowIds.indexOf(track.rowId);
+  return startIndex === -1 ? { trackRowIds: [track.rowId] } : { trackRowIds, options: { startIndex } };
 }
 
-/** Plays `list` from `track`, or the track alone when the list no longer has it. */
-async function playFromTrack(context: CarContext, track: LibraryItem, list?: CarList, index = 0): Promise<boolean> {
-  const rowIds = await loadListTrackRowIds(context, list ?? { type: 'item', itemId: track.albumId ?? track.id });
-  const startIndex = rowIds[index] === track.rowId ? index : rowIds.indexOf(track.rowId);
-  return startIndex === -1 ? playTracks(context, [track.rowId], {}) : playTracks(context, rowIds, { startIndex });
-}
-
-export async function playRoute(context: CarContext, route: CarRoute | null): Promise<boolean> {
+export async function loadRouteSelection(context: CarContext, route: CarRoute | null): Promise<CarSelection> {
   if (route?.action === 'shuffle') {
-    return playTracks(context, await loadListTrackRowIds(context, route.list), { isShuffleEnabled: true });
+    return { trackRowIds: await loadListTrackRowIds(context, route.list), options: { isShuffleEnabled: true } };
   }
   if (route?.action === 'play') {
     const track = await queryItem(context.session.database.reader, route.trackId);
-    return track?.type === 'track' && playFromTrack(context, track, route.list, route.index);
+    return track?.type === 'track' ? loadTrackSelection(context, track, route.list, route.index) : EMPTY_SELECTION;
   }
-  return false;
+  return EMPTY_SELECTION;
 }
 
-async function findSpokenItem({ session, library }: CarContext, text: string): Promise<LibraryItem | undefined> {
-  const groups = await querySearchGroups(session.database.reader, {
-    text,
-    isDownloadedOnly: library.isDownloadedOnly(),
-  });
-  const items = groups.flatMap((group) => group.items);
-  return items.find((item) => getSortKey(item.name) === getSortKey(text)) ?? items[0];
-}
-
-/** Plays the best match of a voice request. A blank `text` resumes the queue, or shuffles the library. */
-export async function playSpokenRequest(context: CarContext, text: string): Promise<boolean> {
-  const { library, playback } = context;
+/** Selects the best match of a voice request. A blank `text` selects the queue, or the shuffled library. */
+export async function loadSpokenSelection(context: CarContext, text: string): Promise<CarSelection> {
+  const { library, playback, session } = context;
   if (text.trim() === '') {
-    playback.play();
-    return (
-      playback.store.getState().currentItem !== null ||
-      playRoute(context, { action: 'shuffle', list: { type: 'albums' } })
-    );
+    const hasQueue = playback.store.getState().currentItem !== null;
+    return hasQueue ? 'currentQueue' : loadRouteSelection(context, { action: 'shuffle', list: { type: 'albums' } });
   }
-  const item =
-    (await findSpokenItem(context, text)) ?? (await findSpokenItem(context, text.replace(ARTIST_PREPOSITION, ' ')));
+  const item = await querySpokenItem(session.database.reader, { text, isDownloadedOnly: library.isDownloadedOnly() });
   if (!item) {
-    return false;
+    return EMPTY_SELECTION;
   }
   if (item.type === 'track') {
-    return playFromTrack(context, item);
+    return loadTrackSelection(context, item);
   }
-  return playTracks(context, await library.loadTrackRowIds(item), {
-    isShuffleEnabled: item.type === 'artist' || item.type === 'genre',
-  });
+  const isShuffleEnabled = item.type === 'artist' || item.type === 'genre';
+  return { trackRowIds: await library.loadTrackRowIds(item), options: { isShuffleEnabled } };
+}
+
+/** Returns `null`, or the message that tells the driver why `selection` does not play. */
+export function playSelection({ playback, t }: CarContext, selection: CarSelection): string | null {
+  if (selection === 'currentQueue') {
+    playback.play();
+    return null;
+  }
+  if (selection.trackRowIds.length === 0) {
+    return t('playback.nothingToPlay');
+  }
+  const previousQueue = playback.store.getState().queue;
+  playback.playTracks(selection.trackRowIds, selection.options);
+  return playback.store.getState().queue === previousQueue ? t('playback.offlineRefusal') : null;
 }

@@ -8,7 +8,7 @@ import { isServerFailure } from '../connectivity/is-server-failure';
 import type { SyncService } from '../sync/sync-service';
 import { createMessageNode, getTabNodes, loadListNodes, queryHomeNodes, querySearchNodes } from './browse-tree';
 import type { CarContext } from './car-lists';
-import { playRoute, playSpokenRequest } from './car-playback';
+import { type CarSelection, loadRouteSelection, loadSpokenSelection, playSelection } from './car-playback';
 import { parseNodeId } from './car-route';
 
 type CarServer = Pick<CarContext, 'session' | 'library' | 'playback'> & { sync: SyncService };
@@ -31,6 +31,7 @@ export function startCarService<Server extends CarServer>({
   const { t } = i18n;
   let isConnected = false;
   let randomSeed = getRandom();
+  let selectionController = new AbortController();
   let serverSubscriptions: Unsubscribe[] = [];
 
   /** Returns the result of `work`, or the message that says why there is none. */
@@ -75,10 +76,17 @@ export function startCarService<Server extends CarServer>({
       : Promise.resolve([]);
   }
 
-  async function startPlayback(play: (context: CarContext) => Promise<boolean>): Promise<void> {
-    const result = await runWithServer(play);
-    if (result !== true) {
-      await carBridge.showError(result || t('playback.nothingToPlay'));
+  /** A selection can wait for the server, and is dropped when the driver makes another meanwhile. */
+  async function startPlayback(loadSelection: (context: CarContext) => Promise<CarSelection>): Promise<void> {
+    selectionController.abort();
+    selectionController = new AbortController();
+    const { signal } = selectionController;
+    const errorMessage = await runWithServer(async (context) => {
+      const selection = await loadSelection(context);
+      return signal.aborted ? null : playSelection(context, selection);
+    });
+    if (errorMessage !== null && !signal.aborted) {
+      await carBridge.showError(errorMessage);
     }
   }
 
@@ -95,9 +103,9 @@ export function startCarService<Server extends CarServer>({
       case 'search':
         return answerRequest(event.requestId, (context) => querySearchNodes(context, event.query, event.maxNodeCount));
       case 'select':
-        return startPlayback((context) => playRoute(context, parseNodeId(event.nodeId)));
+        return startPlayback((context) => loadRouteSelection(context, parseNodeId(event.nodeId)));
       case 'playFromSearch':
-        return startPlayback((context) => playSpokenRequest(context, event.query));
+        return startPlayback((context) => loadSpokenSelection(context, event.query));
     }
   }
 
