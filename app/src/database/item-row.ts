@@ -66,7 +66,8 @@ function joinNames(names: string[]): string | null {
 
 /** Keeps an album's tracks together and in order when a list is sorted by year or artist. */
 function getTrackOrderKey(track: ServerItem): string {
-  const albumKey = getSortKey(track.albumName ?? track.name);
+  // The end of the id separates albums that share a name, and keeps the indexes small.
+  const albumKey = getSortKey(track.albumName ?? track.name) + KEY_SEPARATOR + (track.albumId?.slice(-6) ?? '');
   return albumKey + KEY_SEPARATOR + padNumber(track.discNumber ?? 1) + padNumber(track.trackNumber);
 }
 

@@ -57,6 +57,16 @@ it('keeps album order when tracks are sorted by artist', async () => {
   expect(await listNames(tracks, { sort: 'artist' })).toEqual(['B', 'A', 'Other', 'Untagged']);
 });
 
+it('does not interleave the tracks of albums that share a name', async () => {
+  const tracks = [1, 2].flatMap((trackNumber) =>
+    ['blue', 'green'].map((albumId) =>
+      createServerItem({ name: albumId + trackNumber, albumId, albumName: 'Same', trackNumber }),
+    ),
+  );
+
+  expect(await listNames(tracks, { sort: 'artist' })).toEqual(['blue1', 'blue2', 'green1', 'green2']);
+});
+
 it('pages through equal names without losing or repeating a row', async () => {
   const database = await createTestDatabase(['a', 'b', 'c'].map((id) => createServerItem({ id, name: 'Intro' })));
 
