@@ -86,7 +86,9 @@ export function createAudioSimulator(context: SoakContext, faults: FaultSchedule
         const title = adapters.audioEngine.getPlayingTitle();
         return title === null ? null : { title, positionMs: adapters.audioEngine.positionMs };
       }
-      const { playingTitle: title, positionMs } = network.renderer.getState();
+      const { media, playingTitle: title, positionMs: streamPositionMs } = network.renderer.getState();
+      // A transcode can begin in the middle of its track.
+      const positionMs = (media?.offsetMs ?? 0) + streamPositionMs;
       // Until the poll after a handover, a queue edit can still replace the track that the renderer has begun.
       const isConfirmed = status === 'playing' && title === currentTrack?.name;
       return isConfirmed && !faults.hasRecentFault(NETWORK_FAULT_NAMES) ? { title, positionMs } : null;

@@ -1,7 +1,7 @@
 import path from 'node:path';
 import { DatabaseSync } from 'node:sqlite';
 import { getServerDatabaseName } from '../../app/src/database/server-database';
-import type { PlaybackService } from '../../app/src/features/playback/playback-service';
+import type { PlaybackNotice, PlaybackService } from '../../app/src/features/playback/playback-service';
 import { getQueueItem } from '../../app/src/features/playback/queue/queue';
 import type { AudibleTrack } from './listen-model';
 import { getActiveFakeServer, type SoakContext } from './soak-context';
@@ -52,20 +52,10 @@ export function createPlaybackObserver(context: SoakContext, faults: FaultSchedu
     return nextTrackRowId === undefined || queryTitle(nextTrackRowId) === title || (wasOffline && isDownloaded);
   }
 
-  function subscribeToMessages(): void {
-    const { casting, playback } = phone.getApp().getActiveServer();
-    playback.notices.subscribe((notice) => {
-      if (notice.type === 'trackSkipped') {
-        reportViolation('skippedTrack', `${notice.track?.name} was skipped as ${notice.reason}`);
-      }
-    });
-    casting.failures.subscribe(({ reason }) => {
-      // A renderer cannot seek in a transcode. The user is told, and the track continues where it is.
-      if (reason === 'seekUnsupported') {
-        context.recordEvent(reason);
-        listens.recordSeek(context.network.renderer.getState().positionMs);
-      }
-    });
+  function checkNotice(notice: PlaybackNotice): void {
+    if (notice.type === 'trackSkipped') {
+      reportViolation('skippedTrack', `${notice.track?.name} was skipped as ${notice.reason}`);
+    }
   }
 
   function checkSilence(isAudible: boolean): void {
@@ -86,7 +76,7 @@ export function createPlaybackObserver(context: SoakContext, faults: FaultSchedu
       const playback = getPlayback();
       if (playback !== observedPlayback) {
         observedPlayback = playback;
-        subscribeToMessages();
+        playback.notices.subscribe(checkNotice);
       }
       const { currentTrack, queue } = playback.store.getState();
       if (currentTrack?.name === lastAudibleTitle) {
