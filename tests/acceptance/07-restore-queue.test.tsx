@@ -101,3 +101,14 @@ it('starts the queue list at the track that was jumped to', async () => {
 
   await waitFor(() => expect(getQueuedNumbers()).toEqual([4, 5]));
 });
+
+it('refuses to save an oversized queue before asking for a name', async () => {
+  const { app } = await openNowPlaying();
+  const { rowId } = await app.findItem('track', 'Track 1.1');
+  app.getActiveServer().playback.addToQueue(Array<number>(5000).fill(rowId));
+  await pressControl('Queue');
+
+  await pressControl('Save as playlist');
+
+  expect(await screen.findByText('You can add up to 5,000 tracks at a time.')).toBeOnTheScreen();
+});

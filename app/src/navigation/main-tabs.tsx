@@ -17,7 +17,7 @@ import { usePlaybackNotices } from '../screens/now-playing/use-playback-notices'
 import { QueuePane } from '../screens/queue/queue-screen';
 import { SearchScreen } from '../screens/search/search-screen';
 import { SettingsScreen } from '../screens/settings/settings-screen';
-import { TEXT_STYLES, usePalette } from '../ui/theme';
+import { SPACING, TEXT_STYLES, usePalette } from '../ui/theme';
 import { useWindowLayout } from '../ui/use-window-layout';
 import { TabStack, type TabStackProps } from './tab-stack';
 
@@ -75,7 +75,7 @@ export function MainTabs() {
             tabBarShowLabel: !isCompactLandscape,
             tabBarAllowFontScaling: false,
             tabBarLabelPosition: 'below-icon',
-            tabBarLabelStyle: TEXT_STYLES.small,
+            tabBarLabelStyle: styles.label,
             tabBarInactiveTintColor: palette.secondaryText,
             tabBarStyle: styles.tabBar,
           }}
@@ -107,5 +107,7 @@ export function MainTabs() {
 const styles = StyleSheet.create({
   panes: { flex: 1, flexDirection: 'row' },
   tabs: { flex: 1 },
+  // Uses the tab's padding, so that the longest translation fits at a width of 320.
+  label: { ...TEXT_STYLES.small, maxWidth: 72, marginHorizontal: -SPACING.xs },
   tabBar: { borderTopWidth: 0, minHeight: 56 },
 });

@@ -7,11 +7,16 @@ export interface ItemKey {
   type: ItemType;
 }
 
+export interface DetailKey extends ItemKey {
+  /** True if a change of window size moved the item between the stack and the second column. */
+  isMoved?: boolean;
+}
+
 /** The screens that each tab can push on its own stack. */
 export type BrowseRoutes = {
   /** `columnItems` is the history of the two-column library's second column. */
-  TabRoot: { columnItems: ItemKey[] } | undefined;
-  ItemDetail: ItemKey;
+  TabRoot: { columnItems: DetailKey[] } | undefined;
+  ItemDetail: DetailKey;
   CreditTracks: { type: ItemType; name: string };
   SearchResults: { type: ItemType; text: string };
 };

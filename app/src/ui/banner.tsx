@@ -28,7 +28,7 @@ export function Banner({ icon: Icon, message, action, progressFraction }: Banner
         </AppText>
         {progressFraction !== undefined && <ProgressBar fraction={progressFraction} height={3} />}
       </View>
-      {action && <Button variant="text" style={styles.action} {...action} />}
+      {action && <Button variant="text" {...action} />}
     </View>
   );
 }
@@ -36,14 +36,17 @@ export function Banner({ icon: Icon, message, action, progressFraction }: Banner
 const styles = StyleSheet.create({
   banner: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: SPACING.md,
+    alignContent: 'center',
+    justifyContent: 'flex-end',
+    columnGap: SPACING.md,
     minHeight: MIN_TARGET_SIZE,
     marginHorizontal: SPACING.lg,
     marginVertical: SPACING.xs,
     paddingHorizontal: SPACING.md,
     borderRadius: RADIUS.md,
   },
-  content: { flex: 1, gap: SPACING.xs, paddingVertical: SPACING.sm },
-  action: { maxWidth: '40%' },
+  // An action that leaves the message less than this width moves below it.
+  content: { flexGrow: 1, flexBasis: '50%', gap: SPACING.xs, paddingVertical: SPACING.sm },
 });

@@ -21,6 +21,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     columnGap: SPACING.md,
     alignItems: 'center',
+    alignContent: 'center',
     minHeight: MIN_TARGET_SIZE,
     marginTop: SPACING.md,
     paddingHorizontal: SPACING.lg,

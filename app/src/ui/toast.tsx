@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { createContext, Fragment, type ReactNode, use, useCallback, useEffect, useState } from 'react';
-import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 import { AppText } from './app-text';
@@ -13,10 +13,10 @@ import { useWindowLayout } from './use-window-layout';
 const MIN_DURATION_MS = 3000;
 const READING_MS_PER_CHARACTER = 70;
 const ACTION_DURATION_MS = 8000;
-/** Clears the tab bar and the mini player. */
-const BOTTOM_OFFSET = 132;
-/** Clears the mini player alone. */
-const SIDE_NAVIGATION_BOTTOM_OFFSET = 76;
+const TAB_BAR_HEIGHT = 56;
+const MINI_PLAYER_CLEARANCE = 76;
+/** The mini player grows by about this factor at the largest text size. */
+const MAX_CLEARANCE_SCALE = 1.4;
 /** Clears a header. */
 const TOP_OFFSET = 60;
 
@@ -92,7 +92,11 @@ interface ToastViewProps {
 
 function ToastView({ toast: { message, action }, isAtTop, onDismiss }: ToastViewProps) {
   const insets = useSafeAreaInsets();
-  const bottom = insets.bottom + (useWindowLayout().hasSideNavigation ? SIDE_NAVIGATION_BOTTOM_OFFSET : BOTTOM_OFFSET);
+  const tabBarHeight = useWindowLayout().hasSideNavigation ? 0 : TAB_BAR_HEIGHT;
+  const bottom =
+    insets.bottom +
+    tabBarHeight +
+    MINI_PLAYER_CLEARANCE * Math.min(useWindowDimensions().fontScale, MAX_CLEARANCE_SCALE);
 
   function handleAction(): void {
     onDismiss();

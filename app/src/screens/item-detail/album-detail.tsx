@@ -17,7 +17,7 @@ import { usePlayFromTrack } from '../shared/use-play-from-track';
 import { describeTracks, DetailHeader, type DetailProps } from './detail-header';
 import { NoTracksState } from './no-tracks-state';
 
-export function AlbumDetail({ item: album, isFetching, onScroll }: DetailProps) {
+export function AlbumDetail({ item: album, isFetching, scroll }: DetailProps) {
   const { t } = useTranslation();
   const isDownloadedOnly = useIsDownloadedOnly();
   const query = useDatabaseQuery(['albumTracks', album.id, isDownloadedOnly], (connection) =>
@@ -47,7 +47,8 @@ export function AlbumDetail({ item: album, isFetching, onScroll }: DetailProps) 
         />
       }
       ListEmptyComponent={<NoTracksState query={query} isFetching={isFetching} />}
-      onScroll={(event) => onScroll?.(event.nativeEvent.contentOffset.y)}
+      {...scroll.restoreProps}
+      onScroll={(event) => scroll.onScroll(event.nativeEvent.contentOffset.y)}
       contentContainerStyle={styles.content}
     />
   );

@@ -13,7 +13,7 @@ import { DetailHeader, type DetailProps } from './detail-header';
 import { NoTracksState } from './no-tracks-state';
 
 /** An artist or a genre. */
-export function CreditDetail({ item: credit, isFetching, onScroll }: DetailProps) {
+export function CreditDetail({ item: credit, isFetching, scroll }: DetailProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const isDownloadedOnly = useIsDownloadedOnly();
@@ -54,7 +54,7 @@ export function CreditDetail({ item: credit, isFetching, onScroll }: DetailProps
       list={albums}
       layout="grid"
       header={header}
-      onScroll={onScroll}
+      onScroll={scroll.onScroll}
       footer={appearances.length > 0 ? footer : undefined}
     />
   );

@@ -20,6 +20,7 @@ import { useActiveServer } from '../shared/services-context';
 import { useCreditedArtists } from '../shared/use-credited-artists';
 import { useItemNavigation } from '../shared/use-item-navigation';
 import { useTrackAction } from '../shared/use-track-action';
+import type { DetailScroll } from './use-detail-scroll';
 
 const MAX_ARTWORK_SIZE = 224;
 const LANDSCAPE_ARTWORK_SIZE = 164;
@@ -31,7 +32,7 @@ export interface DetailProps {
   item: LibraryItem;
   /** True while the item's content is being requested from the server. */
   isFetching: boolean;
-  onScroll?: (offset: number) => void;
+  scroll: DetailScroll;
 }
 
 function useArtworkSize(): number {

@@ -6,7 +6,7 @@ import { queryDetailItem } from '../../features/library/detail-queries';
 import { getItemTitle } from '../../features/library/item-text';
 import { getItemContentRequest } from '../../features/library/library-service';
 import { EmptyState, ErrorState, LoadingState } from '../../ui/state-view';
-import type { BrowseScreenProps, ItemKey } from '../routes';
+import type { BrowseScreenProps, DetailKey, ItemKey } from '../routes';
 import { TYPE_ICONS } from '../shared/artwork';
 import { StatusBanner } from '../shared/status-banner';
 import { useDatabaseQuery } from '../shared/use-database-query';
@@ -15,6 +15,7 @@ import { AlbumDetail } from './album-detail';
 import { CreditDetail } from './credit-detail';
 import { type DetailProps, useTitleBottom } from './detail-header';
 import { PlaylistDetail } from './playlist-detail';
+import { useDetailScroll } from './use-detail-scroll';
 
 const DETAIL_COMPONENTS: Partial<Record<ItemKey['type'], ComponentType<DetailProps>>> = {
   album: AlbumDetail,
@@ -45,10 +46,11 @@ export function ItemDetailScreen({ navigation, route }: BrowseScreenProps<'ItemD
   return <ItemDetail itemKey={route.params} onScroll={(offset) => setIsTitleHidden(offset > titleBottom)} />;
 }
 
-export function ItemDetail({ itemKey, onScroll }: { itemKey: ItemKey; onScroll?: (offset: number) => void }) {
+export function ItemDetail({ itemKey, onScroll }: { itemKey: DetailKey; onScroll?: (offset: number) => void }) {
   const { t } = useTranslation();
   const { data: item, isPending, isError, refetch } = useDetailItem(itemKey);
   const { isFetching, isStored } = useServerContent('track', getItemContentRequest(itemKey));
+  const scroll = useDetailScroll(itemKey, onScroll);
   const isWhole = itemKey.type === 'playlist' || (itemKey.type === 'album' && (isFetching || isStored));
 
   function renderContent() {
@@ -67,7 +69,7 @@ export function ItemDetail({ itemKey, onScroll }: { itemKey: ItemKey; onScroll?:
       );
     }
     const Detail = DETAIL_COMPONENTS[item.type] ?? CreditDetail;
-    return <Detail item={item} isFetching={isFetching} onScroll={onScroll} />;
+    return <Detail item={item} isFetching={isFetching} scroll={scroll} />;
   }
 
   return (

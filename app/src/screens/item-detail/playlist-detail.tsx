@@ -25,7 +25,7 @@ function getEntryKeys(tracks: LibraryItem[]): string[] {
   });
 }
 
-export function PlaylistDetail({ item: playlist, onScroll }: DetailProps) {
+export function PlaylistDetail({ item: playlist, scroll }: DetailProps) {
   const { t } = useTranslation();
   const { playlists } = useActiveServer();
   const queryClient = useQueryClient();
@@ -69,7 +69,8 @@ export function PlaylistDetail({ item: playlist, onScroll }: DetailProps) {
       ListEmptyComponent={
         <NoTracksState query={query} isFetching={access.isRefreshing} message={t('playlists.emptyMessage')} />
       }
-      onScroll={onScroll}
+      {...scroll.restoreProps}
+      onScroll={scroll.onScroll}
       contentContainerStyle={styles.content}
     />
   );

@@ -8,7 +8,7 @@ import { EmptyState } from '../../ui/state-view';
 import { SPACING, usePalette } from '../../ui/theme';
 import { useWindowLayout } from '../../ui/use-window-layout';
 import { ItemDetail } from '../item-detail/item-detail-screen';
-import type { BrowseScreenProps, ItemKey } from '../routes';
+import type { BrowseScreenProps, DetailKey, ItemKey } from '../routes';
 import { OpenItemContext } from '../shared/use-item-navigation';
 import { CollectionPane } from './collection-pane';
 
@@ -19,16 +19,16 @@ export function LibraryScreen({ navigation, route }: BrowseScreenProps<'TabRoot'
   const { hasSplitLibrary } = useWindowLayout();
   const columnItems = route.params?.columnItems ?? [];
   const selectedItem = columnItems.at(-1);
-  const setColumnItems = (items: ItemKey[]) => navigation.setParams({ columnItems: items });
+  const setColumnItems = (items: DetailKey[]) => navigation.setParams({ columnItems: items });
 
   const moveOpenedItems = useEffectEvent((isSplit: boolean) => {
     const detailRoutes = navigation.getState().routes.filter(({ name }) => name === 'ItemDetail');
     if (isSplit && detailRoutes.length > 0) {
-      setColumnItems(detailRoutes.map(({ params }) => params as ItemKey));
+      setColumnItems(detailRoutes.map(({ params }) => ({ ...(params as ItemKey), isMoved: true })));
       navigation.popToTop();
     } else if (!isSplit && columnItems.length > 0) {
       setColumnItems([]);
-      columnItems.forEach((item) => navigation.push('ItemDetail', item));
+      columnItems.forEach((item) => navigation.push('ItemDetail', { ...item, isMoved: true }));
     }
   });
   useEffect(() => moveOpenedItems(hasSplitLibrary), [hasSplitLibrary]);

@@ -72,7 +72,7 @@ export function PlaylistPickerScreen({ navigation, route }: RootScreenProps<'Pla
       )}
       ListHeaderComponent={<NewPlaylistRow onPress={() => navigation.replace('NewPlaylist', { trackRowIds })} />}
 
-      contentContainerStyle={{ paddingBottom: insets.bottom }}
+      contentContainerStyle={{ paddingLeft: insets.left, paddingRight: insets.right, paddingBottom: insets.bottom }}
     />
   );
 }

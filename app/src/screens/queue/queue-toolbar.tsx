@@ -7,6 +7,7 @@ import { AppText } from '../../ui/app-text';
 import { Button } from '../../ui/button';
 import { IconButton } from '../../ui/icon-button';
 import { SPACING } from '../../ui/theme';
+import { useShowToast } from '../../ui/toast';
 import { useAppNavigation } from '../routes';
 import { useActiveServer } from '../shared/services-context';
 import { useRequireOnline } from '../shared/use-require-online';
@@ -17,11 +18,15 @@ export function QueueToolbar({ queue }: { queue: Queue }) {
   const length = getQueueLength(queue);
   const navigation = useAppNavigation();
   const requireOnline = useRequireOnline();
+  const showToast = useShowToast();
 
   function saveQueue(): void {
-    // One track past the limit is enough for the refusal.
-    const trackRowIds = getQueueItems(queue, 0, MAX_TRACKS_PER_ADD + 1).map((item) => item.trackRowId);
-    navigation.navigate('NewPlaylist', { trackRowIds });
+    if (length > MAX_TRACKS_PER_ADD) {
+      showToast({ message: t('playlists.tooManyTracksError', { maxTrackCount: MAX_TRACKS_PER_ADD }) });
+    } else {
+      const trackRowIds = getQueueItems(queue, 0, length).map((item) => item.trackRowId);
+      navigation.navigate('NewPlaylist', { trackRowIds });
+    }
   }
 
   return (
