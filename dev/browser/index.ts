@@ -13,4 +13,15 @@ function createEntitlementService() {
   return service;
 }
 
+/** A row that is swiped away updates its gesture after it unmounts. Only Gesture Handler's web build reports that. */
+function ignoreMissingGestureErrors(): void {
+  const logError = console.error;
+  console.error = (...values: unknown[]) => {
+    if (!String(values[0]).startsWith('Error: No handler for tag')) {
+      logError(...values);
+    }
+  };
+}
+
+ignoreMissingGestureErrors();
 registerRootComponent(launchApp({ adapters: createBrowserAdapters(), createEntitlementService }));

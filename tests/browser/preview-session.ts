@@ -53,9 +53,15 @@ export async function startPreviewServer(outputDirectory: string): Promise<Serve
 /** Opens `url` at phone size, in a browser that can resolve no other host. The test fails on an uncaught error. */
 export async function openPhonePage(url: string): Promise<Page> {
   const args = ['--disable-quic', '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1'];
-  const browser = await chromium.launch({ executablePath: findChromiumPath(), args });
-  registerCleanup(() => browser.close());
-  const page = await browser.newPage({ viewport: { width: 390, height: 844 }, locale: 'en-US' });
+  // The empty path selects a temporary profile. SQLite is several times slower in an incognito context.
+  const context = await chromium.launchPersistentContext('', {
+    executablePath: findChromiumPath(),
+    args,
+    viewport: { width: 390, height: 844 },
+    locale: 'en-US',
+  });
+  registerCleanup(() => context.close());
+  const page = await context.newPage();
   const pageErrors: Error[] = [];
   page.on('pageerror', (error) => pageErrors.push(error));
   registerCleanup(() => expect(pageErrors).toEqual([]));
