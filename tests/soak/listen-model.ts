@@ -48,6 +48,7 @@ export function createListenModel(reportViolation: ReportViolation) {
     recordAudio,
     /** Call it when a command or a kill replaces the current track. */
     endListen,
+    getTitle: () => listen?.title,
     recordSeek(positionMs: number) {
       listen &&= { ...listen, positionMs };
     },

@@ -50,9 +50,10 @@ export const USER_ACTIONS = {
   seekInTrack(context) {
     const positionMs = pickInteger(context.random, 0, MAX_SEEK_POSITION_MS);
     const { playback } = getActiveServer(context);
-    // Near its end, the track that the user hears can be another than the one that the seek reaches.
+    const { currentTrack, status } = playback.store.getState();
+    // Around a change of track, the seek could reach another track than the one that the user last heard.
     const isMidTrack = playback.progressStore.getState().positionMs < MAX_SEEK_POSITION_MS;
-    if (playback.store.getState().status === 'playing' && isMidTrack) {
+    if (status === 'playing' && isMidTrack && currentTrack?.name === context.listens.getTitle()) {
       playback.seekToPosition(positionMs);
       context.listens.recordSeek(positionMs);
     }
