@@ -21,10 +21,17 @@ export async function startTrack(
     if (stream.type === failedStream?.type) {
       continue;
     }
-    const result = await transport.startStream(stream, signal).catch((error: unknown) => {
-      releaseStream(session, stream);
-      throw error;
-    });
+    const startStream = () =>
+      transport.startStream(stream, signal).catch((error: unknown) => {
+        releaseStream(session, stream);
+        throw error;
+      });
+    let result = await startStream();
+    if (result.type === 'notPlaying' && stream.type === 'original') {
+      await assertServerHasTrack(context, track);
+      // The server can have been down only while the renderer requested the stream.
+      result = await startStream();
+    }
     if (result.type === 'playing') {
       return { stream, positionMs: result.positionMs };
     }
