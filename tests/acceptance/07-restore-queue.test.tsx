@@ -1,7 +1,13 @@
 import { screen, waitFor, within } from '@testing-library/react-native';
 import { createNumberedLibrary } from '../support/create-numbered-library';
 import { relaunchTestApp, renderTestApp } from '../support/render-test-app';
-import { findControl, performAccessibilityAction, pressControl, setWindowSize } from '../support/screen-actions';
+import {
+  findControl,
+  getText,
+  performAccessibilityAction,
+  pressControl,
+  setWindowSize,
+} from '../support/screen-actions';
 import { startTestServer } from '../support/test-server';
 
 async function openNowPlaying() {
@@ -14,14 +20,9 @@ async function openNowPlaying() {
 
 /** Returns the track numbers of the Queue screen's rows. */
 function getQueuedNumbers(): number[] {
-  return screen.getAllByLabelText(/^Track 1\.\d, /).map((row) =>
-    Number(
-      within(row)
-        .getByText(/^Track/)
-        .children.join('')
-        .at(-1),
-    ),
-  );
+  return screen
+    .getAllByLabelText(/^Track 1\.\d, /)
+    .map((row) => Number(getText(within(row).getByText(/^Track/)).at(-1)));
 }
 
 it('restores shuffle, repeat one and the queue after a kill, without the server', async () => {

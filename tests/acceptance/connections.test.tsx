@@ -8,6 +8,7 @@ import { startReverseProxy } from '../support/reverse-proxy';
 import {
   chooseItemAction,
   findControl,
+  getText,
   pressControl,
   pressDialogButton,
   submitAddServerForm,
@@ -208,7 +209,7 @@ it('signs in with Quick Connect', async () => {
   await typeText('Server address', server.url);
   await pressControl('Use Quick Connect');
 
-  server.state.approveQuickConnect((await screen.findByText(/^\d{6}$/)).children.join(''));
+  server.state.approveQuickConnect(getText(await screen.findByText(/^\d{6}$/)));
   await adapters.clock.advanceTime(5000);
 
   expect(await findControl(/^Album 1/)).toBeOnTheScreen();

@@ -6,6 +6,7 @@ import { relaunchTestApp, renderTestApp } from '../support/render-test-app';
 import {
   chooseItemAction,
   findControl,
+  getText,
   performAccessibilityAction,
   pressControl,
   setWindowSize,
@@ -39,7 +40,7 @@ async function renderLibrary(library = LIBRARY) {
 }
 
 function getTexts(pattern: RegExp): string[] {
-  return screen.getAllByText(pattern).map((element) => element.children.join(''));
+  return screen.getAllByText(pattern).map(getText);
 }
 
 it('sorts albums by year', async () => {

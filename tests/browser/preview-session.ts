@@ -16,7 +16,8 @@ const CONTENT_TYPES: Record<string, string> = {
 };
 
 export function findChromiumPath(): string {
-  const { CHROMIUM_PATH, PATH = '' }: Record<string, string | undefined> = process.env;
+  const environment: Record<string, string | undefined> = process.env;
+  const { CHROMIUM_PATH, PATH = '' } = environment;
   const candidatePaths = PATH.split(path.delimiter).flatMap((directory) =>
     CHROMIUM_NAMES.map((name) => path.join(directory, name)),
   );

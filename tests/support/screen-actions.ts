@@ -11,6 +11,10 @@ export async function findControl(name: Name, role: Name = /button|tab|radio|swi
   return controls.reduce((_earlierControl, control) => control);
 }
 
+export function getText(element: { children: unknown[] }): string {
+  return element.children.filter((child) => typeof child === 'string').join('');
+}
+
 export async function pressControl(name: Name): Promise<void> {
   await fireEvent.press(await findControl(name));
 }
