@@ -68,14 +68,16 @@ async function queryMatches(connection: ServerConnection, itemRows: ItemRow[]): 
   if (firstRows.length === 0) {
     return [];
   }
-  // A track's artistSortKey holds its artist, album, disc number and track number.
   const { rows } = await sql<Match>`
     select items.rowId, items.imageItemId as detachedImageItemId,
       value ->> 'id' as itemId, value ->> 'imageItemId' as imageItemId
     from json_each(${JSON.stringify(itemRows)}) cross join ${detachedItems}
       and items.type = value ->> 'type'
       and items.nameSortKey = value ->> 'nameSortKey'
-      and items.artistSortKey = value ->> 'artistSortKey'
+      and items.artistName is value ->> 'artistName'
+      and items.albumName is value ->> 'albumName'
+      and coalesce(items.discNumber, 1) = coalesce(value ->> 'discNumber', 1)
+      and items.trackNumber is value ->> 'trackNumber'
       and items.year is value ->> 'year'
       and (items.type != 'track'
         or abs(coalesce(items.durationMs - (value ->> 'durationMs'), 0)) <= ${DURATION_TOLERANCE_MS})

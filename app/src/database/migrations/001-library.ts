@@ -57,7 +57,7 @@ export const CREATE_LIBRARY_TABLES = [
   `create index itemsByPlayCount on items (type, playCount) where playCount > 0`,
   `create index favoriteItems on items (type) where isFavorite = 1`,
   `create index removedItems on items (removedAtMs) where removedAtMs is not null`,
-  `create index detachedItems on items (type, nameSortKey, artistSortKey) where id glob 'detached:*'`,
+  `create index detachedItems on items (type, nameSortKey, albumName) where id glob 'detached:*'`,
 
   `create table itemLinks (
     linkKey text not null,
