@@ -1,8 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import pg from 'pg';
 
-export type TestSchema = Awaited<ReturnType<typeof createTestSchema>>;
-
 /** Creates an empty schema in the database at `DATABASE_URL`. `databaseUrl` and `client` use only that schema. */
 export async function createTestSchema() {
   const environment: Record<string, string | undefined> = process.env;

@@ -25,7 +25,7 @@ import { waitUntil } from '../../support/wait-until';
 
 export const ARTWORK: Artwork = { style: 'sunset', palette: 'dusk', seed: 1 };
 
-export const LIBRARY: LibraryDefinition = {
+const LIBRARY: LibraryDefinition = {
   albums: [
     { ...createNumberedAlbum(1, 4), artwork: ARTWORK },
     { ...createNumberedAlbum(2, 2), audioFile: AUDIO_FILES.mp3 },

@@ -4,8 +4,8 @@ import type { AlbumDefinition } from '../../../dev/fake-media-server/library-def
 import { type PlaybackTest, relaunchPlayback, startPlaybackTest } from '../playback/start-playback-test';
 import { createWriteServices } from './create-write-services';
 
-export const TRACK_NAMES = ['a', 'b', 'c', 'd', 'e'];
-export const TRACK_DURATION_MS = 30_000;
+const TRACK_NAMES = ['a', 'b', 'c', 'd', 'e'];
+const TRACK_DURATION_MS = 30_000;
 export const THRESHOLD_MS = 15_000;
 export const PLAYED_USER_DATA = {
   isFavorite: true,

@@ -3,7 +3,7 @@ import { getNavigationState, type PlaybackContext } from './playback-context';
 import { getQueueItem } from './queue/queue';
 import { findIndexAfterTrackEnd } from './queue/queue-navigation';
 
-export const OFFLINE_PROBE_INTERVAL_MS = 15_000;
+const OFFLINE_PROBE_INTERVAL_MS = 15_000;
 
 /**
  * Probes an offline server while music plays and the next track is not downloaded. The connection monitor does not

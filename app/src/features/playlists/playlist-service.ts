@@ -40,8 +40,9 @@ export interface PlaylistService {
     fromIndex: number,
     toIndex: number,
   ) => Promise<void>;
-  /** Stores the server's current content, and returns what the user may do with the playlist. */
-  refreshPlaylist: (playlistId: string) => Promise<PlaylistAccess>;
+  /** Stores the server's current content. */
+  refreshPlaylist: (playlistId: string) => Promise<void>;
+  fetchAccess: (playlistId: string) => Promise<PlaylistAccess>;
   /** Aborts refreshes, and waits for the edits that are queued. */
   dispose: () => Promise<void>;
 }
@@ -128,8 +129,8 @@ export function createPlaylistService({ session, adapters, sync }: PlaylistServi
       runOperation(async () => {
         assertOnline(session);
         await reloadPlaylist(playlistId);
-        return fetchAccess(playlistId);
       }),
+    fetchAccess: (playlistId) => runOperation(() => fetchAccess(playlistId)),
     async dispose() {
       stopRecovery();
       refreshController.abort();

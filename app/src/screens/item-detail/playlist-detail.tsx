@@ -1,4 +1,4 @@
-import { useQueryClient } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { reorderItems } from 'react-native-reorderable-list';
@@ -14,6 +14,8 @@ import { usePlaylistAccess } from '../shared/use-playlist-access';
 import { useRunAction } from '../shared/use-run-action';
 import { describeTracks, DetailHeader, type DetailProps } from './detail-header';
 import { NoTracksState } from './no-tracks-state';
+
+const REFRESH_INTERVAL_MS = 10_000;
 
 /** Returns a key for each of `tracks` that tells the copies of one track apart, and survives a move. */
 function getEntryKeys(tracks: LibraryItem[]): string[] {
@@ -36,6 +38,13 @@ export function PlaylistDetail({ item: playlist, scroll }: DetailProps) {
     queryAvailablePlaylistTracks(connection, playlist.id, isDownloadedOnly),
   );
   const access = usePlaylistAccess(playlist.id);
+  // If this refresh fails, the stored entries stay on screen.
+  const refresh = useQuery({
+    queryKey: ['playlistRefresh', playlist.id],
+    queryFn: () => Promise.allSettled([playlists.refreshPlaylist(playlist.id)]),
+    enabled: !isDownloadedOnly,
+    staleTime: REFRESH_INTERVAL_MS,
+  });
   const tracks = query.data ?? [];
   const entryKeys = getEntryKeys(tracks);
   const getTrackIds = () => tracks.map((track) => track.id);
@@ -67,7 +76,7 @@ export function PlaylistDetail({ item: playlist, scroll }: DetailProps) {
       )}
       ListHeaderComponent={<DetailHeader item={playlist} tracks={tracks} details={describeTracks(t, tracks)} />}
       ListEmptyComponent={
-        <NoTracksState query={query} isFetching={access.isRefreshing} message={t('playlists.emptyMessage')} />
+        <NoTracksState query={query} isFetching={refresh.isLoading} message={t('playlists.emptyMessage')} />
       }
       {...scroll.restoreProps}
       onScroll={scroll.onScroll}

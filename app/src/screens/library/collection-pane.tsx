@@ -71,7 +71,7 @@ function Collection({ query }: { query: ListQuery }) {
 
   return (
     <>
-      <CollectionToolbar query={query} onPlayAll={list.playAll} />
+      <CollectionToolbar query={query} hasFirstPage={list.status !== 'pending'} onPlayAll={list.playAll} />
       <View style={styles.listRow}>
         <ItemList
           key={jump.count}

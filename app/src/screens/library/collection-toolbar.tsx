@@ -56,12 +56,16 @@ export function CollectionViewButtons() {
 
 interface CollectionToolbarProps {
   query: ListFilter;
+  /** Counting reads the whole index, so it waits for the first page instead of delaying it. */
+  hasFirstPage: boolean;
   onPlayAll: (isShuffleEnabled: boolean) => void;
 }
 
-export function CollectionToolbar({ query, onPlayAll }: CollectionToolbarProps) {
+export function CollectionToolbar({ query, hasFirstPage, onPlayAll }: CollectionToolbarProps) {
   const { t } = useTranslation();
-  const count = useDatabaseQuery(['count', query], (connection) => queryListCount(connection, query)).data;
+  const count = useDatabaseQuery(['count', query], (connection) => queryListCount(connection, query), {
+    isEnabled: hasFirstPage,
+  }).data;
   const libraryName = useMusicLibraries()?.find((library) => library.id === query.libraryId)?.name;
   const isComplete = useIsSynced(query.type) || query.isDownloadedOnly;
   const countText = count !== undefined && t(`library.${query.type}Count`, { count });

@@ -6,12 +6,13 @@ import { useActiveServer } from './services-context';
 export function useDatabaseQuery<Result>(
   key: readonly unknown[],
   query: (connection: ServerConnection) => Promise<Result>,
-  { shouldKeepPrevious = false } = {},
+  { shouldKeepPrevious = false, isEnabled = true } = {},
 ): UseQueryResult<Result> {
   const { reader } = useActiveServer().session.database;
   return useQuery<Result>({
     queryKey: ['database', ...key],
     queryFn: () => query(reader),
+    enabled: isEnabled,
     placeholderData: shouldKeepPrevious ? keepPreviousData : undefined,
   });
 }
