@@ -41,6 +41,8 @@ function createPhoneProject(platform) {
 
 module.exports = {
   testTimeout: 120_000,
+  // Many tests wait for sockets and timers, and Jest's default would use one worker on two cores.
+  maxWorkers: '100%',
   projects: [
     createNodeProject('unit', ['<rootDir>/{app,dev}/**/*.test.ts', '<rootDir>/tests/{integration,soak}/**/*.test.ts']),
     createPhoneProject('ios'),

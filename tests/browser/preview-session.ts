@@ -1,9 +1,9 @@
 import { execFile } from 'node:child_process';
 import { once } from 'node:events';
-import { existsSync, readFile } from 'node:fs';
+import { existsSync, readFile, readFileSync } from 'node:fs';
 import { createServer, type Server } from 'node:http';
 import path from 'node:path';
-import { promisify } from 'node:util';
+import { parseEnv, promisify } from 'node:util';
 import { chromium, type Page } from 'playwright-core';
 import { registerCleanup } from '../support/cleanup';
 
@@ -30,7 +30,15 @@ export function findChromiumPath(): string {
 
 /** Builds the browser preview into `outputDirectory` and serves it on loopback. */
 export async function startPreviewServer(outputDirectory: string): Promise<Server> {
-  const env = { ...process.env, NODE_ENV: 'production', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' } as const;
+  // With the release build's settings, these tests also run tree-shaken code.
+  const releaseSettings = parseEnv(readFileSync(path.join(__dirname, '../../app/.env.production'), 'utf8'));
+  const env = {
+    ...process.env,
+    ...releaseSettings,
+    NODE_ENV: 'production',
+    EXPO_OFFLINE: '1',
+    EXPO_NO_TELEMETRY: '1',
+  } as const;
   await promisify(execFile)(
     'npm',
     ['run', 'export', '-w', 'dev/browser', '--', '--no-minify', '--output-dir', outputDirectory],
