@@ -17,7 +17,8 @@ it.each(SERVER_KINDS)('refuses a wrong %s password and saves nothing', async (ki
   await submitAddServerForm({ ...server, password: 'incorrect' });
 
   expect(await screen.findByText('Wrong user name or password')).toBeOnTheScreen();
-  expect([services.servers.store.getState().servers, adapters.storage.secrets.size]).toEqual([[], 0]);
+  expect(services.servers.store.getState().servers).toEqual([]);
+  expect(adapters.storage.secrets.size).toBe(0);
 });
 
 it('keeps what was typed when the server is unreachable', async () => {

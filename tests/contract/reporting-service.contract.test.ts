@@ -77,7 +77,8 @@ describe.each(CONTRACT_TARGETS)('playback reporting on $name', (target) => {
       await app.setServerReachable(true);
 
       const { playCount, lastPlayedAtMs } = await app.fetchFinalUserData();
-      expect([playCount, new Date(lastPlayedAtMs ?? 0).getUTCFullYear()]).toEqual([4, expectedYear]);
+      expect(playCount).toBe(4);
+      expect(new Date(lastPlayedAtMs ?? 0).getUTCFullYear()).toBe(expectedYear);
     },
   );
 });

@@ -269,5 +269,6 @@ it('refuses a row that was listed before the subscription expired', async () => 
   carBridge.emit({ type: 'select', nodeId: shuffleNode?.id ?? '' });
 
   await waitUntil(() => carBridge.errorMessages.length > 0);
-  expect([carBridge.errorMessages, audioEngine.loadCalls]).toEqual([['Playback needs an active subscription.'], []]);
+  expect(carBridge.errorMessages).toEqual(['Playback needs an active subscription.']);
+  expect(audioEngine.loadCalls).toEqual([]);
 });

@@ -77,7 +77,9 @@ it('keeps the queue with its position and modes', async () => {
   const rowIds = getQueueItems(queue).map((item) => item.trackRowId);
   const tracks = await queryItemsByRowId(reader, rowIds);
   expect(rowIds.map((rowId) => tracks.get(rowId)?.name)).toEqual(['Track 1.1', 'Track 1.2', 'Track 1.3']);
-  expect([queue.currentIndex, positionMs, repeatMode]).toEqual([1, 7000, 'all']);
+  expect(queue.currentIndex).toBe(1);
+  expect(positionMs).toBe(7000);
+  expect(repeatMode).toBe('all');
 });
 
 it('keeps the downloads', async () => {

@@ -39,7 +39,8 @@ describe.each(RENDERER_PROFILES)('%s', (profile) => {
 
     expect(failureReasons).toEqual(['serverUnreachableFromRenderer']);
     expect(notices).toEqual([]);
-    expect([engine.getPlayingTitle(), engine.positionMs]).toEqual(['a1', 12_000]);
+    expect(engine.getPlayingTitle()).toBe('a1');
+    expect(engine.positionMs).toBe(12_000);
   });
 
   it('skips only one track when it stops reaching the server', async () => {

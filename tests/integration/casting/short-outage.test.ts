@@ -11,5 +11,6 @@ it('does not skip a track whose one request by the renderer failed', async () =>
   endOutage();
   await test.advanceTime(15_000);
 
-  expect([test.renderer.getState().playingTitle, test.notices]).toEqual(['a2', []]);
+  expect(test.renderer.getState().playingTitle).toBe('a2');
+  expect(test.notices).toEqual([]);
 });

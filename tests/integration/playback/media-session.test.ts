@@ -63,5 +63,6 @@ it('shows a restored queue until a remote play loads it', async () => {
 
   await runAction(() => engine.sendRemoteCommand({ type: 'play' }));
 
-  expect([engine.getPlayingTitle(), engine.remotePlaybackState]).toEqual(['a1', null]);
+  expect(engine.getPlayingTitle()).toBe('a1');
+  expect(engine.remotePlaybackState).toBeNull();
 });

@@ -33,7 +33,8 @@ it('streams a track whose file fails', async () => {
 
   await runAction(() => engine.failTrack('unknown'));
 
-  expect([engine.getPlayingTitle(), getState().stream?.mode]).toEqual(['a1', 'direct']);
+  expect(engine.getPlayingTitle()).toBe('a1');
+  expect(getState().stream?.mode).toBe('direct');
 });
 
 it('skips a track whose file fails offline', async () => {
@@ -51,7 +52,8 @@ it('moves to the next downloaded track without a load, and keeps the others queu
 
   await runAction(engine.finishTrack);
 
-  expect([engine.getPlayingTitle(), engine.loadCalls.length]).toEqual(['a3', 1]);
+  expect(engine.getPlayingTitle()).toBe('a3');
+  expect(engine.loadCalls).toHaveLength(1);
   expect(getQueuedNames()).toEqual(['a1', 'a2', 'a3']);
 });
 
@@ -116,7 +118,8 @@ it('refuses a jump to a track that is not downloaded', async () => {
 
   await runAction(() => playback.jumpToItem(getUid(1)));
 
-  expect([engine.getPlayingTitle(), notices]).toEqual(['a1', [{ type: 'refused', reason: 'offline' }]]);
+  expect(engine.getPlayingTitle()).toBe('a1');
+  expect(notices).toEqual([{ type: 'refused', reason: 'offline' }]);
 });
 
 describe('play after an offline launch', () => {
@@ -133,7 +136,8 @@ describe('play after an offline launch', () => {
 
     await runAction(playback.play);
 
-    expect([getState().status, notices]).toEqual(['paused', [{ type: 'refused', reason: 'offline' }]]);
+    expect(getState().status).toBe('paused');
+    expect(notices).toEqual([{ type: 'refused', reason: 'offline' }]);
   });
 
   it('resumes the current track when the server has returned unnoticed', async () => {

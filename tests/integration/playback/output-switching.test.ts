@@ -35,7 +35,9 @@ it('transfers the track and position, and silences the phone', async () => {
   const { engine, getState, loadCalls } = await startRemotePlayback();
 
   expect(loadCalls).toMatchObject([{ track: { name: 'a1' }, positionMs: 10_000 }]);
-  expect([engine.state, getState().status, getState().stream?.mode]).toEqual(['empty', 'playing', 'cast']);
+  expect(engine.state).toBe('empty');
+  expect(getState().status).toBe('playing');
+  expect(getState().stream?.mode).toBe('cast');
 });
 
 it('does not report a second start', async () => {
@@ -68,7 +70,8 @@ it('returns to the phone at the position of the output', async () => {
 
   await runAction(() => playback.setOutput(null));
 
-  expect([engine.getPlayingTitle(), engine.positionMs]).toEqual(['a1', 50_000]);
+  expect(engine.getPlayingTitle()).toBe('a1');
+  expect(engine.positionMs).toBe(50_000);
   expect(output.unloadTracks).toHaveBeenCalledTimes(1);
 });
 
@@ -79,5 +82,6 @@ it('pauses on the phone at the last position when the output is lost', async () 
   await runAction(() => emitOutputEvent({ type: 'lost' }));
 
   expect(getState()).toMatchObject({ status: 'paused', isOutputRemote: false });
-  expect([playback.progressStore.getState().positionMs, notices]).toEqual([50_000, [{ type: 'outputLost' }]]);
+  expect(playback.progressStore.getState().positionMs).toBe(50_000);
+  expect(notices).toEqual([{ type: 'outputLost' }]);
 });

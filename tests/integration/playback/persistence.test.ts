@@ -38,7 +38,8 @@ it('resumes within 5 s of the position after a kill', async () => {
 
   await runAction(playback.play);
 
-  expect([engine.getPlayingTitle(), engine.positionMs]).toEqual(['a1', 40_000]);
+  expect(engine.getPlayingTitle()).toBe('a1');
+  expect(engine.positionMs).toBe(40_000);
 });
 
 it('stores the exact position on dispose', async () => {
@@ -59,7 +60,8 @@ it('leaves the engine empty after dispose, whatever commands follow', async () =
   await playTracks(['a2']);
   await runAction(() => engine.sendRemoteCommand({ type: 'play' }));
 
-  expect([engine.state, engine.remotePlaybackState]).toEqual(['empty', null]);
+  expect(engine.state).toBe('empty');
+  expect(engine.remotePlaybackState).toBeNull();
 });
 
 it('writes under 1 KB for a track change in a queue of 100,000', async () => {

@@ -32,7 +32,8 @@ it('queues the list around the playing track without reloading it', async () => 
   await finishListQuery();
 
   expect(getQueuedNames()).toEqual(LIST_NAMES);
-  expect([engine.loadCalls.length, engine.nextTrack?.metadata.title]).toEqual([1, 'a4']);
+  expect(engine.loadCalls).toHaveLength(1);
+  expect(engine.nextTrack?.metadata.title).toBe('a4');
 });
 
 it('keeps the order of the list for when shuffle is disabled', async () => {
@@ -69,13 +70,15 @@ describe('a whole list of albums', () => {
   it('plays album by album', async () => {
     const { engine, getQueuedNames } = await playAlbums([2, 2], false);
 
-    expect([engine.getPlayingTitle(), getQueuedNames()]).toEqual(['a1', ['a1', 'a2', 'b1', 'b2']]);
+    expect(engine.getPlayingTitle()).toBe('a1');
+    expect(getQueuedNames()).toEqual(['a1', 'a2', 'b1', 'b2']);
   });
 
   it('starts a shuffle at a random track and queues every track once', async () => {
     const { engine, getQueuedNames } = await playAlbums([2, 2], true);
 
-    expect([engine.getPlayingTitle(), getQueuedNames().sort()]).toEqual(['b2', ['a1', 'a2', 'b1', 'b2']]);
+    expect(engine.getPlayingTitle()).toBe('b2');
+    expect(getQueuedNames().sort()).toEqual(['a1', 'a2', 'b1', 'b2']);
   });
 
   it('plays although its first album is empty', async () => {

@@ -41,7 +41,8 @@ function expectStateToMatchModel({ app, model }: ModelRun): void {
   expect(app.getQueuedNames()).toEqual(model.items.map((item) => item.name));
   expect(state.queue.currentIndex).toBe(Math.max(getCurrentIndex(model), 0));
   expect(state.currentTrack?.name).toBe(model.currentItem?.name);
-  expect([state.isShuffleEnabled, state.repeatMode]).toEqual([model.originalItems !== null, model.repeatMode]);
+  expect(state.isShuffleEnabled).toBe(model.originalItems !== null);
+  expect(state.repeatMode).toBe(model.repeatMode);
   expect(state.playWhenReady).toBe(model.phase === 'playing');
   expect(app.playback.progressStore.getState().positionMs).toBe(model.positionMs);
   expect(app.engine.getPlayingTitle()).toBe(state.status === 'playing' ? model.currentItem?.name : null);
@@ -50,7 +51,8 @@ function expectStateToMatchModel({ app, model }: ModelRun): void {
 
 function expectEngineToMatchModel({ app: { engine }, model }: ModelRun): void {
   const nextItem = model.repeatMode === 'one' ? model.currentItem : getAdjacentItem(model, 1);
-  expect([engine.getPlayingTitle(), engine.positionMs]).toEqual([model.currentItem?.name, model.positionMs]);
+  expect(engine.getPlayingTitle()).toBe(model.currentItem?.name);
+  expect(engine.positionMs).toBe(model.positionMs);
   expect(engine.nextTrack?.metadata.title).toBe(nextItem?.name);
 }
 

@@ -58,7 +58,8 @@ it('undoes a removal without leaving the track that has started since', async ()
 
   await runAction(playback.undoEdit);
 
-  expect([getQueuedNames(), getState().queue.currentIndex]).toEqual([['a1', 'a2', 'a3'], 2]);
+  expect(getQueuedNames()).toEqual(['a1', 'a2', 'a3']);
+  expect(getState().queue.currentIndex).toBe(2);
   expect(engine.loadCalls).toHaveLength(1);
 });
 
@@ -70,7 +71,9 @@ it('undoes a replaced queue at its track and position', async () => {
 
   await runAction(playback.undoEdit);
 
-  expect([getQueuedNames(), engine.getPlayingTitle(), engine.positionMs]).toEqual([['a1', 'a2'], 'a2', 42_000]);
+  expect(getQueuedNames()).toEqual(['a1', 'a2']);
+  expect(engine.getPlayingTitle()).toBe('a2');
+  expect(engine.positionMs).toBe(42_000);
 });
 
 it('keeps a later change of repeat when a replaced queue is undone', async () => {

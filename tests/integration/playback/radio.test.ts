@@ -31,7 +31,8 @@ it('appends 20 new tracks once two remain', async () => {
 
   await runAction(engine.finishTrack);
 
-  expect([getQueuedNames().length, new Set(getQueuedNames()).size]).toEqual([24, 24]);
+  expect(getQueuedNames()).toHaveLength(24);
+  expect(new Set(getQueuedNames()).size).toBe(24);
 });
 
 it('appends nothing while repeat is on', async () => {

@@ -19,7 +19,9 @@ async function startDropout(): Promise<PlaybackTest> {
 }
 
 function expectFirstTrackResumed({ engine, getState, notices }: PlaybackTest): void {
-  expect([engine.getPlayingTitle(), engine.positionMs, getState().status]).toEqual(['a1', POSITION_MS, 'playing']);
+  expect(engine.getPlayingTitle()).toBe('a1');
+  expect(engine.positionMs).toBe(POSITION_MS);
+  expect(getState().status).toBe('playing');
   expect(notices).toEqual([]);
 }
 
@@ -57,7 +59,8 @@ describe('a dropout', () => {
 
     app.adapters.backgroundTaskRunner.expireTasks();
     await app.setServerReachable(true);
-    expect([app.getState().status, app.engine.getPlayingTitle()]).toEqual(['paused', null]);
+    expect(app.getState().status).toBe('paused');
+    expect(app.engine.getPlayingTitle()).toBeNull();
     await app.runAction(app.playback.play);
 
     expectFirstTrackResumed(app);
@@ -147,7 +150,8 @@ it('preloads the next track again after its preload has failed', async () => {
   engine.failNextTrack('network');
   await adapters.clock.advanceTime(20_000);
 
-  expect([engine.nextTrack?.metadata.title, engine.loadCalls.length]).toEqual(['a2', 1]);
+  expect(engine.nextTrack?.metadata.title).toBe('a2');
+  expect(engine.loadCalls).toHaveLength(1);
 });
 
 it('retries a file that cannot be decoded as HLS', async () => {
@@ -165,7 +169,8 @@ it('treats an HTTP error in the last two seconds as the end of the track', async
 
   await runAction(() => engine.failTrack(500));
 
-  expect([engine.getPlayingTitle(), notices]).toEqual(['a2', []]);
+  expect(engine.getPlayingTitle()).toBe('a2');
+  expect(notices).toEqual([]);
 });
 
 describe('skipping', () => {

@@ -34,7 +34,8 @@ it('switches to HLS at the same position after three stalls', async () => {
   await app.stallRepeatedly(3);
 
   expect(app.getState().stream).toMatchObject({ mode: 'hls', bitrateKbps: 192 });
-  expect([app.engine.getPlayingTitle(), app.engine.loadCalls[1]?.positionMs]).toEqual(['a1', 31_000]);
+  expect(app.engine.getPlayingTitle()).toBe('a1');
+  expect(app.engine.loadCalls[1]?.positionMs).toBe(31_000);
 });
 
 it('lowers the bitrate of the current and the next track when HLS stalls too', async () => {
@@ -69,7 +70,8 @@ describe('after a fallback to HLS, the next track is direct again', () => {
 
     await runAction(() => adapters.networkMonitor.setState(WIFI));
 
-    expect([engine.currentTrack?.source.kind, engine.nextTrack?.source.kind]).toEqual(['hls', 'direct']);
+    expect(engine.currentTrack?.source.kind).toBe('hls');
+    expect(engine.nextTrack?.source.kind).toBe('direct');
   });
 
   it('once the network has stayed healthy', async () => {
@@ -77,7 +79,8 @@ describe('after a fallback to HLS, the next track is direct again', () => {
 
     await adapters.clock.advanceTime(5 * 60_000);
 
-    expect([engine.currentTrack?.source.kind, engine.nextTrack?.source.kind]).toEqual(['hls', 'direct']);
+    expect(engine.currentTrack?.source.kind).toBe('hls');
+    expect(engine.nextTrack?.source.kind).toBe('direct');
   });
 });
 

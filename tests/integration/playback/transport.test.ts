@@ -24,7 +24,8 @@ it.each([
 
     await runAction(engine.finishTrack);
 
-    expect([engine.getPlayingTitle(), getState().currentTrack?.name]).toEqual([expectedName, expectedName]);
+    expect(engine.getPlayingTitle()).toBe(expectedName);
+    expect(getState().currentTrack?.name).toBe(expectedName);
     expect(engine.loadCalls).toHaveLength(1);
   },
 );
@@ -50,7 +51,8 @@ it.each([
 
   await runAction(playback.skipToPrevious);
 
-  expect([engine.getPlayingTitle(), engine.positionMs]).toEqual([expectedName, 0]);
+  expect(engine.getPlayingTitle()).toBe(expectedName);
+  expect(engine.positionMs).toBe(0);
 });
 
 it('clamps a seek to the track', async () => {
@@ -68,7 +70,8 @@ it('stays silent when pause follows a tap before the track has loaded', async ()
 
   await runAction(playback.pause);
 
-  expect([engine.getPlayingTitle(), getState().status]).toEqual([null, 'paused']);
+  expect(engine.getPlayingTitle()).toBeNull();
+  expect(getState().status).toBe('paused');
 });
 
 it('updates only the progress store on a position tick', async () => {
@@ -102,7 +105,8 @@ describe('sleep timer', () => {
 
     await adapters.clock.advanceTime(15 * 60_000);
 
-    expect([engine.getPlayingTitle(), getState().sleepTimer]).toEqual([null, null]);
+    expect(engine.getPlayingTitle()).toBeNull();
+    expect(getState().sleepTimer).toBeNull();
   });
 
   it('does not pause once cancelled', async () => {
@@ -136,7 +140,8 @@ describe('an expired entitlement', () => {
 
     entitlement.setState({ active: false });
 
-    expect([engine.state, playback.progressStore.getState().positionMs]).toEqual(['empty', 5000]);
+    expect(engine.state).toBe('empty');
+    expect(playback.progressStore.getState().positionMs).toBe(5000);
   });
 
   it('refuses a remote play command', async () => {
@@ -158,6 +163,7 @@ describe('an expired entitlement', () => {
 
     await playTracks(['a2']);
 
-    expect([engine.state, getQueuedNames()]).toEqual(['empty', ['a1']]);
+    expect(engine.state).toBe('empty');
+    expect(getQueuedNames()).toEqual(['a1']);
   });
 });

@@ -36,7 +36,8 @@ describe.each(ALL_VERSIONS)('playlist entries on $kind $version', (serverVersion
       Promise.all([test.removeEntry('abced', 1), test.moveEntry('aced', 3, 0), test.removeEntry('dace', 2)]),
     );
 
-    expect([test.getServerOrder(), await test.queryStoredOrder()]).toEqual(['dae', 'dae']);
+    expect(test.getServerOrder()).toBe('dae');
+    expect(await test.queryStoredOrder()).toBe('dae');
   });
 });
 
@@ -47,7 +48,8 @@ describe.each(CURRENT_VERSIONS)('playlist edits on $kind', (serverVersion) => {
     const id = await test.playlists.createPlaylist('  Road\nMix ', test.getRowIds(['c', 'a']));
 
     expect(test.server.state.getPlaylist(id)).toMatchObject({ name: 'Road Mix', isPublic: false });
-    expect([test.getServerOrder(id), await test.queryStoredOrder(id)]).toEqual(['ca', 'ca']);
+    expect(test.getServerOrder(id)).toBe('ca');
+    expect(await test.queryStoredOrder(id)).toBe('ca');
   });
 
   it('renames a playlist', async () => {
@@ -88,7 +90,8 @@ describe.each(CURRENT_VERSIONS)('playlist edits on $kind', (serverVersion) => {
     const result = await test.playlists.addTracks(test.playlistId, test.getRowIds(['b', 'c']), prompt);
 
     expect(prompt.mock.calls).toEqual([[{ duplicateCount: 1, newCount: 1, canKeepDuplicates: true }]]);
-    expect([test.getServerOrder(), result]).toEqual([expectedOrder, { addedCount }]);
+    expect(test.getServerOrder()).toBe(expectedOrder);
+    expect(result).toEqual({ addedCount });
   });
 
   it('asks about a duplicate that another client added', async () => {
@@ -131,7 +134,8 @@ describe.each(CURRENT_VERSIONS)('playlist edits on $kind', (serverVersion) => {
 
     await test.removeEntry('aba', 2);
 
-    expect([test.getServerOrder(), await test.queryStoredOrder()]).toEqual(['HVab', 'ab']);
+    expect(test.getServerOrder()).toBe('HVab');
+    expect(await test.queryStoredOrder()).toBe('ab');
   });
 
   it('moves an entry past a video', async () => {
@@ -152,7 +156,8 @@ describe.each(CURRENT_VERSIONS)('playlist edits on $kind', (serverVersion) => {
 
     await test.removeEntry('aba', 2);
 
-    expect([test.getServerOrder(), await test.queryStoredOrder()]).toEqual(['eabd', 'eabd']);
+    expect(test.getServerOrder()).toBe('eabd');
+    expect(await test.queryStoredOrder()).toBe('eabd');
   });
 
   it('refuses to move an entry that another client removed', async () => {
@@ -170,7 +175,8 @@ describe.each(CURRENT_VERSIONS)('playlist edits on $kind', (serverVersion) => {
 
     await test.playlists.addTracks(test.playlistId, test.getRowIds(names), rejectPrompt);
 
-    expect([test.getServerOrder(), await test.queryStoredOrder()]).toEqual([names.join(''), names.join('')]);
+    expect(test.getServerOrder()).toBe(names.join(''));
+    expect(await test.queryStoredOrder()).toBe(names.join(''));
   });
 
   it("stores another client's edit on a refresh", async () => {
@@ -203,7 +209,8 @@ it('says that Jellyfin 10.11 cannot keep duplicates', async () => {
   const result = await test.playlists.addTracks(test.playlistId, test.getRowIds(['b', 'c', 'c']), prompt);
 
   expect(prompt.mock.calls).toEqual([[{ duplicateCount: 1, newCount: 1, canKeepDuplicates: false }]]);
-  expect([await test.queryStoredOrder(), result]).toEqual(['abc', { addedCount: 1 }]);
+  expect(await test.queryStoredOrder()).toBe('abc');
+  expect(result).toEqual({ addedCount: 1 });
 });
 
 it('does not let an ordinary user of Emby 4.8 rename', async () => {

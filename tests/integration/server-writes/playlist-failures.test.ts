@@ -60,7 +60,8 @@ describe.each(CURRENT_VERSIONS)('playlist failures on $kind', (serverVersion) =>
 
     await Promise.allSettled([test.removeEntry('abc', 0), test.removeEntry('bc', 0)]);
 
-    expect([test.getServerOrder(), await test.queryStoredOrder()]).toEqual(['ac', 'ac']);
+    expect(test.getServerOrder()).toBe('ac');
+    expect(await test.queryStoredOrder()).toBe('ac');
   });
 
   it('creates one playlist when the response is lost', async () => {
@@ -191,7 +192,8 @@ describe('a Jellyfin failure between clearing and refilling a playlist', () => {
 
     await test.setServerReachable(true);
 
-    expect([test.getServerOrder(), await test.queryStoredOrder()]).toEqual(['aba', 'aba']);
+    expect(test.getServerOrder()).toBe('aba');
+    expect(await test.queryStoredOrder()).toBe('aba');
   });
 
   it('is repaired at the next launch', async () => {

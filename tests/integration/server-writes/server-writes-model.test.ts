@@ -139,7 +139,8 @@ async function checkSteps(serverVersion: ServerVersion, steps: Step[]): Promise<
   await test.runAction(test.sync.refreshLibrary);
 
   expect(await test.queryPendingReports()).toEqual([]);
-  expect([test.getServerOrder(), await test.queryStoredOrder()]).toEqual([model.order, model.order]);
+  expect(test.getServerOrder()).toBe(model.order);
+  expect(await test.queryStoredOrder()).toBe(model.order);
   for (const name of NAMES) {
     const { playCount, isFavorite } = model.tracks[name];
     expect(test.getServerUserData(name)).toMatchObject({ playCount, isFavorite });

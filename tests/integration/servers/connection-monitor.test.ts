@@ -80,7 +80,8 @@ it('sends no request after a 401 for a revoked token is confirmed', async () => 
   await expect(api.fetchMusicLibraries()).rejects.toMatchObject({ reason: 'signedOut' });
   await adapters.clock.advanceTime(HOUR_MS);
 
-  expect([getState().status, server.requests]).toEqual(['authFailed', []]);
+  expect(getState().status).toBe('authFailed');
+  expect(server.requests).toEqual([]);
 });
 
 it('asks for the password when the credential entry is missing', async () => {
@@ -148,7 +149,8 @@ describe('with a local and a remote address', () => {
     await adapters.clock.advanceTime(2000);
 
     await waitUntil(() => getState().address !== null);
-    expect([getState().address?.baseUrl, getSeenStatuses()]).toEqual([proxy.url, ['online']]);
+    expect(getState().address?.baseUrl).toBe(proxy.url);
+    expect(getSeenStatuses()).toEqual(['online']);
   });
 
   it('switches to the local address without delay when the remote one hangs', async () => {

@@ -102,7 +102,8 @@ it('removes the tracks of a deleted album without a track pass', async () => {
 
   await runSync();
 
-  expect([await queryTrackCount(session), server.requests.filter(isTrackPassRequest)]).toEqual([4, []]);
+  expect(await queryTrackCount(session)).toBe(4);
+  expect(server.requests.filter(isTrackPassRequest)).toEqual([]);
 });
 
 it('purges a removed track after a day', async () => {

@@ -91,5 +91,6 @@ it('needs one pass for a library with a malformed track', async () => {
 
   await runSync();
 
-  expect([await queryTrackCount(session), server.requests.filter(isTrackPassRequest).length]).toEqual([29, 1]);
+  expect(await queryTrackCount(session)).toBe(29);
+  expect(server.requests.filter(isTrackPassRequest)).toHaveLength(1);
 });

@@ -86,7 +86,8 @@ async function recordAlbum(account: TestAccount, codec: LosslessCodec, wrapEngin
   app.playback.playTracks(tracks.map((track) => track.rowId));
   await waitUntil(() => app.getState().status === 'ended', getTotalDurationMs(tracks) + 20_000);
 
-  expect([app.notices, app.adapters.loggedErrors]).toEqual([[], []]);
+  expect(app.notices).toEqual([]);
+  expect(app.adapters.loggedErrors).toEqual([]);
   return { originalPcm: trimSilence(originalPcm), recordedPcm: trimSilence(await recorder.finishRecording()) };
 }
 

@@ -88,7 +88,8 @@ describe.each(RENDERER_PROGRAMS)('%s', (program) => {
   it('leaves playback paused on the phone at the last position when it is killed', () => {
     const { status, lastPositionMs, positionMs } = observations.kill;
 
-    expect([status, positionMs]).toEqual(['paused', lastPositionMs]);
+    expect(status).toBe('paused');
+    expect(positionMs).toBe(lastPositionMs);
   });
 
   it('causes no error and no notice but those of the skip and the kill', () => {

@@ -76,7 +76,9 @@ it('pages through equal names without losing or repeating a row', async () => {
     direction: 'next',
   });
 
-  expect([getIds(firstPage), getIds(lastPage), lastPage.nextCursor]).toEqual([['a', 'b'], ['c'], null]);
+  expect(getIds(firstPage)).toEqual(['a', 'b']);
+  expect(getIds(lastPage)).toEqual(['c']);
+  expect(lastPage.nextCursor).toBeNull();
 });
 
 it.each([

@@ -105,7 +105,8 @@ it('reports more results when a group exceeds five', async () => {
 
   const [group] = await querySearchGroups(database.reader, { text: 'song', isDownloadedOnly: false });
 
-  expect([group?.items.length, group?.hasMore]).toEqual([5, true]);
+  expect(group?.items).toHaveLength(5);
+  expect(group?.hasMore).toBe(true);
 });
 
 it('pages across the ranking tiers', async () => {

@@ -25,5 +25,6 @@ it('removes the colon and the spaces of a pasted header', () => {
 it('accepts and omits a blank field', () => {
   const fields = [{ name: ' ', value: '' }];
 
-  expect([validateHeaderFields(fields), toCustomHeaders(fields)]).toEqual([[null], {}]);
+  expect(validateHeaderFields(fields)).toEqual([null]);
+  expect(toCustomHeaders(fields)).toEqual({});
 });

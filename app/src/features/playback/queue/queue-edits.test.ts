@@ -80,7 +80,8 @@ describe('shuffle', () => {
   it('puts the chosen item first and every other item after it in a new queue', () => {
     const queue = shuffleWholeQueue(createQueueAtIndex(3), createSeededRandom(1));
 
-    expect([queue.currentIndex, getCurrentRowId(queue)]).toEqual([0, 13]);
+    expect(queue.currentIndex).toBe(0);
+    expect(getCurrentRowId(queue)).toBe(13);
     expect(getRowIds(queue).sort()).toEqual(ROW_IDS);
   });
 
