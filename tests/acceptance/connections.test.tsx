@@ -1,8 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import type { HttpResource } from '../../app/src/adapters/fetch';
+import { ARTWORK } from '../support/create-numbered-library';
 import { MOBILE_DATA, WIFI } from '../support/create-test-adapters';
+import { fetchFirstSegment, fetchResource } from '../support/fetch-resource';
 import type { TestApp } from '../support/launch-test-app';
-import { nodeStandardFetch } from '../support/node-fetch';
 import { relaunchTestApp, renderTestApp } from '../support/render-test-app';
 import { startReverseProxy } from '../support/reverse-proxy';
 import {
@@ -20,7 +21,7 @@ import { waitUntil } from '../support/wait-until';
 /** Longer than the engine's buffer, so that playing it needs the server throughout. */
 const LONG_TRACK = { name: 'Track 1.1', durationMs: 120_000 };
 const LIBRARY = {
-  albums: [{ name: 'Album 1', tracks: [LONG_TRACK], artwork: { style: 'sunset', palette: 'dusk', seed: 1 } as const }],
+  albums: [{ name: 'Album 1', tracks: [LONG_TRACK], artwork: ARTWORK }],
 };
 
 async function startProxiedServer() {
@@ -29,18 +30,15 @@ async function startProxiedServer() {
   return {
     server,
     proxy,
-    account: { ...server, url: proxy.url, customHeaders: { [proxy.headerName]: proxy.headerValue } },
+    account: { ...server, url: proxy.url, customHeaders: proxy.customHeaders },
   };
 }
 
-/** Requests `resource` as the native player or image loader would. */
-function fetchResource(resource: HttpResource | null | undefined): Promise<Response> {
-  return nodeStandardFetch(resource?.url ?? '', { headers: resource?.headers });
-}
-
-async function fetchFirstPlaylistEntry(playlist: HttpResource): Promise<HttpResource> {
-  const entry = /^[^#\s].*/m.exec(await (await fetchResource(playlist)).text())?.[0] ?? '';
-  return { ...playlist, url: new URL(entry, playlist.url).href };
+function requireResource(resource: HttpResource | null | undefined): HttpResource {
+  if (!resource) {
+    throw new Error(`The resource of the current track is ${resource}`);
+  }
+  return resource;
 }
 
 async function openEditServer(): Promise<void> {
@@ -81,11 +79,10 @@ describe('a proxy with a sub-path that demands a header', () => {
     await app.playAlbum('Album 1');
 
     const track = app.adapters.audioEngine.currentTrack;
-    const responses = await Promise.all([track?.metadata.artwork, track?.source].map(fetchResource));
-    expect(responses.map((response) => response.headers.get('content-type'))).toEqual([
-      expect.stringMatching(/^image\//),
-      'audio/flac',
-    ]);
+    const artwork = await fetchResource(requireResource(track?.metadata.artwork));
+    const stream = await fetchResource(requireResource(track?.source));
+    expect(artwork.headers.get('content-type')).toMatch(/^image\//);
+    expect(stream.headers.get('content-type')).toBe('audio/flac');
   });
 
   it('passes HLS segments', async () => {
@@ -93,9 +90,9 @@ describe('a proxy with a sub-path that demands a header', () => {
 
     await app.playAlbum('Album 1');
 
-    const masterPlaylist = app.adapters.audioEngine.currentTrack?.source ?? { url: '', headers: {} };
-    const segment = await fetchFirstPlaylistEntry(await fetchFirstPlaylistEntry(masterPlaylist));
-    expect((await fetchResource(segment)).headers.get('content-type')).toMatch(/mp2t/i);
+    const masterPlaylist = requireResource(app.adapters.audioEngine.currentTrack?.source);
+    const segment = await fetchFirstSegment(masterPlaylist);
+    expect(segment.headers.get('content-type')).toMatch(/mp2t/i);
   });
 
   it('passes downloads', async () => {

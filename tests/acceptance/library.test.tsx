@@ -11,6 +11,7 @@ import {
   pressControl,
   setWindowSize,
   typeText,
+  waitForPlayingTitle,
 } from '../support/screen-actions';
 import { startTestServer } from '../support/test-server';
 
@@ -81,7 +82,7 @@ it('plays disc 2, track 3 when it is tapped', async () => {
 
   await pressControl(/^Part 2\.3/);
 
-  await waitFor(() => expect(app.adapters.audioEngine.getPlayingTitle()).toBe('Part 2.3'));
+  await waitForPlayingTitle(app, 'Part 2.3');
 });
 
 it('plays a track that has no tags', async () => {
@@ -90,7 +91,7 @@ it('plays a track that has no tags', async () => {
 
   await pressControl('Untagged, Unknown artist');
 
-  await waitFor(() => expect(app.adapters.audioEngine.getPlayingTitle()).toBe('Untagged'));
+  await waitForPlayingTitle(app, 'Untagged');
 });
 
 it('leads from a compilation track to its performer, who appears on the compilation', async () => {

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { STORE_NAMES } from '../../backend/src/subscription.ts';
 import { createSeededRandom } from '../../dev/seeded-random';
+import { DAY_MS } from '../support/durations';
 import { startTestSystem, type TestSystem } from './support/start-test-system';
-import { DAY_MS, NEXT_YEAR_MS, YESTERDAY_MS } from './support/test-product';
+import { NEXT_YEAR_MS, YESTERDAY_MS } from './support/test-product';
 
 let system: TestSystem;
 

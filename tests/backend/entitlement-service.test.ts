@@ -1,10 +1,11 @@
 import { STORE_NAMES, type StoreName } from '../../backend/src/subscription.ts';
 import { createTestAdapters, type DeviceStorage } from '../support/create-test-adapters';
+import { DAY_MS } from '../support/durations';
 import { waitUntil } from '../support/wait-until';
 import { createFakePurchaseStore, type StoreAccount } from './support/fake-purchase-store';
 import { launchEntitlementService } from './support/launch-entitlement-service';
 import { startTestSystem, type TestSystem } from './support/start-test-system';
-import { DAY_MS, NEXT_YEAR_MS } from './support/test-product';
+import { NEXT_YEAR_MS } from './support/test-product';
 import { createTestPurchase, type TestPurchase } from './support/test-purchase';
 
 let system: TestSystem;

@@ -3,27 +3,11 @@ import type { HttpResource } from '../../app/src/adapters/fetch';
 import type { AudioFormat } from '../../app/src/media-server/media-server-api';
 import { authenticationApi } from '../support/api-session';
 import { registerCleanup } from '../support/cleanup';
+import { fetchFirstSegment, fetchResource } from '../support/fetch-resource';
 import { nodeStandardFetch } from '../support/node-fetch';
 import { CONTRACT_TARGETS, setUpContractServer } from './contract-server';
 
 const MPEG_TS_SYNC_BYTE = 0x47;
-
-async function fetchResource({ url, headers }: HttpResource, extraHeaders: Record<string, string> = {}) {
-  const response = await nodeStandardFetch(url, { headers: { ...headers, ...extraHeaders } });
-  return { status: response.status, headers: response.headers, content: Buffer.from(await response.arrayBuffer()) };
-}
-
-/** Returns the first variant or segment that an HLS playlist lists. */
-async function fetchFirstPlaylistEntry(playlist: HttpResource): Promise<HttpResource> {
-  const lines = (await fetchResource(playlist)).content.toString().split(/\r?\n/);
-  expect(lines[0]).toBe('#EXTM3U');
-  return { ...playlist, url: new URL(lines.find((line) => !line.startsWith('#')) ?? '', playlist.url).href };
-}
-
-async function fetchFirstSegment(masterPlaylist: HttpResource): Promise<Buffer> {
-  const mediaPlaylist = await fetchFirstPlaylistEntry(masterPlaylist);
-  return (await fetchResource(await fetchFirstPlaylistEntry(mediaPlaylist))).content;
-}
 
 describe.each(CONTRACT_TARGETS)('audio on $name', (target) => {
   const server = setUpContractServer(target);
@@ -59,14 +43,14 @@ describe.each(CONTRACT_TARGETS)('audio on $name', (target) => {
   it('serves AAC over HLS in MPEG-TS segments', async () => {
     const segment = await fetchFirstSegment(await getResource({ type: 'hlsAac', bitrateKbps: 128 }));
 
-    expect(segment[0]).toBe(MPEG_TS_SYNC_BYTE);
+    expect(segment.content[0]).toBe(MPEG_TS_SYNC_BYTE);
   });
 
   it('serves FLAC over HLS only as Jellyfin', async () => {
     const pendingResource = getResource({ type: 'hlsFlac' });
 
     if (server.endpoint.kind === 'jellyfin') {
-      expect((await fetchFirstSegment(await pendingResource)).includes('moof')).toBe(true);
+      expect((await fetchFirstSegment(await pendingResource)).content.includes('moof')).toBe(true);
     } else {
       await expect(pendingResource).rejects.toThrow('hlsFlac');
     }

@@ -1,7 +1,7 @@
-import { launchContractApp } from '../integration/server-writes/launch-contract-app';
 import { registerCleanup } from '../support/cleanup';
 import { waitUntil } from '../support/wait-until';
 import { CONTRACT_TARGETS, fetchItems, getIds, setUpContractServer } from './contract-server';
+import { launchContractApp } from './launch-contract-app';
 
 describe.each(CONTRACT_TARGETS)('the favorite service on $name', (target) => {
   const server = setUpContractServer(target);

@@ -1,5 +1,6 @@
 import { getImageResource } from '../../app/src/media-server/image-resource';
 import type { ItemListing } from '../../app/src/media-server/item-query';
+import { DAY_MS } from '../support/durations';
 import { nodeStandardFetch } from '../support/node-fetch';
 import {
   CONTRACT_TARGETS,
@@ -11,7 +12,6 @@ import {
 } from './contract-server';
 
 const LIBRARY_LISTINGS: ItemListing[] = ['albums', 'tracks', 'artists', 'albumArtists', 'genres'];
-const DAY_MS = 24 * 60 * 60_000;
 
 describe.each(CONTRACT_TARGETS)('the library on $name', (target) => {
   const server = setUpContractServer(target);

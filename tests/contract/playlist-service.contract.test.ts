@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as waitForTimeout } from 'node:timers/promises';
 import { MAX_PLAYLIST_NAME_LENGTH } from '../../app/src/features/playlists/playlist-limits';
-import { launchContractApp } from '../integration/server-writes/launch-contract-app';
 import { registerCleanup } from '../support/cleanup';
 import { CONTRACT_TARGETS, getIds, setUpContractServer } from './contract-server';
+import { launchContractApp } from './launch-contract-app';
 
 const REFRESH_DURATION_MS = 2000;
 

@@ -1,8 +1,8 @@
 import type { UserData } from '../../app/src/media-server/server-item';
-import { launchContractApp } from '../integration/server-writes/launch-contract-app';
 import { registerCleanup } from '../support/cleanup';
 import { waitUntil } from '../support/wait-until';
 import { CONTRACT_TARGETS, setUpContractServer } from './contract-server';
+import { launchContractApp } from './launch-contract-app';
 
 const PLAYED: UserData = { isFavorite: true, isPlayed: true, playCount: 3, lastPlayedAtMs: Date.UTC(2020, 3, 1) };
 const NEVER_PLAYED: UserData = { isFavorite: true, isPlayed: false, playCount: 0, lastPlayedAtMs: null };

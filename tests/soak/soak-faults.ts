@@ -2,7 +2,7 @@ import type { NetworkState } from '../../app/src/adapters/network-monitor';
 import type { Fault } from '../../dev/fake-media-server/http/faults';
 import { pickElement, pickInteger } from '../../dev/fake-media-server/random-values';
 import { createSeededRandom } from '../../dev/seeded-random';
-import { MOBILE_DATA, WIFI } from '../support/create-test-adapters';
+import { MOBILE_DATA, NO_NETWORK, WIFI } from '../support/create-test-adapters';
 import type { FakeEngineFailure } from '../support/fake-audio-engine';
 import { getActiveFakeServer, type SoakContext } from './soak-context';
 
@@ -59,7 +59,7 @@ const FAULTS = {
   },
   disconnectNetwork(context) {
     const endCallbacks = Object.values(context.network.servers).map((server) => server.faults.add({ type: 'stopped' }));
-    endCallbacks.push(leaveHomeNetwork(context, { isConnected: false, isMetered: false }));
+    endCallbacks.push(leaveHomeNetwork(context, NO_NETWORK));
     return { getStreamFailure: () => 'network', endFault: () => runCallbacks(endCallbacks) };
   },
   switchToMobileData(context) {

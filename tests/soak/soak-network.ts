@@ -5,7 +5,7 @@ import { getCyclicElement } from '../../dev/fake-media-server/random-values';
 import type { FakeMediaServer } from '../../dev/fake-media-server/start-fake-media-server';
 import { type FakeRendererOptions, startFakeRenderer } from '../../dev/fake-renderer/start-fake-renderer';
 import { registerCleanup } from '../support/cleanup';
-import { createNumberedAlbum } from '../support/create-numbered-library';
+import { ARTWORK, createNumberedAlbum } from '../support/create-numbered-library';
 import { startReverseProxy } from '../support/reverse-proxy';
 import { startTestServer, type TestAccount } from '../support/test-server';
 
@@ -21,7 +21,7 @@ export function createSoakAlbum(albumNumber: number): AlbumDefinition {
   const album = createNumberedAlbum(albumNumber, TRACKS_PER_ALBUM);
   return {
     ...album,
-    artwork: { style: 'sunset', palette: 'dusk', seed: 1 },
+    artwork: ARTWORK,
     audioFile: getCyclicElement([AUDIO_FILES.flac, AUDIO_FILES.alac, AUDIO_FILES.mp3], albumNumber),
     tracks: album.tracks.map((track) => ({ ...track, durationMs: TRACK_DURATION_MS })),
   };
@@ -47,8 +47,10 @@ export async function startSoakNetwork(clock: Clock) {
   const jellyfin = await startTestServer({ kind: 'jellyfin', clock, library: createLibrary(1) });
   const emby = await startTestServer({ kind: 'emby', clock, library: createLibrary(ALBUM_COUNT + 1) });
   const proxy = await startReverseProxy(jellyfin.url);
-  const customHeaders = { [proxy.headerName]: proxy.headerValue };
-  const accounts: TestAccount[] = [{ ...jellyfin, url: proxy.url, localUrl: jellyfin.url, customHeaders }, emby];
+  const accounts: TestAccount[] = [
+    { ...jellyfin, url: proxy.url, localUrl: jellyfin.url, customHeaders: proxy.customHeaders },
+    emby,
+  ];
   const serversByOrigin = new Map([
     [jellyfin.url, jellyfin],
     [new URL(proxy.url).origin, jellyfin],

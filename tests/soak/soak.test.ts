@@ -1,3 +1,4 @@
+import { HOUR_MS } from '../support/durations';
 import { runSoak, type SoakResult } from './run-soak';
 import { FAULT_NAMES } from './soak-faults';
 import { USER_ACTIONS } from './user-actions';
@@ -6,7 +7,6 @@ import { VIOLATION_DESCRIPTIONS } from './violations';
 // A whole day, which also prints its figures: SOAK_HOURS=24 SOAK_SEED=2 npx jest tests/soak
 const { SOAK_HOURS, SOAK_SEED = '1' } = process.env as Partial<Record<string, string>>;
 
-const HOUR_MS = 60 * 60_000;
 const MAX_HEAP_GROWTH_BYTES = 5_000_000;
 
 const durationMs = Number(SOAK_HOURS ?? 1) * HOUR_MS;

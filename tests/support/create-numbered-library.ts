@@ -1,4 +1,7 @@
+import type { Artwork } from '../../dev/fake-media-server/artwork/artwork';
 import type { AlbumDefinition, LibraryDefinition } from '../../dev/fake-media-server/library-definition';
+
+export const ARTWORK: Artwork = { style: 'sunset', palette: 'dusk', seed: 1 };
 
 /** Returns "Album 3" by "Artist 3", with "Track 3.1", "Track 3.2" and so on. */
 export function createNumberedAlbum(albumNumber: number, trackCount: number): AlbumDefinition {

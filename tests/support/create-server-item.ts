@@ -9,3 +9,7 @@ export function createServerItem(fields: Partial<ServerItem> & { name: string })
     ...fields,
   };
 }
+
+export function createTracks(names: string[]): ServerItem[] {
+  return names.map((name) => createServerItem({ name }));
+}

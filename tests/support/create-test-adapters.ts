@@ -39,6 +39,7 @@ export type TestAdapters = ReturnType<typeof createTestAdapters>;
 
 export const WIFI: NetworkState = { isConnected: true, isMetered: false };
 export const MOBILE_DATA: NetworkState = { isConnected: true, isMetered: true };
+export const NO_NETWORK: NetworkState = { isConnected: false, isMetered: false };
 
 const EMPTY_NETWORK_SSDP_CLIENT: SsdpClient = {
   subscribe: () => () => undefined,

@@ -9,6 +9,8 @@ export interface ReverseProxy {
   url: string;
   headerName: string;
   headerValue: string;
+  /** `headerName` and `headerValue`, as an account stores them. */
+  customHeaders: Record<string, string>;
   /** The requests that lacked the header, and were answered with the login page. */
   refusedUrls: string[];
 }
@@ -40,6 +42,7 @@ export async function startReverseProxy(upstreamUrl: string): Promise<ReversePro
     url: `http://127.0.0.1:${(server.address() as AddressInfo).port}${SUB_PATH}`,
     headerName,
     headerValue,
+    customHeaders: { [headerName]: headerValue },
     refusedUrls,
   };
 }

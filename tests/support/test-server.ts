@@ -7,14 +7,12 @@ import {
   type FakeMediaServerOptions,
   startFakeMediaServer,
 } from '../../dev/fake-media-server/start-fake-media-server';
+import type { ServerAccount } from './api-session';
 import { registerCleanup } from './cleanup';
 
 export const SERVER_KINDS = ['jellyfin', 'emby'] as const;
 
-export interface TestAccount {
-  url: string;
-  userName: string;
-  password: string;
+export interface TestAccount extends ServerAccount {
   localUrl?: string;
   customHeaders?: Record<string, string>;
 }

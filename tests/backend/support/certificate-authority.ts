@@ -2,8 +2,8 @@ import 'reflect-metadata';
 import * as x509 from '@peculiar/x509';
 import * as asn1 from 'asn1js';
 import { createHash, KeyObject, sign } from 'node:crypto';
+import { DAY_MS } from '../../support/durations';
 import { signJwt } from './sign-jwt';
-import { DAY_MS } from './test-product';
 
 const ALGORITHM = { name: 'ECDSA', namedCurve: 'P-256', hash: 'SHA-256' };
 const APPLE_INTERMEDIATE_OID = '1.2.840.113635.100.6.2.1';

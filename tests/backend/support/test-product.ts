@@ -1,7 +1,8 @@
+import { DAY_MS } from '../../support/durations';
+
 export const APPLICATION_ID = 'org.example.music';
 export const PRODUCT_ID = 'yearly';
 
-export const DAY_MS = 24 * 60 * 60_000;
 export const YESTERDAY_MS = Date.now() - DAY_MS;
 export const NEXT_WEEK_MS = Date.now() + 7 * DAY_MS;
 export const NEXT_YEAR_MS = Date.now() + 365 * DAY_MS;

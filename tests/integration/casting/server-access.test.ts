@@ -16,7 +16,7 @@ function startAlbumServer(): Promise<FakeMediaServer> {
 
 async function createProxiedAccount({ url, userName, password }: FakeMediaServer): Promise<TestAccount> {
   const proxy = await startReverseProxy(url);
-  return { url: proxy.url, userName, password, customHeaders: { [proxy.headerName]: proxy.headerValue } };
+  return { url: proxy.url, userName, password, customHeaders: proxy.customHeaders };
 }
 
 /** Launches the whole app and casts the album. The phone alone reaches `serverUrl` through `account.url`. */

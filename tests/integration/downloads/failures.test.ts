@@ -1,4 +1,5 @@
 import type { Fault } from '../../../dev/fake-media-server/http/faults';
+import { DISK_FULL_MESSAGE } from '../../support/fail-database-writes';
 import { isOriginalTransfer, isTranscode, startDownloadTest, startSlowTransfer } from './start-download-test';
 
 const PAGE = { type: 'status', status: 200, body: '<html>Sign in</html>' } as const;
@@ -117,7 +118,7 @@ it('completes a track after the write of its result has failed', async () => {
       parameters.includes('done') &&
       app.adapters.loggedErrors.length === 0
     ) {
-      throw new Error('database or disk is full');
+      throw new Error(DISK_FULL_MESSAGE);
     }
   };
 

@@ -5,15 +5,9 @@ import * as fc from 'fast-check';
 import { AUDIO_FILES } from '../../../dev/fake-media-server/audio/audio-files';
 import type { FakeMediaServer } from '../../../dev/fake-media-server/start-fake-media-server';
 import { createTemporaryDirectory, runCleanups } from '../../support/cleanup';
+import { ARTWORK } from '../../support/create-numbered-library';
 import { MOBILE_DATA, WIFI } from '../../support/create-test-adapters';
-import {
-  ARTWORK,
-  type DownloadApp,
-  hashFile,
-  isOriginalTransfer,
-  relaunchApp,
-  startDownloadTest,
-} from './start-download-test';
+import { type DownloadApp, hashFile, isOriginalTransfer, relaunchApp, startDownloadTest } from './start-download-test';
 
 const TRACK_COUNT = 12;
 const MIN_TRACK_BYTES = 150_000;

@@ -16,6 +16,7 @@ import {
   relaunchApp,
   startDownloadTest,
   startSlowTransfer,
+  waitForPausedTransfer,
 } from './start-download-test';
 
 const CUT_FIRST_TRANSFER: Fault = { type: 'truncate', count: 1, matches: isOriginalTransfer };
@@ -26,7 +27,7 @@ async function startPausedTest() {
   const { app, server } = await startDownloadTest();
   await startSlowTransfer(app, server);
   app.adapters.networkMonitor.setState(MOBILE_DATA);
-  await waitUntil(async () => (await app.findItem('Track 1.1')).downloadState === 'queued');
+  await waitForPausedTransfer(app);
   return { app, server };
 }
 

@@ -2,8 +2,9 @@ import { existsSync } from 'node:fs';
 import { queryDownloadPage } from '../../../app/src/features/downloads/download-queries';
 import { queryAvailablePlaylistTracks } from '../../../app/src/features/library/playlist-tracks';
 import type { FakeMediaServer } from '../../../dev/fake-media-server/start-fake-media-server';
+import { ARTWORK } from '../../support/create-numbered-library';
 import { SERVER_KINDS } from '../../support/test-server';
-import { ARTWORK, type DownloadApp, FLAC_HASH, startDownloadTest, startSlowTransfer } from './start-download-test';
+import { type DownloadApp, FLAC_HASH, startDownloadTest, startSlowTransfer } from './start-download-test';
 
 const EMPTY_SUMMARY = { sizeBytes: 0, trackCount: 0, readyTrackCount: 0, failedTrackCount: 0 };
 

@@ -8,7 +8,6 @@ import { MOBILE_DATA, WIFI } from '../../support/create-test-adapters';
 import { startReverseProxy } from '../../support/reverse-proxy';
 import { waitUntil } from '../../support/wait-until';
 import {
-  type DownloadApp,
   FLAC_HASH,
   isOriginalTransfer,
   isResumedTransfer,
@@ -16,11 +15,8 @@ import {
   startDownloadServer,
   startDownloadTest,
   startSlowTransfer,
+  waitForPausedTransfer,
 } from './start-download-test';
-
-function waitForPause(app: DownloadApp): Promise<void> {
-  return waitUntil(async () => (await app.findItem('Track 1.1')).downloadState === 'queued');
-}
 
 it('runs the first three tracks at once', async () => {
   const { app, server } = await startDownloadTest();
@@ -50,7 +46,7 @@ it('pauses on mobile data and resumes by byte on Wi-Fi', async () => {
   await startSlowTransfer(app, server);
 
   app.adapters.networkMonitor.setState(MOBILE_DATA);
-  await waitForPause(app);
+  await waitForPausedTransfer(app);
   await app.waitForActivity('waitingForWifi');
   app.adapters.networkMonitor.setState(WIFI);
   await app.finishQueue();
@@ -111,13 +107,8 @@ it('waits when the token is revoked', async () => {
 
 it('resumes at the main address, with its headers, when the local address stops answering', async () => {
   const server = await startDownloadServer();
-  const { url, headerName, headerValue } = await startReverseProxy(server.url);
-  const app = await launchDownloadApp({
-    ...server,
-    url,
-    localUrl: server.url,
-    customHeaders: { [headerName]: headerValue },
-  });
+  const { url, customHeaders, headerName, headerValue } = await startReverseProxy(server.url);
+  const app = await launchDownloadApp({ ...server, url, localUrl: server.url, customHeaders });
   await app.session.connection.resetConnection();
   await startSlowTransfer(app, server);
 

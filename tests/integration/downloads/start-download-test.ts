@@ -12,18 +12,15 @@ import type { Settings } from '../../../app/src/features/settings/settings';
 import { createSyncService } from '../../../app/src/features/sync/sync-service';
 import { createI18n } from '../../../app/src/i18n/create-i18n';
 import type { ItemType } from '../../../app/src/media-server/server-item';
-import type { Artwork } from '../../../dev/fake-media-server/artwork/artwork';
 import { AUDIO_FILES } from '../../../dev/fake-media-server/audio/audio-files';
 import type { FakeRequest } from '../../../dev/fake-media-server/http/fake-request';
 import type { LibraryDefinition } from '../../../dev/fake-media-server/library-definition';
 import type { FakeMediaServer, FakeMediaServerOptions } from '../../../dev/fake-media-server/start-fake-media-server';
 import { createTestAdapters, type DeviceStorage } from '../../support/create-test-adapters';
 import { createTestSession, syncSession } from '../../support/create-test-session';
-import { createNumberedAlbum } from '../../support/create-numbered-library';
+import { ARTWORK, createNumberedAlbum } from '../../support/create-numbered-library';
 import { startTestServer, type TestAccount } from '../../support/test-server';
 import { waitUntil } from '../../support/wait-until';
-
-export const ARTWORK: Artwork = { style: 'sunset', palette: 'dusk', seed: 1 };
 
 const LIBRARY: LibraryDefinition = {
   albums: [
@@ -161,4 +158,9 @@ export async function startSlowTransfer(app: DownloadApp, server: FakeMediaServe
   server.faults.add({ type: 'throttle', bytesPerSecond: 5000, count: 1, matches: isOriginalTransfer });
   await app.queueItem('Track 1.1');
   await app.waitForPartialFile();
+}
+
+/** Resolves when the track of `startSlowTransfer` is queued again. */
+export function waitForPausedTransfer(app: DownloadApp): Promise<void> {
+  return waitUntil(async () => (await app.findItem('Track 1.1')).downloadState === 'queued');
 }

@@ -1,5 +1,5 @@
 import { queryQueuedTrackRowIds } from '../../../app/src/database/queued-tracks';
-import { runOnFullDisk } from '../../support/fail-database-writes';
+import { DISK_FULL_MESSAGE, runOnFullDisk } from '../../support/fail-database-writes';
 import { createTrackNames, relaunchPlayback, startPlaybackTest } from './start-playback-test';
 
 it('restores shuffle, repeat, radio and the queue after a kill, paused and without the server', async () => {
@@ -83,7 +83,7 @@ it('includes the changes of a failed write in the next write', async () => {
   const app = await startPlaybackTest();
   app.adapters.sqlite.onStatement = (sql) => {
     if (sql.includes('playerState')) {
-      throw new Error('database or disk is full');
+      throw new Error(DISK_FULL_MESSAGE);
     }
   };
   await app.playTracks(['a1', 'a2']);

@@ -1,3 +1,4 @@
+import { HOUR_MS } from '../../support/durations';
 import { SERVER_KINDS } from '../../support/test-server';
 import {
   isPlayedWrite,
@@ -9,7 +10,6 @@ import {
   THRESHOLD_MS,
 } from './start-write-test';
 
-const HOUR_MS = 60 * 60_000;
 const OUTCOMES = [
   { listenedMs: THRESHOLD_MS - 500, playCount: 3 },
   { listenedMs: THRESHOLD_MS, playCount: 4 },

@@ -7,11 +7,11 @@ import { authenticationApi } from '../../support/api-session';
 import { createNumberedLibrary } from '../../support/create-numbered-library';
 import { createTestAdapters } from '../../support/create-test-adapters';
 import { syncSession } from '../../support/create-test-session';
+import { DAY_MS } from '../../support/durations';
 import { addTestServer, startTestServer } from '../../support/test-server';
 import { isFavoriteWrite, relaunchApp, startWriteTest, type WriteTest } from './start-write-test';
 
 const SERVER_ERROR: Fault = { type: 'status', status: 500, matches: isFavoriteWrite };
-const DAY_MS = 24 * 60 * 60_000;
 
 async function startWithFailedFavorite(fault: Fault): Promise<WriteTest> {
   const test = await startWriteTest('jellyfin');

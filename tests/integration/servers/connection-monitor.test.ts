@@ -6,11 +6,10 @@ import { registerCleanup } from '../../support/cleanup';
 import { createNumberedLibrary } from '../../support/create-numbered-library';
 import { createTestAdapters, type DeviceStorage, MOBILE_DATA, WIFI } from '../../support/create-test-adapters';
 import { createTestSession } from '../../support/create-test-session';
+import { HOUR_MS } from '../../support/durations';
 import { startReverseProxy } from '../../support/reverse-proxy';
 import { startTestServer, type TestAccount } from '../../support/test-server';
 import { waitUntil } from '../../support/wait-until';
-
-const HOUR_MS = 60 * 60_000;
 
 const isProbe = ({ path }: FakeRequest) => path === '/System/Info/Public';
 const startServer = () => startTestServer({ library: createNumberedLibrary(1, 1) });
@@ -129,8 +128,12 @@ describe('with a local and a remote address', () => {
   async function launchWithTwoAddresses() {
     const server = await startServer();
     const proxy = await startReverseProxy(server.url);
-    const customHeaders = { [proxy.headerName]: proxy.headerValue };
-    const app = await launchSession({ ...server, url: proxy.url, localUrl: server.url, customHeaders });
+    const app = await launchSession({
+      ...server,
+      url: proxy.url,
+      localUrl: server.url,
+      customHeaders: proxy.customHeaders,
+    });
     const isLocalRequest = ({ headers }: FakeRequest) => !(proxy.headerName in headers);
     return { ...app, server, proxy, isLocalRequest };
   }

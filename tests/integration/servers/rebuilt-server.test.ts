@@ -3,13 +3,12 @@ import { queryFirstItems } from '../../../app/src/features/library/list-queries'
 import { signInToSavedServer } from '../../../app/src/features/servers/sign-in-flows';
 import type { AlbumDefinition } from '../../../dev/fake-media-server/library-definition';
 import { registerCleanup } from '../../support/cleanup';
-import { createNumberedAlbum } from '../../support/create-numbered-library';
+import { ARTWORK, createNumberedAlbum } from '../../support/create-numbered-library';
 import { createSignInContext } from '../../support/create-sign-in-context';
 import { launchTestApp } from '../../support/launch-test-app';
 import { getServerSnapshot, queryDatabaseSnapshot } from '../../support/library-snapshot';
 import { SERVER_KINDS, startTestServer } from '../../support/test-server';
 import { waitUntil } from '../../support/wait-until';
-import { ARTWORK } from '../downloads/start-download-test';
 
 const ALBUM_1 = { ...createNumberedAlbum(1, 2), artwork: ARTWORK };
 const ALBUM_2 = { ...createNumberedAlbum(2, 2), artwork: { ...ARTWORK, seed: 2 } };

@@ -1,10 +1,9 @@
 import { saveServerEdit } from '../../../app/src/features/servers/sign-in-flows';
-import { createNumberedAlbum, createNumberedLibrary } from '../../support/create-numbered-library';
+import { ARTWORK, createNumberedAlbum, createNumberedLibrary } from '../../support/create-numbered-library';
 import { createSignInContext } from '../../support/create-sign-in-context';
 import { failDatabaseWrites } from '../../support/fail-database-writes';
 import { launchTestApp } from '../../support/launch-test-app';
 import { startTestServer } from '../../support/test-server';
-import { ARTWORK } from '../downloads/start-download-test';
 
 async function launchWithTwoServers() {
   const library = createNumberedLibrary(1, 1);

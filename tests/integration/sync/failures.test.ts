@@ -1,5 +1,7 @@
 import type { FakeRequest } from '../../../dev/fake-media-server/http/fake-request';
 import { createNumberedLibrary } from '../../support/create-numbered-library';
+import { NO_NETWORK } from '../../support/create-test-adapters';
+import { HOUR_MS } from '../../support/durations';
 import { createUnsyncedApp, queryTrackCount } from './create-unsynced-app';
 
 const FIRST_RETRY_DELAY_MS = 5000;
@@ -45,9 +47,9 @@ it('retries a sync that failed in the background on the return to the foreground
 it('retries a sync that fails once after a long outage', async () => {
   const { adapters, server, session, startSync } = await createUnsyncedApp(LIBRARY, { isClockFrozen: true });
   const endOutage = server.faults.add({ type: 'stopped' });
-  adapters.networkMonitor.setState({ isConnected: false, isMetered: false });
+  adapters.networkMonitor.setState(NO_NETWORK);
   const sync = await startSync();
-  await adapters.clock.advanceTime(60 * 60_000);
+  await adapters.clock.advanceTime(HOUR_MS);
   server.faults.add({ type: 'status', status: 500, count: 1, matches: isLibraryList });
 
   endOutage();

@@ -4,12 +4,11 @@ import type { FakeRequest } from '../../../dev/fake-media-server/http/fake-reque
 import { createNumberedAlbum, createNumberedLibrary } from '../../support/create-numbered-library';
 import { createTestAdapters, MOBILE_DATA, WIFI } from '../../support/create-test-adapters';
 import { createTestSession, syncSession } from '../../support/create-test-session';
+import { DAY_MS } from '../../support/durations';
 import { getServerSnapshot, queryDatabaseSnapshot } from '../../support/library-snapshot';
 import { SERVER_KINDS, startTestServer } from '../../support/test-server';
 import { waitUntil } from '../../support/wait-until';
 import { createUnsyncedApp, isTrackPassRequest, queryTrackCount } from './create-unsynced-app';
-
-const DAY_MS = 24 * 60 * 60_000;
 
 function isLaterTrackPage(request: FakeRequest): boolean {
   return isTrackPassRequest(request) && Number(request.query.StartIndex) > 0;

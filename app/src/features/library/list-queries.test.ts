@@ -1,4 +1,4 @@
-import { createServerItem } from '../../../../tests/support/create-server-item';
+import { createServerItem, createTracks } from '../../../../tests/support/create-server-item';
 import { createTestDatabase } from '../../../../tests/support/create-test-database';
 import type { ServerItem } from '../../media-server/server-item';
 import {
@@ -12,10 +12,6 @@ import {
 
 const TRACKS_BY_NAME: ListQuery = { type: 'track', sort: 'name', isDescending: false, isDownloadedOnly: false };
 const FAVORITE = { isFavorite: true, isPlayed: false, playCount: 0, lastPlayedAtMs: null };
-
-function createTracks(names: string[]): ServerItem[] {
-  return names.map((name) => createServerItem({ name }));
-}
 
 function getIds(page: ListPage): string[] {
   return page.items.map((item) => item.id);

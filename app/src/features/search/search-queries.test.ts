@@ -1,5 +1,5 @@
 import * as fc from 'fast-check';
-import { createServerItem } from '../../../../tests/support/create-server-item';
+import { createServerItem, createTracks } from '../../../../tests/support/create-server-item';
 import { createTestDatabase } from '../../../../tests/support/create-test-database';
 import type { ServerItem } from '../../media-server/server-item';
 import { MAX_QUERY_LENGTH, querySearchGroups, querySearchResults } from './search-queries';
@@ -23,10 +23,6 @@ const ARTIST_NAMES = [
   'A$AP Rocky',
   'P!nk',
 ];
-
-function createTracks(names: string[]): ServerItem[] {
-  return names.map((name) => createServerItem({ name }));
-}
 
 async function searchNames(items: ServerItem[], text: string): Promise<string[]> {
   const database = await createTestDatabase(items);

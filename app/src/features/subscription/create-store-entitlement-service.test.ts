@@ -1,11 +1,17 @@
 import { createFakePurchaseStore, type StoreAccount } from '../../../../tests/backend/support/fake-purchase-store';
 import { launchEntitlementService } from '../../../../tests/backend/support/launch-entitlement-service';
-import { createTestAdapters, type DeviceStorage, WIFI } from '../../../../tests/support/create-test-adapters';
+import {
+  createTestAdapters,
+  type DeviceStorage,
+  NO_NETWORK,
+  WIFI,
+} from '../../../../tests/support/create-test-adapters';
+import { HOUR_MS } from '../../../../tests/support/durations';
 import { type HttpResponse, NetworkError } from '../../adapters/fetch';
 import type { StoreResult } from '../../adapters/purchase-store';
-import { DAY_MS, getDaysLeftToGoOnline, isAwaitingConfirmation } from './offline-grace';
+import { DAY_MS } from '../../utilities/time-units';
+import { getDaysLeftToGoOnline, isAwaitingConfirmation } from './offline-grace';
 
-const HOUR_MS = 60 * 60_000;
 const START_MS = Date.UTC(2027, 0, 1);
 
 interface FakeBackend {
@@ -78,7 +84,7 @@ async function launchUnreachableApp(options?: LaunchOptions): Promise<TestApp> {
 /** Like `launchUnreachableApp`, in airplane mode. */
 async function launchOfflineApp(options?: LaunchOptions): Promise<TestApp> {
   const app = await launchUnreachableApp(options);
-  app.adapters.networkMonitor.setState({ isConnected: false, isMetered: false });
+  app.adapters.networkMonitor.setState(NO_NETWORK);
   await app.adapters.waitForIdle();
   return app;
 }

@@ -1,9 +1,9 @@
-import { NetworkError } from '../../../app/src/adapters/fetch';
-import { authenticationApi, type ServerAccount } from '../../support/api-session';
-import { registerCleanup } from '../../support/cleanup';
-import { createTestAdapters } from '../../support/create-test-adapters';
-import { createTestPlayback } from '../../support/create-test-playback';
-import { createWriteServices } from './create-write-services';
+import { NetworkError } from '../../app/src/adapters/fetch';
+import { authenticationApi, type ServerAccount } from '../support/api-session';
+import { registerCleanup } from '../support/cleanup';
+import { createTestAdapters } from '../support/create-test-adapters';
+import { createTestPlayback } from '../support/create-test-playback';
+import { createWriteServices } from '../integration/server-writes/create-write-services';
 
 /** Launches a synced app on a running clock. It makes outages on the phone's side, so the server can be a real one. */
 export async function launchContractApp(account: ServerAccount) {
