@@ -14,6 +14,7 @@ import { startCarService } from './features/car/car-service';
 import { createServerRegistry, type ServerRegistry } from './features/servers/server-registry';
 import { createServerSwitcher, type ServerSwitcher } from './features/servers/server-switcher';
 import { loadSettings, type Settings } from './features/settings/settings';
+import { NO_ENTITLEMENT } from './features/subscription/cached-entitlement';
 import { createI18n, resolveLanguage } from './i18n/create-i18n';
 import type { AuthenticationApi } from './media-server/authentication-api';
 import { createAuthenticationApi } from './media-server/create-authentication-api';
@@ -60,12 +61,7 @@ export async function createServices(
   const appDatabase = await openAppDatabase(adapters.openDatabase);
   const settings = await loadSettings(appDatabase);
   const entitlementService = await createEntitlementService(adapters, appDatabase);
-  const entitlement = createStore<Entitlement>(() => ({
-    active: false,
-    inTrial: false,
-    expiresAtMs: null,
-    lastCheckedAtMs: null,
-  }));
+  const entitlement = createStore(() => NO_ENTITLEMENT);
   entitlementService.subscribe((state) => entitlement.setState(state));
 
   const authenticationApi = createAuthenticationApi(adapters);

@@ -40,6 +40,10 @@ export class NetworkError extends Error {
   }
 }
 
+export function isNetworkError(error: unknown, kind: NetworkErrorKind): boolean {
+  return error instanceof NetworkError && error.kind === kind;
+}
+
 /** The part of the WHATWG `fetch` that Expo, Node and browsers share. */
 export type StandardFetch = (
   url: string,

@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
+import { MINUTE_MS } from '../utilities/time-units';
 
-const MINUTE_MS = 60_000;
 /** Decimal units, as both phone systems show storage. */
 const MEGABYTE = 1e6;
 const GIGABYTE = 1e9;

@@ -1,15 +1,16 @@
 import * as v from 'valibot';
 import { type Clock, waitForDelay } from '../adapters/clock';
 import type { Fetch, HttpResponse } from '../adapters/fetch';
+import { MINUTE_MS } from '../utilities/time-units';
 import { type ApiRequest, buildHttpRequest, describeRequest, encodePath, type RequestSender } from './api-request';
 import { isSuccessStatus, parseJson } from './api-response';
 import type { AuthenticationApi, SignInResult, UserPolicy } from './authentication-api';
 import { getUnexpectedResponseReason, sendConnectionRequest } from './connection-request';
-import { ConnectionError, type ConnectionErrorReason } from './media-server-errors';
+import { ConnectionError, isConnectionError, type ConnectionErrorReason } from './media-server-errors';
 import { probeServer } from './probe-server';
 
 const QUICK_CONNECT_POLL_INTERVAL_MS = 2_000;
-const QUICK_CONNECT_LIFETIME_MS = 10 * 60_000;
+const QUICK_CONNECT_LIFETIME_MS = 10 * MINUTE_MS;
 
 type ReasonsByStatus = Partial<Record<number, ConnectionErrorReason>>;
 
@@ -81,7 +82,7 @@ export function createAuthenticationApi({ fetch, clock }: { fetch: Fetch; clock:
       return Authenticated;
     } catch (error) {
       // The phone drops the connection while the user approves the code in another app.
-      if (hasReason(error, 'unreachable')) {
+      if (isConnectionError(error, 'unreachable')) {
         return false;
       }
       throw error;
@@ -146,7 +147,7 @@ export function createAuthenticationApi({ fetch, clock }: { fetch: Fetch; clock:
         const path = '/Sessions/Logout';
         await sendRequest(endpoint, { method: 'POST', path, schema: v.unknown(), reasons: TOKEN_REASONS });
       } catch (error) {
-        if (!hasReason(error, 'signedOut')) {
+        if (!isConnectionError(error, 'signedOut')) {
           throw error;
         }
       }
@@ -159,8 +160,4 @@ function getFailureReason(response: HttpResponse, reasons: ReasonsByStatus): Con
   const isHtmlDocument = /<html/i.test(response.body);
   const serverReason = isHtmlDocument ? undefined : reasons[response.status];
   return serverReason ?? getUnexpectedResponseReason(response);
-}
-
-function hasReason(error: unknown, reason: ConnectionErrorReason): boolean {
-  return error instanceof ConnectionError && error.reason === reason;
 }

@@ -1,3 +1,5 @@
+import { ErrorWithReason } from '../utilities/error-with-reason';
+
 /** The server answered with a status outside 200 to 299. */
 export class HttpError extends Error {
   override readonly name = 'HttpError';
@@ -29,13 +31,11 @@ export type ConnectionErrorReason =
   | 'quickConnectUnavailable'
   | 'quickConnectExpired';
 
-/** A probe or a sign-in failed. Each `reason` has its own translated message. */
-export class ConnectionError extends Error {
+/** A probe or a sign-in failed. */
+export class ConnectionError extends ErrorWithReason<ConnectionErrorReason> {
   override readonly name = 'ConnectionError';
-  readonly reason: ConnectionErrorReason;
+}
 
-  constructor(reason: ConnectionErrorReason, message: string) {
-    super(message);
-    this.reason = reason;
-  }
+export function isConnectionError(error: unknown, reason: ConnectionErrorReason): boolean {
+  return error instanceof ConnectionError && error.reason === reason;
 }

@@ -1,6 +1,11 @@
 export const ITEM_TYPES = ['artist', 'album', 'track', 'genre', 'playlist'] as const;
 export type ItemType = (typeof ITEM_TYPES)[number];
 
+/** A credit is an artist or a genre: an item that albums and tracks refer to by name. */
+export function isCredit({ type }: { type: ItemType }): boolean {
+  return type === 'artist' || type === 'genre';
+}
+
 export interface ItemImage {
   /** The item that owns the image: a track usually shows its album's. */
   itemId: string;

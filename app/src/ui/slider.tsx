@@ -1,6 +1,7 @@
 import NativeSlider from '@react-native-community/slider';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { clampNumber } from '../utilities/clamp-number';
 import { getAdjustableProps } from './adjustable-props';
 import { MIN_TARGET_SIZE, usePalette } from './theme';
 
@@ -30,7 +31,7 @@ export function Slider({ label, value, maximumValue, valueText, screenReaderStep
   }
 
   function adjustValue(direction: number): void {
-    onCommit(Math.min(Math.max(value + direction * screenReaderStep, 0), maximumValue));
+    onCommit(clampNumber(value + direction * screenReaderStep, 0, maximumValue));
   }
 
   return (

@@ -1,4 +1,5 @@
 import { type LibraryItem, queryItem } from '../../database/library-item';
+import { isCredit } from '../../media-server/server-item';
 import type { PlayOptions } from '../playback/playback-service';
 import { type CarContext, loadListTrackRowIds } from './car-lists';
 import type { CarList, CarRoute } from './car-route';
@@ -46,7 +47,7 @@ export async function loadSpokenSelection(context: CarContext, text: string): Pr
   if (item.type === 'track') {
     return loadTrackSelection(context, item);
   }
-  const isShuffleEnabled = item.type === 'artist' || item.type === 'genre';
+  const isShuffleEnabled = isCredit(item);
   return { trackRowIds: await library.loadTrackRowIds(item), options: { isShuffleEnabled } };
 }
 

@@ -1,3 +1,5 @@
+import { ErrorWithReason } from '../../utilities/error-with-reason';
+
 export type CastErrorReason =
   /** The track is downloaded, and the server is offline or no longer has it. */
   | 'offlineOnly'
@@ -20,12 +22,6 @@ export type CastErrorReason =
   /** The renderer could not seek in this track. It is the only failure after which casting continues. */
   | 'seekUnsupported';
 
-export class CastError extends Error {
+export class CastError extends ErrorWithReason<CastErrorReason> {
   override readonly name = 'CastError';
-  readonly reason: CastErrorReason;
-
-  constructor(reason: CastErrorReason, message: string) {
-    super(message);
-    this.reason = reason;
-  }
 }

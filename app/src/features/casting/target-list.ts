@@ -1,7 +1,8 @@
 import type { Clock } from '../../adapters/clock';
+import { MINUTE_MS } from '../../utilities/time-units';
 import type { DeviceDescription } from './upnp/device-description';
 
-const TARGET_EXPIRY_MS = 3 * 60_000;
+const TARGET_EXPIRY_MS = 3 * MINUTE_MS;
 const MAX_TARGET_COUNT = 128;
 
 export interface CastTarget {

@@ -1,7 +1,8 @@
+import { clampNumber } from '../../utilities/clamp-number';
 import type { Renderer } from './upnp/renderer-capabilities';
 import { ignoreRendererError } from './upnp/upnp-error';
 
-const MAX_VOLUME = 100;
+export const MAX_VOLUME = 100;
 
 /** A renderer's volume on a scale of 0 to 100. */
 export interface VolumeControl {
@@ -18,7 +19,7 @@ export function createVolumeControl(renderer: Renderer, onChange: (volume: numbe
   let isDisposed = false;
 
   function clampVolume(volume: number): number {
-    return Math.min(Math.max(Math.round(volume), 0), MAX_VOLUME);
+    return clampNumber(Math.round(volume), 0, MAX_VOLUME);
   }
 
   async function refreshVolume(): Promise<void> {

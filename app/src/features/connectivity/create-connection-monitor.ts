@@ -2,7 +2,7 @@ import { createStore } from 'zustand/vanilla';
 import type { Adapters } from '../../adapters/adapters';
 import type { SavedServer, ServerStatus } from '../../database/schema/server-tables';
 import type { AuthenticationApi, ProbedServer } from '../../media-server/authentication-api';
-import { ConnectionError } from '../../media-server/media-server-errors';
+import { ConnectionError, isConnectionError } from '../../media-server/media-server-errors';
 import type { ServerEndpoint } from '../../media-server/server-endpoint';
 import { AbortError, isAbortError } from '../../utilities/abort-error';
 import { getClientIdentity } from './client-identity';
@@ -81,7 +81,7 @@ export function createConnectionMonitor(options: ConnectionMonitorOptions): Conn
       checkedGeneration.endpoint = pendingEndpoint;
       const startedAtMs = clock.getMonotonicMs();
       const policy = await authenticationApi.fetchUserPolicy(endpoint, signal).catch((error: unknown) => {
-        if (error instanceof ConnectionError && error.reason === 'unreachable') {
+        if (isConnectionError(error, 'unreachable')) {
           return authenticationApi.fetchUserPolicy(endpoint, signal);
         }
         throw error;

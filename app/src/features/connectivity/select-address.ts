@@ -1,8 +1,8 @@
 import { type Clock, waitForDelay } from '../../adapters/clock';
 import type { SavedServer } from '../../database/schema/server-tables';
 import type { AuthenticationApi, ProbedServer } from '../../media-server/authentication-api';
-import { ConnectionError } from '../../media-server/media-server-errors';
 import type { ServerAddress } from '../../media-server/server-endpoint';
+import { assertSystemId } from './assert-system-id';
 
 /** How long an answer from the main address waits for one from the local address. */
 const LOCAL_PREFERENCE_MS = 1000;
@@ -22,10 +22,7 @@ export async function selectAddress(selection: AddressSelection): Promise<Probed
 
   async function verifyAddress(address: ServerAddress): Promise<ProbedServer> {
     const probedServer = await authenticationApi.probeServer(address, { timeoutMs, signal });
-    if (probedServer.systemId !== server.systemId) {
-      const message = `${address.baseUrl} has systemId ${probedServer.systemId}, expected ${server.systemId}`;
-      throw new ConnectionError('differentServer', message);
-    }
+    assertSystemId(probedServer, server.systemId);
     return probedServer;
   }
 

@@ -2,12 +2,13 @@ import type { i18n as I18n } from 'i18next';
 import { shallow } from 'zustand/vanilla/shallow';
 import type { ProgressNotification } from '../../adapters/background-task-runner';
 import type { CancelTimer } from '../../adapters/clock';
+import { MINUTE_MS } from '../../utilities/time-units';
 import type { DownloadContext } from './download-context';
 import type { DownloadStore } from './download-store';
 
 export const BACKGROUND_POLL_INTERVAL_MS = 15_000;
 /** The foreground service holds a wake lock, so it does not wait longer than this for Wi-Fi or the server. */
-export const MAX_BACKGROUND_WAIT_MS = 30 * 60_000;
+export const MAX_BACKGROUND_WAIT_MS = 30 * MINUTE_MS;
 
 /**
  * Runs Android's foreground service while downloads are pending. It stays on while they wait, because Android refuses

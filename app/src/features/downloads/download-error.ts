@@ -2,20 +2,15 @@ import { NetworkError } from '../../adapters/fetch';
 import { DiskFullError } from '../../adapters/file-store';
 import type { DownloadFailureReason } from '../../database/schema/download-tables';
 import { HttpError } from '../../media-server/media-server-errors';
+import { ErrorWithReason } from '../../utilities/error-with-reason';
 import { isServerFailure } from '../connectivity/is-server-failure';
 
 /** A command is refused with `lowSpace`, `notAllowed`, `nothingToDownload` or `serverUnreachable`. */
 export type DownloadErrorReason = DownloadFailureReason | 'nothingToDownload' | 'serverUnreachable';
 
-/** Each `reason` has its own translated message. */
-export class DownloadError extends Error {
+/** A download command was refused, or a transfer has failed. */
+export class DownloadError extends ErrorWithReason<DownloadErrorReason> {
   override readonly name = 'DownloadError';
-  readonly reason: DownloadErrorReason;
-
-  constructor(reason: DownloadErrorReason, message: string) {
-    super(message);
-    this.reason = reason;
-  }
 }
 
 /** Jellyfin also answers 401 for an item that the account may not access. */

@@ -1,10 +1,7 @@
-import type { LibraryItem } from '../../database/library-item';
 import type { DownloadQuality } from '../../database/schema/download-tables';
-import { listAudioFormats, type StreamConditions } from '../playback/phone-output/format-selection';
+import { listAudioFormats, type StreamConditions, type TrackEncoding } from '../playback/phone-output/format-selection';
 
 export type TranscodeType = 'progressiveAac' | 'progressiveFlac';
-
-type TrackEncoding = Pick<LibraryItem, 'codec' | 'container'>;
 
 const CONTAINER_EXTENSIONS = 'aac aif aiff caf flac m4a m4b mka mp3 mp4 oga ogg opus wav webm'.split(' ');
 

@@ -3,7 +3,8 @@ import { ITEM_JSON, type LibraryItem, queryItem, toLibraryItem } from '../../dat
 import type { DownloadFailureReason, DownloadState } from '../../database/schema/download-tables';
 import type { ServerConnection } from '../../database/server-database';
 import type { SqlBoolean } from '../../database/sql-values';
-import { CURRENT_TRACK_IDS, isCredit, selectOwnerIds } from './download-sql';
+import { isCredit } from '../../media-server/server-item';
+import { CURRENT_TRACK_IDS, selectOwnerIds } from './download-sql';
 
 /** A track counts once, however many downloads or playlist entries contain it. */
 export interface DownloadSummary {

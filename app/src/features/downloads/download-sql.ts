@@ -1,6 +1,7 @@
 import { type RawBuilder, sql } from 'kysely';
 import type { LibraryItem } from '../../database/library-item';
 import { getLinkKey } from '../../database/sort-key';
+import { isCredit } from '../../media-server/server-item';
 import { ALBUM_TRACK_ORDER } from '../library/detail-queries';
 
 /** A JSON array of the ids of the tracks that the server now has in the `items` row aliased `owner`, in order. */
@@ -13,10 +14,6 @@ export const CURRENT_TRACK_IDS = sql<string>`case owner.type
     from playlistEntries cross join items on items.id = playlistEntries.trackId
     where playlistId = owner.id)
   else json_array(owner.id) end`;
-
-export function isCredit({ type }: LibraryItem): boolean {
-  return type === 'artist' || type === 'genre';
-}
 
 /** Returns a subquery of the ids under which `item` is downloaded: an artist's or a genre's albums, else its own. */
 export function selectOwnerIds(item: LibraryItem): RawBuilder<string> {

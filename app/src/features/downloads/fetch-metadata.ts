@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import type { LibraryItem } from '../../database/library-item';
 import type { ServerConnection } from '../../database/server-database';
-import type { ServerItem } from '../../media-server/server-item';
+import { isCredit, type ServerItem } from '../../media-server/server-item';
 import { splitIntoBatches } from '../../utilities/split-into-batches';
 import { getCreditAlbumsQuery } from '../library/detail-queries';
 import { planSortedRows } from '../library/list-queries';
@@ -9,7 +9,7 @@ import { fetchAllItems } from '../sync/fetch-pages';
 import { storeItems } from '../sync/store-items';
 import type { SyncService } from '../sync/sync-service';
 import type { DownloadContext } from './download-context';
-import { CURRENT_TRACK_IDS, isCredit } from './download-sql';
+import { CURRENT_TRACK_IDS } from './download-sql';
 
 const CONCURRENT_ALBUM_COUNT = 4;
 

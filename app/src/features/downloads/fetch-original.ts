@@ -1,4 +1,4 @@
-import { type HttpResource, NetworkError } from '../../adapters/fetch';
+import { isNetworkError, type HttpResource } from '../../adapters/fetch';
 import type { FileTransferResult } from '../../adapters/file-store';
 import { DownloadError } from './download-error';
 import { assertMediaResponse, deleteFile, fetchMediaFile, getStoredBytes } from './download-files';
@@ -58,7 +58,7 @@ async function fetchSourceRange(
     assertMediaResponse(response);
     return parseSourceRange(response);
   } catch (error) {
-    if (error instanceof NetworkError && error.kind === 'responseTooLarge') {
+    if (isNetworkError(error, 'responseTooLarge')) {
       return null;
     }
     throw error;

@@ -1,6 +1,7 @@
 import type { LibraryItem } from '../../database/library-item';
 import type { PreferenceStore } from '../../database/preference-store';
 import type { ItemQuery } from '../../media-server/item-query';
+import { isOnline } from '../connectivity/online-status';
 import type { ServerSession } from '../servers/server-session';
 import type { ContentRequest } from '../sync/fetch-content';
 import type { SyncService } from '../sync/sync-service';
@@ -36,7 +37,7 @@ export function getItemContentRequest({ id, type }: Pick<LibraryItem, 'id' | 'ty
 }
 
 export async function createLibraryService(session: ServerSession, sync: SyncService): Promise<LibraryService> {
-  const isDownloadedOnly = () => session.connection.store.getState().status !== 'online';
+  const isDownloadedOnly = () => !isOnline(session.connection);
 
   return {
     views: await loadViewPreferences(session.database),

@@ -1,7 +1,8 @@
+import { MINUTE_MS } from '../../utilities/time-units';
 import type { PlaybackContext } from './playback-context';
 
 /** After this long without audio, music that resumed by itself would be unexpected, and retries cost battery. */
-const MAX_WAIT_MS = 15 * 60_000;
+const MAX_WAIT_MS = 15 * MINUTE_MS;
 
 /**
  * Holds a background task while the phone buffers or reconnects, because iOS suspends a silent app. Pauses at the

@@ -1,8 +1,7 @@
 import type { CancelTimer } from '../../adapters/clock';
+import { MINUTE_MS } from '../../utilities/time-units';
 import type { PlaybackContext } from './playback-context';
 import type { PlaybackService } from './playback-service';
-
-const MINUTE_MS = 60_000;
 
 /** An `endOfTrack` timer is only state: the preloader withholds the next track, and the controller pauses. */
 export function createSleepTimer(context: PlaybackContext, pause: () => void): Pick<PlaybackService, 'setSleepTimer'> {

@@ -1,4 +1,5 @@
 import { createEventEmitter, type EventSource } from '../../utilities/event-emitter';
+import { isOnline } from '../connectivity/online-status';
 import type { ServerSession } from '../servers/server-session';
 import { queryDownloadedRowIds } from './track-queries';
 
@@ -17,14 +18,10 @@ export async function loadTrackAvailability(
   const changes = createEventEmitter<void>();
   let availableRowIds: ReadonlySet<number> | null = null;
 
-  function isOnline(): boolean {
-    return connection.store.getState().status === 'online';
-  }
-
   async function refreshRowIds(): Promise<void> {
-    const downloadedRowIds = isOnline() ? [] : await queryDownloadedRowIds(database.reader);
+    const downloadedRowIds = isOnline(connection) ? [] : await queryDownloadedRowIds(database.reader);
     // The server can return during the query.
-    availableRowIds = isOnline() ? null : new Set(downloadedRowIds);
+    availableRowIds = isOnline(connection) ? null : new Set(downloadedRowIds);
     changes.emit();
   }
 
@@ -34,7 +31,7 @@ export async function loadTrackAvailability(
     }
   });
   const unsubscribeFromDatabase = database.changes.subscribe((topic) => {
-    if (topic === 'downloads' && !isOnline()) {
+    if (topic === 'downloads' && !isOnline(connection)) {
       refreshRowIds().catch(logError);
     }
   });

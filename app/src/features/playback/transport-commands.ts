@@ -1,4 +1,5 @@
 import type { RepeatMode } from '../../adapters/audio-engine';
+import { clampNumber } from '../../utilities/clamp-number';
 import { getNavigationState, type PlaybackContext, refuseOfflineCommand } from './playback-context';
 import type { PlaybackController } from './playback-controller';
 import type { TransportCommands } from './playback-service';
@@ -28,7 +29,7 @@ export function createTransportCommands(context: PlaybackContext, controller: Pl
       updateState({ status: 'paused' });
     }
     const durationMs = progressStore.getState().durationMs ?? Infinity;
-    controller.seekToPosition(Math.round(Math.max(Math.min(positionMs, durationMs), 0)));
+    controller.seekToPosition(Math.round(clampNumber(positionMs, 0, durationMs)));
   }
 
   return {

@@ -1,6 +1,6 @@
 import type { ServerSession } from '../servers/server-session';
 import { type AddEdit, getAddedTrackIds } from './playlist-edit';
-import { assertOnline, hasReason } from './playlist-edit-error';
+import { assertOnline, isPlaylistEditError } from './playlist-edit-error';
 import type { PlaylistEditor } from './playlist-editor';
 import { assertTrackCount } from './playlist-limits';
 import { queryPlaylistContent, queryTrackIds } from './stored-playlist';
@@ -53,7 +53,7 @@ export async function addTracks(
   try {
     return await addToStoredList();
   } catch (error) {
-    if (!hasReason(error, 'changedElsewhere')) {
+    if (!isPlaylistEditError(error, 'changedElsewhere')) {
       throw error;
     }
     // The server's list had a duplicate. That list is now stored, so this time the user is asked.

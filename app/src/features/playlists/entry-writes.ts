@@ -1,4 +1,4 @@
-import { NetworkError } from '../../adapters/fetch';
+import { isNetworkError } from '../../adapters/fetch';
 import type { PlaylistCapabilities } from '../../media-server/media-server-api';
 import type { PlaylistEntry } from '../../media-server/server-item';
 import type { ServerSession } from '../servers/server-session';
@@ -37,7 +37,7 @@ export async function writeAdd({ api }: ServerSession, playlist: ServerPlaylist,
         throw error;
       }
       // The server can still process a request that timed out, so repeating it could add its tracks twice.
-      if (arrivedCount <= startIndex || (error instanceof NetworkError && error.kind === 'timeout')) {
+      if (arrivedCount <= startIndex || isNetworkError(error, 'timeout')) {
         throw new PlaylistEditError('partiallyAdded', `Added ${arrivedCount} of ${addedIds.length}: ${String(error)}`);
       }
       await addFromIndex(arrivedCount);

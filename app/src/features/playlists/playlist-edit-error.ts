@@ -1,6 +1,7 @@
 import { NetworkError } from '../../adapters/fetch';
 import { ConnectionError, HttpError } from '../../media-server/media-server-errors';
 import { isAbortError } from '../../utilities/abort-error';
+import { ErrorWithReason } from '../../utilities/error-with-reason';
 import type { ServerSession } from '../servers/server-session';
 
 export type PlaylistEditErrorReason =
@@ -30,18 +31,12 @@ const REASONS_BY_STATUS: Partial<Record<number, PlaylistEditErrorReason>> = {
   504: 'offline',
 };
 
-/** A playlist edit was refused or has failed. Each `reason` has its own translated message. */
-export class PlaylistEditError extends Error {
+/** A playlist edit was refused or has failed. */
+export class PlaylistEditError extends ErrorWithReason<PlaylistEditErrorReason> {
   override readonly name = 'PlaylistEditError';
-  readonly reason: PlaylistEditErrorReason;
-
-  constructor(reason: PlaylistEditErrorReason, message: string) {
-    super(message);
-    this.reason = reason;
-  }
 }
 
-export function hasReason(error: unknown, reason: PlaylistEditErrorReason): boolean {
+export function isPlaylistEditError(error: unknown, reason: PlaylistEditErrorReason): boolean {
   return error instanceof PlaylistEditError && error.reason === reason;
 }
 

@@ -1,4 +1,5 @@
 import type { Unsubscribe } from '../../utilities/event-emitter';
+import { subscribeToOnlineTransition } from '../connectivity/online-status';
 import type { ServerSession } from '../servers/server-session';
 import { unlockPlaylist } from './stored-playlist';
 
@@ -35,9 +36,7 @@ export function startPlaylistRecovery({ session, reloadPlaylist, onError }: Play
   }
 
   releaseStaleLocks().then(restoreBackups).catch(onError);
-  return connection.store.subscribe(({ status }, previousState) => {
-    if (status === 'online' && previousState.status !== 'online') {
-      restoreBackups().catch(onError);
-    }
+  return subscribeToOnlineTransition(connection, () => {
+    restoreBackups().catch(onError);
   });
 }

@@ -1,11 +1,11 @@
 import type { Adapters } from '../../adapters/adapters';
-import { isServerFailure } from '../connectivity/is-server-failure';
+import { logUnexpectedError } from '../connectivity/is-server-failure';
 import type { ServerSession } from '../servers/server-session';
 import { refreshPlaylist } from '../sync/sync-playlists';
 import type { SyncService } from '../sync/sync-service';
 import { addTracks, createAddEdit, type ResolveDuplicates } from './add-tracks';
 import { restoreBackup } from './playlist-backups';
-import { assertOnline, hasReason, PlaylistEditError, toPlaylistEditError } from './playlist-edit-error';
+import { assertOnline, isPlaylistEditError, PlaylistEditError, toPlaylistEditError } from './playlist-edit-error';
 import { createPlaylistEditor } from './playlist-editor';
 import { parsePlaylistName } from './playlist-limits';
 import { startPlaylistRecovery } from './playlist-recovery';
@@ -58,11 +58,11 @@ export function createPlaylistService({ session, adapters, sync }: PlaylistServi
   const { clock } = adapters;
   const refreshController = new AbortController();
   const editor = createPlaylistEditor(session, clock, sync.enqueuePlaylistTask);
-  const stopRecovery = startPlaylistRecovery({ session, reloadPlaylist, onError: logUnexpectedError });
+  const stopRecovery = startPlaylistRecovery({ session, reloadPlaylist, onError: logEditError });
 
-  function logUnexpectedError(error: unknown): void {
-    if (!(error instanceof PlaylistEditError) && !isServerFailure(error)) {
-      adapters.logError(error);
+  function logEditError(error: unknown): void {
+    if (!(error instanceof PlaylistEditError)) {
+      logUnexpectedError(adapters, error);
     }
   }
 
@@ -71,7 +71,7 @@ export function createPlaylistService({ session, adapters, sync }: PlaylistServi
     try {
       return await operation();
     } catch (error) {
-      logUnexpectedError(error);
+      logEditError(error);
       throw toPlaylistEditError(error);
     }
   }
@@ -92,8 +92,8 @@ export function createPlaylistService({ session, adapters, sync }: PlaylistServi
       }
       return playlistId;
     } catch (error) {
-      if (!hasReason(error, 'partiallyAdded')) {
-        await editor.runEdit(playlistId, { type: 'delete' }).catch(logUnexpectedError);
+      if (!isPlaylistEditError(error, 'partiallyAdded')) {
+        await editor.runEdit(playlistId, { type: 'delete' }).catch(logEditError);
       }
       throw error;
     }

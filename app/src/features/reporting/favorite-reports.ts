@@ -6,6 +6,7 @@ import { toSqlBoolean } from '../../database/sql-values';
 import { LISTING_ITEM_TYPES } from '../../media-server/item-routes';
 import type { ServerSession } from '../servers/server-session';
 import { fetchAllItems } from '../sync/fetch-pages';
+import { queryLibraryIds } from '../sync/listing-queries';
 import { CREDIT_LISTINGS, getCreditKey } from '../sync/sync-credits';
 import { type FavoriteReport, insertReport } from './pending-reports';
 
@@ -58,11 +59,11 @@ async function fetchFavoriteAliasIds(session: ServerSession, clock: Clock, itemI
     return [];
   }
   const context = { api, clock, database, signal, waitForIdleNetwork: () => Promise.resolve() };
-  const libraries = await database.reader.selectFrom('libraries').select('id').execute();
+  const libraryIds = await queryLibraryIds(database.reader);
   const listings = CREDIT_LISTINGS.filter((listing) => LISTING_ITEM_TYPES[listing] === item.type);
   const favorites = await Promise.all(
     listings.flatMap((listing) =>
-      libraries.map((library) => fetchAllItems(context, { listing, libraryId: library.id, isFavorite: true })),
+      libraryIds.map((libraryId) => fetchAllItems(context, { listing, libraryId, isFavorite: true })),
     ),
   );
   return favorites

@@ -4,6 +4,7 @@ import type { PlaybackReport } from '../../media-server/media-server-api';
 import { isAbortError } from '../../utilities/abort-error';
 import { createTaskQueue, type EnqueueTask } from '../../utilities/task-queue';
 import { logUnexpectedError } from '../connectivity/is-server-failure';
+import { isOnline } from '../connectivity/online-status';
 import type { ServerSession } from '../servers/server-session';
 import { insertListen, storeCountedPlay } from './local-plays';
 import { type ListenPayload, queryIsFirstOfItem, queryListenPayload, updateListenPayload } from './pending-reports';
@@ -86,10 +87,6 @@ export function createLiveListen(options: LiveListenOptions): LiveListen {
     }
   }
 
-  function isOnline(): boolean {
-    return connection.store.getState().status === 'online';
-  }
-
   function enqueueStep(runStep: () => Promise<unknown>): void {
     options.enqueueRequest(runStep).catch((error: unknown) => logUnexpectedError(options.adapters, error));
   }
@@ -128,7 +125,7 @@ export function createLiveListen(options: LiveListenOptions): LiveListen {
 
   async function sendState(report: PlaybackReport): Promise<void> {
     const reportId = await storeListen();
-    if (!isOnline()) {
+    if (!isOnline(connection)) {
       return;
     }
     if (!isStarted) {
@@ -144,7 +141,7 @@ export function createLiveListen(options: LiveListenOptions): LiveListen {
     const report = unsentStopReport;
     unsentStopReport = null;
     try {
-      if (report && isStarted && isOnline()) {
+      if (report && isStarted && isOnline(connection)) {
         await api.reportPlaybackStop(report);
         await storeChanges(reportId, { openPlaySessionId: null });
       }

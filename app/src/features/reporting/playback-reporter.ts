@@ -1,5 +1,6 @@
 import type { Adapters } from '../../adapters/adapters';
 import type { PlaybackReport } from '../../media-server/media-server-api';
+import { subscribeToOnlineTransition } from '../connectivity/online-status';
 import type { ListenEvent, PlaybackService } from '../playback/playback-service';
 import type { ServerSession } from '../servers/server-session';
 import type { LiveListen } from './live-listen';
@@ -67,11 +68,9 @@ export function startPlaybackReporting(options: PlaybackReporterOptions): Playba
 
   const subscriptions = [
     playback.listenEvents.subscribe(handleEvent),
-    session.connection.store.subscribe(({ status }, previousState) => {
-      if (status === 'online' && previousState.status !== 'online') {
-        // A start report would give a listen that was paused long ago today's date.
-        [...listens.values()].filter((listen) => !listen.lastEvent.isPaused).forEach(reportState);
-      }
+    subscribeToOnlineTransition(session.connection, () => {
+      // A start report would give a listen that was paused long ago today's date.
+      [...listens.values()].filter((listen) => !listen.lastEvent.isPaused).forEach(reportState);
     }),
   ];
 

@@ -1,5 +1,6 @@
 import type { Adapters } from '../../adapters/adapters';
 import { createTaskQueue, type EnqueueTask } from '../../utilities/task-queue';
+import { isOnline, subscribeToOnlineTransition } from '../connectivity/online-status';
 import type { ServerSession } from '../servers/server-session';
 import { createLiveListen, type LiveListen } from './live-listen';
 import { createReportSender } from './report-sender';
@@ -31,7 +32,7 @@ export function createReportQueue({ session, adapters }: ReportQueueOptions): Re
   };
 
   function sendPendingReports(): void {
-    if (isSendQueued || connection.store.getState().status !== 'online') {
+    if (isSendQueued || !isOnline(connection)) {
       return;
     }
     isSendQueued = true;
@@ -44,11 +45,9 @@ export function createReportQueue({ session, adapters }: ReportQueueOptions): Re
     }).catch(adapters.logError);
   }
 
-  const unsubscribe = connection.store.subscribe(({ status }, previousState) => {
-    if (status === 'online' && previousState.status !== 'online') {
-      sender.clearBackoffs();
-      sendPendingReports();
-    }
+  const unsubscribe = subscribeToOnlineTransition(connection, () => {
+    sender.clearBackoffs();
+    sendPendingReports();
   });
   signal.addEventListener('abort', () => {
     unsubscribe();

@@ -2,7 +2,9 @@ import type { Adapters } from '../../adapters/adapters';
 import type { CancelTimer } from '../../adapters/clock';
 import { HttpError } from '../../media-server/media-server-errors';
 import type { UserData } from '../../media-server/server-item';
+import { MINUTE_MS } from '../../utilities/time-units';
 import { logUnexpectedError } from '../connectivity/is-server-failure';
+import { isOnline } from '../connectivity/online-status';
 import type { ServerSession } from '../servers/server-session';
 import { sendFavoriteReport, unlockFavorite } from './favorite-reports';
 import { storeServerPlays, unlockPlays } from './local-plays';
@@ -10,7 +12,7 @@ import { deleteReport, type PendingReport, queryNextReport } from './pending-rep
 import { sendListenReport } from './send-listen-report';
 
 /** After these, a report waits for the next launch or for the server to return from an outage. */
-const RETRY_DELAYS_MS = [30_000, 120_000, 600_000];
+const RETRY_DELAYS_MS = [30_000, 2 * MINUTE_MS, 10 * MINUTE_MS];
 const MAX_ATTEMPT_COUNT = 10;
 /** The user lacks the permission, or the item is gone. */
 const PERMANENT_FAILURE_STATUSES = [403, 404];
@@ -90,7 +92,7 @@ export function createReportSender({ session, adapters, onRetryDue }: ReportSend
   return {
     liveReportIds,
     async sendNextReport(itemId) {
-      if (signal.aborted || connection.store.getState().status !== 'online') {
+      if (signal.aborted || !isOnline(connection)) {
         return false;
       }
       const excludedIds = [...liveReportIds, ...backoffs.keys()];

@@ -1,8 +1,9 @@
 import type { AuthenticationApi, ProbedServer } from '../../media-server/authentication-api';
-import { ConnectionError, type ConnectionErrorReason } from '../../media-server/media-server-errors';
+import { isConnectionError, type ConnectionErrorReason } from '../../media-server/media-server-errors';
 import { parseServerAddress } from '../../media-server/server-address';
 import type { ServerAddress } from '../../media-server/server-endpoint';
 import { AbortError } from '../../utilities/abort-error';
+import { assertSystemId } from '../connectivity/assert-system-id';
 
 /** When several candidate URLs fail, the user is told the first of these reasons that occurred. */
 const REASONS_BY_PRIORITY: ConnectionErrorReason[] = [
@@ -58,7 +59,7 @@ async function selectFirstSuccess(probes: Promise<ProbedServer>[]): Promise<Prob
     }
   }
   const errorsByPriority = REASONS_BY_PRIORITY.flatMap((reason) =>
-    errors.filter((error) => error instanceof ConnectionError && error.reason === reason),
+    errors.filter((error) => isConnectionError(error, reason)),
   );
   throw errorsByPriority[0] ?? errors[0];
 }
@@ -71,14 +72,11 @@ export async function resolveAdditionalAddress(search: ServerSearch, systemId: s
   const { candidateUrls, hasExplicitScheme } = parseServerAddress(search.addressText);
   try {
     const probedServer = await findServer(search);
-    if (probedServer.systemId !== systemId) {
-      const message = `${probedServer.baseUrl} has systemId ${probedServer.systemId}, expected ${systemId}`;
-      throw new ConnectionError('differentServer', message);
-    }
+    assertSystemId(probedServer, systemId);
     // After a redirect to another host, the probe has dropped the custom headers.
     return { baseUrl: probedServer.baseUrl, customHeaders: probedServer.customHeaders };
   } catch (error) {
-    if (hasExplicitScheme && candidateUrls[0] && error instanceof ConnectionError && error.reason === 'unreachable') {
+    if (hasExplicitScheme && candidateUrls[0] && isConnectionError(error, 'unreachable')) {
       return { baseUrl: candidateUrls[0], customHeaders: search.customHeaders };
     }
     throw error;

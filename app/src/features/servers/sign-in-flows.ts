@@ -1,7 +1,7 @@
 import type { Adapters } from '../../adapters/adapters';
 import type { SavedServer } from '../../database/schema/server-tables';
 import type { AuthenticationApi, ProbedServer } from '../../media-server/authentication-api';
-import { ConnectionError } from '../../media-server/media-server-errors';
+import { ConnectionError, isConnectionError } from '../../media-server/media-server-errors';
 import { AbortError } from '../../utilities/abort-error';
 import { getClientIdentity } from '../connectivity/client-identity';
 import { selectAddress } from '../connectivity/select-address';
@@ -91,7 +91,7 @@ export async function signInToSavedServer(
   try {
     probedServer = await selectAddress({ authenticationApi, clock: adapters.clock, server, customHeaders, signal });
   } catch (error) {
-    if (!(error instanceof ConnectionError && error.reason === 'differentServer')) {
+    if (!isConnectionError(error, 'differentServer')) {
       throw error;
     }
     if (!(await context.confirmNewIdentity(server.baseUrl))) {

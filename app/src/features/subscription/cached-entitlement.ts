@@ -1,8 +1,9 @@
 import type { Entitlement } from '../../adapters/entitlement-service';
+import { HOUR_MS } from '../../utilities/time-units';
 import type { Confirmation } from './backend-client';
 import { OFFLINE_GRACE_MS } from './offline-grace';
 
-const ACTIVE_REFRESH_INTERVAL_MS = 60 * 60_000;
+const ACTIVE_REFRESH_INTERVAL_MS = HOUR_MS;
 const INACTIVE_REFRESH_INTERVAL_MS = 60_000;
 
 export const NO_ENTITLEMENT: Entitlement = { active: false, inTrial: false, expiresAtMs: null, lastCheckedAtMs: null };

@@ -1,8 +1,10 @@
 import type { Adapters } from '../../adapters/adapters';
 import type { CancelTimer } from '../../adapters/clock';
+import { getBackoffDelayMs, type Backoff } from '../../utilities/backoff';
+import { MINUTE_MS } from '../../utilities/time-units';
 
-const CHECK_INTERVAL_MS = 15 * 60_000;
-const FIRST_RETRY_DELAY_MS = 15_000;
+const CHECK_INTERVAL_MS = 15 * MINUTE_MS;
+const RETRY_BACKOFF: Backoff = { firstDelayMs: 15_000, maxDelayMs: CHECK_INTERVAL_MS };
 
 interface CheckSchedulerOptions {
   adapters: Pick<Adapters, 'clock' | 'logError'>;
@@ -18,7 +20,7 @@ export interface CheckScheduler {
 /** Runs one check at a time, and repeats it: periodically after a success, and with backoff after a failure. */
 export function createCheckScheduler({ adapters, runCheck, getMaxDelayMs }: CheckSchedulerOptions): CheckScheduler {
   let cancelTimer: CancelTimer | undefined;
-  let retryDelayMs = FIRST_RETRY_DELAY_MS;
+  let retryCount = 0;
   let isRunning = false;
   let isRequested = false;
 
@@ -26,12 +28,12 @@ export function createCheckScheduler({ adapters, runCheck, getMaxDelayMs }: Chec
   async function attemptCheck(): Promise<number> {
     try {
       await runCheck();
-      retryDelayMs = FIRST_RETRY_DELAY_MS;
+      retryCount = 0;
       return CHECK_INTERVAL_MS;
     } catch (error) {
       adapters.logError(error);
-      const delayMs = retryDelayMs;
-      retryDelayMs = Math.min(retryDelayMs * 2, CHECK_INTERVAL_MS);
+      const delayMs = getBackoffDelayMs(RETRY_BACKOFF, retryCount);
+      retryCount += 1;
       return delayMs;
     }
   }

@@ -1,6 +1,5 @@
 import type { Entitlement } from '../../adapters/entitlement-service';
-
-export const DAY_MS = 24 * 60 * 60_000;
+import { DAY_MS } from '../../utilities/time-units';
 
 /** How long a confirmation by the backend grants access. */
 export const OFFLINE_GRACE_MS = 7 * DAY_MS;

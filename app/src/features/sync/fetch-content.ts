@@ -2,6 +2,7 @@ import { getLinkKey } from '../../database/sort-key';
 import { toSqlList } from '../../database/sql-values';
 import type { ItemQuery } from '../../media-server/item-query';
 import type { ServerItem } from '../../media-server/server-item';
+import { queryLibraryIds } from './listing-queries';
 import { storeItems } from './store-items';
 import type { SyncContext } from './sync-context';
 import { getCreditKey } from './sync-credits';
@@ -35,9 +36,9 @@ export async function fetchContent(context: ContentContext, request: ContentRequ
     await storeItems(database, { items: results.flat(), requestedAtMs });
     return;
   }
-  const libraries = await database.reader.selectFrom('libraries').select('id').execute();
+  const libraryIds = await queryLibraryIds(database.reader);
   const queries = request.queries.flatMap((query) =>
-    query.libraryId ? [query] : libraries.map((library) => ({ ...query, libraryId: library.id })),
+    query.libraryId ? [query] : libraryIds.map((libraryId) => ({ ...query, libraryId })),
   );
   await Promise.all(
     queries.map(async (query) => {

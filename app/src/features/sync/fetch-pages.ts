@@ -1,4 +1,4 @@
-import { NetworkError } from '../../adapters/fetch';
+import { isNetworkError } from '../../adapters/fetch';
 import type { ItemQuery } from '../../media-server/item-query';
 import { InvalidResponseError } from '../../media-server/media-server-errors';
 import type { ServerItem } from '../../media-server/server-item';
@@ -68,7 +68,7 @@ export async function fetchPages(context: SyncContext, query: ListingQuery, cons
       pageSize = getNextPageSize(limit, context.clock.getMonotonicMs() - startedAtMs);
       return page;
     } catch (error) {
-      if (!(error instanceof NetworkError && error.kind === 'timeout') || limit === MIN_PAGE_SIZE) {
+      if (!isNetworkError(error, 'timeout') || limit === MIN_PAGE_SIZE) {
         throw error;
       }
       pageSize = getNextPageSize(limit, PAGE_TIMEOUT_MS);

@@ -9,6 +9,11 @@ function selectListing(connection: ServerConnection, { libraryId, itemType }: Li
   return connection.selectFrom('libraryItems').where('libraryId', '=', libraryId).where('itemType', '=', itemType);
 }
 
+export async function queryLibraryIds(connection: ServerConnection): Promise<string[]> {
+  const libraries = await connection.selectFrom('libraries').select('id').execute();
+  return libraries.map((library) => library.id);
+}
+
 export function queryListingStates(connection: ServerConnection): Promise<ListingState[]> {
   return connection.selectFrom('listingStates').selectAll().execute();
 }

@@ -4,12 +4,13 @@ import type { ListedItemType } from '../../database/schema/sync-tables';
 import { toSqlList } from '../../database/sql-values';
 import type { ItemType } from '../../media-server/server-item';
 import { splitIntoBatches } from '../../utilities/split-into-batches';
+import { DAY_MS } from '../../utilities/time-units';
 import { invalidateCredits, removeFromLibraries } from './store-items';
 import type { SyncContext } from './sync-context';
 
 const REMOVAL_BATCH_SIZE = 500;
 /** A removed row stays this long, for an open screen or an undo that still refers to it. */
-const PURGE_DELAY_MS = 24 * 60 * 60_000;
+const PURGE_DELAY_MS = DAY_MS;
 
 export interface ItemReference {
   id: string;

@@ -2,6 +2,7 @@ import { sql, type SqlBool } from 'kysely';
 import { getLinkKey } from '../../database/sort-key';
 import type { ServerItem } from '../../media-server/server-item';
 import { fetchListing, fetchTotalCount } from './fetch-pages';
+import { queryLibraryIds } from './listing-queries';
 import { markRemoved } from './remove-items';
 import { addToLibrary, storeItems } from './store-items';
 import type { SyncContext } from './sync-context';
@@ -41,8 +42,8 @@ export async function syncCredits(context: SyncContext): Promise<void> {
   const { clock, database } = context;
   const requestedAtMs = clock.getNowMs();
   const libraries: LibraryCredits[] = [];
-  for (const { id } of await database.reader.selectFrom('libraries').select('id').execute()) {
-    libraries.push(await fetchLibraryCredits(context, id));
+  for (const libraryId of await queryLibraryIds(database.reader)) {
+    libraries.push(await fetchLibraryCredits(context, libraryId));
   }
 
   const itemsByKey = mergeByName(libraries.flatMap((library) => library.items));

@@ -1,4 +1,5 @@
 import type { ListingState } from '../../database/schema/sync-tables';
+import { DAY_MS } from '../../utilities/time-units';
 import { type FetchedPage, fetchListing, fetchPages, fetchTotalCount, type ListingQuery } from './fetch-pages';
 import {
   queryDeletionCandidates,
@@ -14,7 +15,7 @@ import type { SyncContext } from './sync-context';
 /** More changes than this are left to a pass, which can resume and can wait for an unmetered network. */
 export const BULK_ITEM_COUNT = 2000;
 /** A periodic pass finds what counts and dates cannot show, such as a play count reset elsewhere. */
-const PASS_INTERVAL_MS = 7 * 24 * 60 * 60_000;
+const PASS_INTERVAL_MS = 7 * DAY_MS;
 const MAX_PASS_COUNT = 3;
 
 function getListingQuery({ libraryId, itemType }: ListingState): ListingQuery {

@@ -1,4 +1,4 @@
-import { NetworkError } from '../../adapters/fetch';
+import { isNetworkError } from '../../adapters/fetch';
 import { replacePlaylistEntries } from '../../database/playlist-entries';
 import { upsertItems } from '../../database/upsert-items';
 import { HttpError, InvalidResponseError } from '../../media-server/media-server-errors';
@@ -44,7 +44,7 @@ export async function syncPlaylists(context: SyncContext, enqueuePlaylistTask: E
  * when the connection or the whole server has failed.
  */
 async function ignorePlaylistFailure(context: SyncContext, error: unknown): Promise<void> {
-  const isTimeout = error instanceof NetworkError && error.kind === 'timeout';
+  const isTimeout = isNetworkError(error, 'timeout');
   if (!(isTimeout || error instanceof HttpError || error instanceof InvalidResponseError)) {
     throw error;
   }

@@ -2,14 +2,16 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Adapters } from '../../adapters/adapters';
 import { type CancelTimer, waitForDelay } from '../../adapters/clock';
 import { createTaskQueue, type EnqueueTask } from '../../utilities/task-queue';
+import { MINUTE_MS } from '../../utilities/time-units';
 import { logUnexpectedError } from '../connectivity/is-server-failure';
+import { subscribeToOnlineTransition } from '../connectivity/online-status';
 import type { ServerSession } from '../servers/server-session';
 import { type ContentRequest, fetchContent } from './fetch-content';
 import { syncCatalog, type SyncProgress, type SyncRun, syncTracks } from './run-sync';
 import { loadSyncSummary, type SyncSummary } from './sync-summary';
 
 const MIN_FOREGROUND_INTERVAL_MS = 30_000;
-const RETRY_DELAYS_MS = [5000, 30_000, 120_000, 600_000];
+const RETRY_DELAYS_MS = [5000, 30_000, 2 * MINUTE_MS, 10 * MINUTE_MS];
 const IDLE_POLL_INTERVAL_MS = 100;
 /** A sync that yields still makes progress at this interval, so that a stuck player cannot block it. */
 const MAX_IDLE_WAIT_MS = 5000;
@@ -132,8 +134,8 @@ export async function createSyncService({
 
   const subscriptions = [
     summary.store.subscribe((values) => store.setState(values)),
-    connection.store.subscribe(({ status }, previousState) => {
-      if (status === 'online' && previousState.status !== 'online' && store.getState().activity !== 'syncing') {
+    subscribeToOnlineTransition(connection, () => {
+      if (store.getState().activity !== 'syncing') {
         void refreshLibrary();
       }
     }),

@@ -1,6 +1,6 @@
 import { sql, type SqlBool } from 'kysely';
 import { toSqlList } from '../../database/sql-values';
-import type { ServerItem } from '../../media-server/server-item';
+import { isCredit, type ServerItem } from '../../media-server/server-item';
 import { fetchListing, fetchPage, type ListingQuery } from './fetch-pages';
 import { storeItems } from './store-items';
 import type { SyncContext } from './sync-context';
@@ -16,7 +16,7 @@ export async function syncFavorites(context: SyncContext, libraryIds: string[]):
 
   function recordFavorite(item: ServerItem): void {
     favoriteIds.add(item.id);
-    if (item.type === 'artist' || item.type === 'genre') {
+    if (isCredit(item)) {
       favoriteCreditKeys.add(getCreditKey(item));
     }
   }

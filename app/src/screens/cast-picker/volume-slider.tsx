@@ -2,10 +2,10 @@ import Volume1 from 'lucide-react-native/icons/volume-1';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { MAX_VOLUME } from '../../features/casting/volume-control';
 import { Slider } from '../../ui/slider';
 import { SPACING, usePalette } from '../../ui/theme';
 
-const MAX_VOLUME = 100;
 const SCREEN_READER_STEP = 5;
 
 export function VolumeSlider({ volume, onChange }: { volume: number; onChange: (volume: number) => void }) {

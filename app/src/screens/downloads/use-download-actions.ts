@@ -7,6 +7,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import type { LibraryItem } from '../../database/library-item';
 import { type Download, queryDownload } from '../../features/downloads/download-queries';
+import { isCredit } from '../../media-server/server-item';
 import type { LabeledAction } from '../../ui/banner';
 import { useShowToast } from '../../ui/toast';
 import { useActiveServer, useServices } from '../shared/services-context';
@@ -57,10 +58,9 @@ export function useDownloadActions(item: LibraryItem, download: Download | null)
   const retryAction = createAction(RotateCw, t('downloads.retryDownload'), () => downloads.retryDownload(item.id));
   const updateDownload = () => downloads.updateDownload(item.id);
   // An artist or a genre counts as changed while some of its albums are not downloaded.
-  const updateAction =
-    item.type === 'artist' || item.type === 'genre'
-      ? createAction(CircleArrowDown, t('downloads.download'), updateDownload)
-      : createAction(RefreshCw, t('downloads.updateDownload'), updateDownload);
+  const updateAction = isCredit(item)
+    ? createAction(CircleArrowDown, t('downloads.download'), updateDownload)
+    : createAction(RefreshCw, t('downloads.updateDownload'), updateDownload);
   if (download) {
     return [
       ...(download.hasChanged ? [updateAction] : []),

@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { queryCarousels } from '../../features/library/home-queries';
-import { queryListCount } from '../../features/library/list-queries';
 import { IconButton } from '../../ui/icon-button';
 import { SectionHeading } from '../../ui/section-heading';
 import { EmptyState, ErrorState, LoadingState } from '../../ui/state-view';
@@ -18,6 +17,7 @@ import { useActiveServer, useServices } from '../shared/services-context';
 import { NotDownloadedState, StatusBanner } from '../shared/status-banner';
 import { useDatabaseQuery } from '../shared/use-database-query';
 import { useLibraryScope } from '../shared/use-library-scope';
+import { useListCount } from '../shared/use-list-count';
 import { useRefresh } from '../shared/use-refresh';
 import { useIsSynced } from '../shared/use-server-content';
 import { GoOnlineBanner } from '../subscription/go-online-banner';
@@ -81,7 +81,7 @@ function EmptyHome({ onRefresh }: { onRefresh: () => void }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const filter = { ...useLibraryScope(), type: 'track' } as const;
-  const trackCount = useDatabaseQuery(['count', filter], (connection) => queryListCount(connection, filter));
+  const trackCount = useListCount(filter);
   const isSynced = useIsSynced('track');
 
   if (filter.isDownloadedOnly) {

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { getCreditAlbumsQuery, getCreditTracksQuery, queryCreditOverview } from '../../features/library/detail-queries';
-import { queryListCount } from '../../features/library/list-queries';
 import { SectionHeading } from '../../ui/section-heading';
 import { useAppNavigation } from '../routes';
 import { ItemCarousel } from '../shared/item-carousel';
@@ -8,6 +7,7 @@ import { ItemList } from '../shared/item-list';
 import { ItemSection } from '../shared/item-section';
 import { useIsDownloadedOnly } from '../shared/services-context';
 import { useDatabaseQuery } from '../shared/use-database-query';
+import { useListCount } from '../shared/use-list-count';
 import { useListItems } from '../shared/use-list-items';
 import { DetailHeader, type DetailProps } from './detail-header';
 import { NoTracksState } from './no-tracks-state';
@@ -23,9 +23,7 @@ export function CreditDetail({ item: credit, isFetching, scroll }: DetailProps) 
     queryCreditOverview(connection, credit, isDownloadedOnly),
   );
   const albums = useListItems(getCreditAlbumsQuery(credit, isDownloadedOnly));
-  const trackCount = useDatabaseQuery(['count', tracksQuery], (connection) =>
-    queryListCount(connection, tracksQuery),
-  ).data;
+  const trackCount = useListCount(tracksQuery).data;
   const { topTracks = [], appearances = [], hasPlays } = overview.data ?? {};
 
   const header = (

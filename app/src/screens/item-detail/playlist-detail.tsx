@@ -7,6 +7,7 @@ import { queryAvailablePlaylistTracks } from '../../features/library/playlist-tr
 import { DragList } from '../../ui/drag-list';
 import { SPACING } from '../../ui/theme';
 import { EditableTrackRow } from '../shared/editable-track-row';
+import { getDatabaseQueryKey } from '../shared/query-client';
 import { useActiveServer, useIsDownloadedOnly } from '../shared/services-context';
 import { useDatabaseQuery } from '../shared/use-database-query';
 import { usePlayFromTrack } from '../shared/use-play-from-track';
@@ -52,7 +53,7 @@ export function PlaylistDetail({ item: playlist, scroll }: DetailProps) {
 
   function moveEntry(fromIndex: number, toIndex: number): void {
     // A dropped row must be in its new position in the next frame, which is sooner than a database write.
-    queryClient.setQueryData(['database', ...key], reorderItems(tracks, fromIndex, toIndex));
+    queryClient.setQueryData(getDatabaseQueryKey(key), reorderItems(tracks, fromIndex, toIndex));
     runAction(playlists.moveEntry(playlist.id, getTrackIds(), fromIndex, toIndex).finally(() => void query.refetch()));
   }
 

@@ -7,14 +7,13 @@ import Shuffle from 'lucide-react-native/icons/shuffle';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { ListFilter } from '../../features/library/list-filter';
-import { queryListCount } from '../../features/library/list-queries';
 import { joinDetails } from '../../i18n/format-values';
 import { AppText } from '../../ui/app-text';
 import { IconButton } from '../../ui/icon-button';
 import { SPACING } from '../../ui/theme';
 import { useAppNavigation } from '../routes';
-import { useDatabaseQuery } from '../shared/use-database-query';
 import { useLibraryScope, useMusicLibraries } from '../shared/use-library-scope';
+import { useListCount } from '../shared/use-list-count';
 import { useIsSynced } from '../shared/use-server-content';
 import { useCollectionView } from './use-collection-view';
 
@@ -63,9 +62,7 @@ interface CollectionToolbarProps {
 
 export function CollectionToolbar({ query, hasFirstPage, onPlayAll }: CollectionToolbarProps) {
   const { t } = useTranslation();
-  const count = useDatabaseQuery(['count', query], (connection) => queryListCount(connection, query), {
-    isEnabled: hasFirstPage,
-  }).data;
+  const count = useListCount(query, { isEnabled: hasFirstPage }).data;
   const libraryName = useMusicLibraries()?.find((library) => library.id === query.libraryId)?.name;
   const isComplete = useIsSynced(query.type) || query.isDownloadedOnly;
   const countText = count !== undefined && t(`library.${query.type}Count`, { count });

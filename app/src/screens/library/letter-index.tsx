@@ -5,6 +5,7 @@ import { INDEX_LETTERS } from '../../features/library/list-queries';
 import { getAdjustableProps } from '../../ui/adjustable-props';
 import { AppText } from '../../ui/app-text';
 import { RADIUS, SPACING, TEXT_STYLES, usePalette } from '../../ui/theme';
+import { clampNumber } from '../../utilities/clamp-number';
 import { useServices } from '../shared/services-context';
 
 const MAX_HEIGHT = 480;
@@ -28,7 +29,7 @@ export function LetterIndex({ letter, isDescending, onSelect }: LetterIndexProps
   const labelStep = Math.ceil((letters.length * TEXT_STYLES.small.lineHeight) / height);
 
   function getLetterAt(index: number): string {
-    return letters[Math.min(Math.max(index, 0), letters.length - 1)] ?? '#';
+    return letters[clampNumber(index, 0, letters.length - 1)] ?? '#';
   }
 
   function getTouchedLetter(event: GestureResponderEvent): string {

@@ -13,6 +13,7 @@ import { ARTWORK_PALETTE, ARTWORK_SCRIM, DARK_PALETTE } from '../../ui/palette';
 import { MAX_CONTENT_WIDTH, PaletteContext, SPACING } from '../../ui/theme';
 import { useToastAtTop } from '../../ui/toast';
 import { useWindowLayout } from '../../ui/use-window-layout';
+import { clampNumber } from '../../utilities/clamp-number';
 import { QueuePane } from '../queue/queue-screen';
 import type { RootScreenProps } from '../routes';
 import { Artwork, ItemImage } from '../shared/artwork';
@@ -44,7 +45,7 @@ export function NowPlayingScreen({ navigation }: RootScreenProps<'NowPlaying'>) 
   const width = windowWidth - queuePaneWidth;
   const availableWidth = Math.min((width - insets.left - insets.right) / (isLandscape ? 2 : 1), MAX_CONTENT_WIDTH);
   const availableHeight = height - insets.top - insets.bottom - (isLandscape ? HEADER_HEIGHT : CONTROLS_HEIGHT);
-  const artworkSize = Math.max(Math.min(availableWidth - 2 * SPACING.xl, availableHeight), MIN_ARTWORK_SIZE);
+  const artworkSize = clampNumber(availableWidth - 2 * SPACING.xl, MIN_ARTWORK_SIZE, availableHeight);
   const safeArea = {
     paddingTop: insets.top,
     paddingBottom: insets.bottom,

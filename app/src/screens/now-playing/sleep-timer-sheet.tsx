@@ -4,6 +4,7 @@ import type { SleepTimerRequest } from '../../features/playback/playback-service
 import { formatDuration } from '../../i18n/format-values';
 import { ListRow, OptionRow } from '../../ui/list-row';
 import { Sheet } from '../../ui/sheet';
+import { MINUTE_MS } from '../../utilities/time-units';
 import type { RootScreenProps } from '../routes';
 import { useActiveServer } from '../shared/services-context';
 
@@ -32,7 +33,7 @@ export function SleepTimerSheet({ navigation }: RootScreenProps<'SleepTimer'>) {
       {DURATIONS_MINUTES.map((durationMinutes) => (
         <ListRow
           key={durationMinutes}
-          title={formatDuration(t, durationMinutes * 60_000)}
+          title={formatDuration(t, durationMinutes * MINUTE_MS)}
           onPress={() => selectTimer({ type: 'duration', durationMinutes })}
         />
       ))}

@@ -5,7 +5,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { DialogButton } from '../../adapters/system-ui';
 import type { LibraryItem } from '../../database/library-item';
-import type { ResolveDuplicates } from '../../features/playlists/add-tracks';
+import type { DuplicateChoice } from '../../features/playlists/add-tracks';
 import { closeIfFocused } from '../../ui/close-if-focused';
 import { ListRow } from '../../ui/list-row';
 import { useShowToast } from '../../ui/toast';
@@ -15,8 +15,6 @@ import { PagedList } from '../shared/paged-list';
 import { useActiveServer, useServices } from '../shared/services-context';
 import { useListItems } from '../shared/use-list-items';
 import { useRunAction } from '../shared/use-run-action';
-
-type DuplicateChoice = Awaited<ReturnType<ResolveDuplicates>>;
 
 export function PlaylistPickerScreen({ navigation, route }: RootScreenProps<'PlaylistPicker'>) {
   const { t } = useTranslation();

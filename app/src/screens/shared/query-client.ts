@@ -2,6 +2,8 @@ import { QueryCache, QueryClient } from '@tanstack/react-query';
 import type { ChangeTopic } from '../../database/database';
 import type { EventSource, Unsubscribe } from '../../utilities/event-emitter';
 
+const DATABASE_KEY_PREFIX = 'database';
+
 /** A sync or a large download commits many times a second, and screens query again at most this often. */
 const MIN_INVALIDATION_INTERVAL_MS: Record<ChangeTopic, number> = {
   library: 700,
@@ -18,9 +20,14 @@ export function createQueryClient(logError: (error: unknown) => void): QueryClie
   });
 }
 
-/** Invalidates the queries whose key starts with `database` after each change. */
+/** Returns `key` with the prefix that makes `invalidateOnChanges` match it. */
+export function getDatabaseQueryKey(key: readonly unknown[]): unknown[] {
+  return [DATABASE_KEY_PREFIX, ...key];
+}
+
+/** Invalidates every database query after each of `changes`. */
 export function invalidateOnChanges(queryClient: QueryClient, changes: EventSource<ChangeTopic>): Unsubscribe {
-  const filters = { queryKey: ['database'] };
+  const filters = { queryKey: [DATABASE_KEY_PREFIX] };
   const pendingTopics = new Set<ChangeTopic>();
   const runningTopics = new Set<ChangeTopic>();
 

@@ -1,5 +1,6 @@
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type { ServerConnection } from '../../database/server-database';
+import { getDatabaseQueryKey } from './query-client';
 import { useActiveServer } from './services-context';
 
 /** Runs `query` on the active server's database, and again after each write. `key` must cover its inputs. */
@@ -10,7 +11,7 @@ export function useDatabaseQuery<Result>(
 ): UseQueryResult<Result> {
   const { reader } = useActiveServer().session.database;
   return useQuery<Result>({
-    queryKey: ['database', ...key],
+    queryKey: getDatabaseQueryKey(key),
     queryFn: () => query(reader),
     enabled: isEnabled,
     placeholderData: shouldKeepPrevious ? keepPreviousData : undefined,

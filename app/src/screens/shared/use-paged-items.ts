@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import type { LibraryItem } from '../../database/library-item';
 import type { ServerConnection } from '../../database/server-database';
 import { MAX_PAGE_COUNT, type WindowPage } from '../../features/library/list-window';
+import { getDatabaseQueryKey } from './query-client';
 import { useActiveServer } from './services-context';
 
 export interface PagedItems<Item = LibraryItem> {
@@ -23,7 +24,7 @@ export function usePagedItems<Position, Item>(
   const { reader } = useActiveServer().session.database;
   const { data, status, isRefetching, hasNextPage, hasPreviousPage, fetchNextPage, fetchPreviousPage, refetch } =
     useInfiniteQuery({
-      queryKey: ['database', ...key],
+      queryKey: getDatabaseQueryKey(key),
       queryFn: ({ pageParam }) => queryPage(reader, pageParam as Position),
       initialPageParam: firstPosition,
       getPreviousPageParam: (page) => page.previous,

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '../../../utilities/time-units';
 import type { OutputTrack } from '../../playback/playback-output';
 import type { ControlStep } from './control-loop';
 import type { QueuedStream } from './next-stream-slot';
@@ -6,7 +7,7 @@ import type { RendererCommandContext, RendererCommands } from './renderer-comman
 import type { TrackRequest } from './requested-state';
 
 /** After a suspension with this much silence, music that resumed by itself would be unexpected. */
-const MAX_SILENCE_MS = 5 * 60_000;
+const MAX_SILENCE_MS = 5 * MINUTE_MS;
 
 /** Reads the renderer's state and reports it to playback. */
 export interface RendererPoller {

@@ -1,5 +1,6 @@
 import type { LibraryItem } from '../../../database/library-item';
 import { ConnectionError } from '../../../media-server/media-server-errors';
+import { clampNumber } from '../../../utilities/clamp-number';
 import type { StreamInfo } from '../../playback/playback-output';
 import { getTrackMetadata } from '../../playback/track-metadata';
 import { queryTrackFilePath } from '../../playback/track-queries';
@@ -96,7 +97,7 @@ async function assertTrackIsCastable(session: ServerSession, track: LibraryItem)
 }
 
 function getTranscodeOffsetMs({ durationMs }: LibraryItem, positionMs: number): number {
-  return Math.max(Math.min(positionMs, (durationMs ?? Infinity) - MIN_TRANSCODE_DURATION_MS), 0);
+  return clampNumber(positionMs, 0, (durationMs ?? Infinity) - MIN_TRANSCODE_DURATION_MS);
 }
 
 async function createStream(

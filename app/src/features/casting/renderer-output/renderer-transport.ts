@@ -1,5 +1,5 @@
 import { type Clock, waitForDelay } from '../../../adapters/clock';
-import { NetworkError } from '../../../adapters/fetch';
+import { isNetworkError } from '../../../adapters/fetch';
 import type { RendererClient, RendererStatus } from '../upnp/renderer-client';
 import { hasUpnpErrorCode, ignoreUpnpError, UPNP_ERROR_CODES, UpnpError } from '../upnp/upnp-error';
 import type { RendererStream } from './renderer-streams';
@@ -111,7 +111,7 @@ export function createRendererTransport(client: RendererClient, clock: Clock): R
         if (error instanceof UpnpError) {
           return { type: error.code === UPNP_ERROR_CODES.illegalMimeType ? 'mimeTypeRefused' : 'notPlaying' };
         }
-        if (error instanceof NetworkError && error.kind === 'timeout') {
+        if (isNetworkError(error, 'timeout')) {
           // If the renderer answers this request, it was the server that did not answer the renderer.
           await client.fetchStatus();
           return { type: 'notPlaying' };

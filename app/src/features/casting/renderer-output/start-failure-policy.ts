@@ -1,3 +1,4 @@
+import { isOnline } from '../../connectivity/online-status';
 import type { OutputEvent, SkipReason } from '../../playback/playback-output';
 import type { CastError } from '../cast-error';
 import type { RendererContext } from './renderer-context';
@@ -20,7 +21,7 @@ export function createStartFailurePolicy(
       case 'trackGone':
         return 'gone';
       case 'offlineOnly':
-        return session.connection.store.getState().status === 'online' ? 'notCastable' : null;
+        return isOnline(session.connection) ? 'notCastable' : null;
       case 'unsupportedFormat':
         return hasStartedAnyTrack ? 'unplayable' : null;
       case 'httpsOnly':

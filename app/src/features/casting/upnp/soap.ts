@@ -1,4 +1,4 @@
-import { type Fetch, type HttpRequest, type HttpResponse, NetworkError } from '../../../adapters/fetch';
+import { isNetworkError, type Fetch, type HttpRequest, type HttpResponse } from '../../../adapters/fetch';
 import type { UpnpService } from './device-description';
 import { UpnpError } from './upnp-error';
 import { buildTextElements, getElement, getInteger, MAX_XML_BYTES, parseXml } from './xml';
@@ -47,7 +47,7 @@ export async function sendAction(fetch: Fetch, request: ActionRequest): Promise<
 /** iOS reserves the Connection header, so a closed connection can still be reused. Every action is idempotent. */
 function fetchWithRetry(fetch: Fetch, request: HttpRequest): Promise<HttpResponse> {
   return fetch(request).catch((error: unknown) => {
-    if (error instanceof NetworkError && error.kind === 'unreachable') {
+    if (isNetworkError(error, 'unreachable')) {
       return fetch(request);
     }
     throw error;

@@ -1,10 +1,11 @@
 import type { CancelTimer, Clock } from '../../../adapters/clock';
 import { createEventEmitter, type EventSource } from '../../../utilities/event-emitter';
+import { MINUTE_MS } from '../../../utilities/time-units';
 import { HLS_BITRATES_KBPS } from './format-selection';
 import { createStallDetector } from './stall-detector';
 
 /** The time without a stall after which the network counts as healthy again. */
-const HEALTHY_INTERVAL_MS = 5 * 60_000;
+const HEALTHY_INTERVAL_MS = 5 * MINUTE_MS;
 
 /** Adapts the bitrate to a weak network, because both servers offer one HLS variant. Emits when the limit ends. */
 export interface BitrateLimiter extends EventSource<void> {

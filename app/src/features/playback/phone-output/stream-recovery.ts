@@ -1,13 +1,13 @@
 import { isDetachedId } from '../../../database/detached-items';
 import type { LibraryItem } from '../../../database/library-item';
+import { getBackoffDelayMs, type Backoff } from '../../../utilities/backoff';
 import type { PlaybackContext } from '../playback-context';
 import type { BitrateLimiter } from './bitrate-limiter';
 import { waitForRetry } from './reconnection';
 import type { FailureKind } from './stream-player';
 import type { PhoneStream, StreamType } from './stream-resolver';
 
-const FIRST_RETRY_DELAY_MS = 250;
-const MAX_RETRY_DELAY_MS = 8000;
+const RETRY_BACKOFF: Backoff = { firstDelayMs: 250, maxDelayMs: 8000 };
 /** How often a stream fails at one position, while the server answers, before its type is abandoned. */
 const MAX_RESPONSE_FAILURES = 3;
 /** A failure further than this from the previous one starts the backoff again. */
@@ -96,7 +96,7 @@ export function createStreamRecovery(
       // The probe can find the server at its other address. Without a stream, a probe has just failed.
       connection.checkConnection().catch(adapters.logError);
     }
-    const delayMs = Math.min(FIRST_RETRY_DELAY_MS * 2 ** retryCount, MAX_RETRY_DELAY_MS);
+    const delayMs = getBackoffDelayMs(RETRY_BACKOFF, retryCount);
     retryCount++;
     await waitForRetry({ adapters, connection, delayMs, signal });
     return 'retry';

@@ -1,3 +1,4 @@
+import { clampNumber } from '../../../utilities/clamp-number';
 import { createIndexRange, getQueueLength, type Queue, type QueueItemSource } from './queue';
 
 /** Adds the tracks at the end of both orders. */
@@ -49,7 +50,7 @@ export function removeOtherItems(queue: Queue): Queue {
 
 /** Returns the index of `queue` that is nearest to `index`, or 0 for an empty queue. */
 export function clampIndex(queue: Queue, index: number): number {
-  return Math.max(Math.min(index, getQueueLength(queue) - 1), 0);
+  return clampNumber(index, 0, getQueueLength(queue) - 1);
 }
 
 function getEntryIndex(queue: Queue, index: number): number {

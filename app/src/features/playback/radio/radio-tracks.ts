@@ -1,6 +1,7 @@
 import type { Adapters } from '../../../adapters/adapters';
 import type { LibraryItem } from '../../../database/library-item';
 import { upsertItems } from '../../../database/upsert-items';
+import { isOnline } from '../../connectivity/online-status';
 import type { ServerSession } from '../../servers/server-session';
 import { queryRelatedRowIds } from './related-tracks';
 
@@ -30,7 +31,7 @@ export async function fetchRadioTracks(request: RadioRequest): Promise<number[]>
   const filter = {
     // A playlist has no artist or genre, so the latest track is a seed too.
     seedRowIds: [...(seed ? [seed.rowId] : []), ...recentRowIds.slice(-1)],
-    isDownloadedOnly: !isOnline(session),
+    isDownloadedOnly: !isOnline(session.connection),
   };
   for (const relation of ['artist', 'genre', 'none'] as const) {
     const limit = RADIO_TRACK_COUNT - rowIds.length;
@@ -53,7 +54,7 @@ export async function fetchRadioTracks(request: RadioRequest): Promise<number[]>
 }
 
 async function fetchMixRowIds({ session, adapters, seed, signal }: RadioRequest): Promise<number[]> {
-  if (!seed || !isOnline(session)) {
+  if (!seed || !isOnline(session.connection)) {
     return [];
   }
   const requestedAtMs = adapters.clock.getNowMs();
@@ -67,8 +68,4 @@ async function fetchMixRowIds({ session, adapters, seed, signal }: RadioRequest)
     upsertItems(transaction, tracks, requestedAtMs),
   );
   return tracks.flatMap((track) => rowIdsByItemId.get(track.id) ?? []);
-}
-
-function isOnline(session: ServerSession): boolean {
-  return session.connection.store.getState().status === 'online';
 }
