@@ -72,8 +72,8 @@ export type Configuration = v.InferOutput<typeof ConfigurationSchema>;
 export function parseConfiguration(environment: Record<string, string | undefined>): Configuration {
   const result = v.safeParse(ConfigurationSchema, environment, { abortPipeEarly: true });
   if (!result.success) {
-    const problems = result.issues.map((issue) => `${v.getDotPath(issue)} ${issue.message}`);
-    throw new Error(`Invalid configuration:\n${problems.join('\n')}`);
+    const issueMessages = result.issues.map((issue) => `${v.getDotPath(issue)} ${issue.message}`);
+    throw new Error(`Invalid configuration:\n${issueMessages.join('\n')}`);
   }
   return result.output;
 }

@@ -31,7 +31,9 @@ async function startBackend(storeFetch: typeof fetch): Promise<void> {
   await runMigrations(database);
   const address = await server.listen({ host: configuration.HOST, port: configuration.PORT });
   for (const signal of ['SIGINT', 'SIGTERM']) {
-    process.on(signal, () => void server.close().catch(logError));
+    process.on(signal, () => {
+      server.close().catch(logError);
+    });
   }
   console.log(JSON.stringify({ msg: 'Listening', port: configuration.PORT || Number(new URL(address).port) }));
 }

@@ -8,7 +8,7 @@ export interface PurchaseKey {
   reference: string;
 }
 
-/** What a store last said about a subscription. */
+/** The state of a subscription in its store's latest response. */
 export interface SubscriptionState {
   hasAccess: boolean;
   inTrial: boolean;

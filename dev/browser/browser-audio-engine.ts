@@ -140,8 +140,11 @@ export function createBrowserAudioEngine(): AudioEngine {
     async setNextTrack(currentTrackKey, track) {
       if (current?.key === currentTrackKey) {
         stopTrack(next);
-        next = track && { key: track.key, startTime: 0 };
-        await (next && track && decodeTrack(next, track));
+        next = null;
+        if (track) {
+          next = { key: track.key, startTime: 0 };
+          await decodeTrack(next, track);
+        }
       }
     },
     seekToPosition(positionMs) {

@@ -7,9 +7,11 @@ import { createBrowserAdapters } from './create-browser-adapters';
 function createEntitlementService() {
   const stateName = new URLSearchParams(location.search).get('entitlement') ?? localStorage.getItem('entitlement');
   const service = createFakeEntitlementService(FAKE_ENTITLEMENT_STATES.find((state) => state === stateName) ?? 'none');
-  service.subscribe(
-    ({ active, inTrial }) => active && localStorage.setItem('entitlement', inTrial ? 'trial' : 'active'),
-  );
+  service.subscribe(({ active, inTrial }) => {
+    if (active) {
+      localStorage.setItem('entitlement', inTrial ? 'trial' : 'active');
+    }
+  });
   return service;
 }
 

@@ -99,7 +99,9 @@ function makeRoutesOverridable(defaultRoutes: Routes): { routes: Routes } & Pick
         throw new RangeError(`route "${route}" is not one of: ${Object.keys(routes).join(', ')}`);
       }
       overrides.set(route, override);
-      return () => void overrides.delete(route);
+      return () => {
+        overrides.delete(route);
+      };
     },
   };
 }

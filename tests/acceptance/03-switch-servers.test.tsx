@@ -50,7 +50,7 @@ it('restores the queue of a server, paused, when switching back to it', async ()
   expect(app.adapters.audioEngine.getPlayingTitle()).toBeNull();
 });
 
-it('keeps two users of one server apart', async () => {
+it('lists each user of one server as a separate saved server', async () => {
   const server = await startTestServer({ name: 'Attic', library: createNumberedLibrary(1, 1) });
   const secondAccount = { url: server.url, userName: server.state.secondUser.name, password: '' };
   await renderTestApp({ accounts: [server, secondAccount] });

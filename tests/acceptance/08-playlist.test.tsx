@@ -18,7 +18,7 @@ function getServerPlaylists({ state }: FakeMediaServer) {
     .map(({ name, itemIds }) => ({ name, trackNames: itemIds.map((id) => state.getItem(id).name) }));
 }
 
-async function openPlaylist(isReadOnly = false) {
+async function openPlaylist({ isReadOnly = false } = {}) {
   const playlists = [{ name: 'Drive', itemNames: ['Track 1.1', 'Track 1.2'], isReadOnly }];
   const server = await startTestServer({ library: { ...createNumberedLibrary(1, 3), playlists } });
   const app = await renderTestApp({ accounts: [server] });
@@ -88,7 +88,7 @@ it('deletes a playlist after a confirmation, and leaves its screen', async () =>
 });
 
 it("offers no edit controls for another user's playlist", async () => {
-  await openPlaylist(true);
+  await openPlaylist({ isReadOnly: true });
 
   await pressControl('More actions for Drive');
 

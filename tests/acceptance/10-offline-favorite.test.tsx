@@ -10,6 +10,7 @@ it.each(SERVER_KINDS)('sends a favorite made offline to %s within 30 s of its re
   const { adapters } = await renderTestApp({ accounts: [server] });
   await pressControl(/^Album 1/);
   await server.stop();
+  // A network event makes the app check the connection.
   adapters.networkMonitor.setState(WIFI);
   await screen.findByText('You are offline. Showing downloads only.');
   await pressControl('Add to favorites');
@@ -21,7 +22,7 @@ it.each(SERVER_KINDS)('sends a favorite made offline to %s within 30 s of its re
   expect(server.state.getUserData(server.state.getItemByName('album', 'Album 1').id).isFavorite).toBe(true);
 });
 
-it("shows the notification's favorite in Now Playing and in the notification", async () => {
+it('shows a favorite set from the notification in Now Playing and in the notification', async () => {
   const app = await renderTestApp({ accounts: [await startTestServer({ library: createNumberedLibrary(1, 1) })] });
   const { audioEngine } = app.adapters;
   await app.playAlbum('Album 1');

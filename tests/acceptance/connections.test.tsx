@@ -58,7 +58,7 @@ describe('a proxy with a sub-path that demands a header', () => {
     expect(await screen.findByText(/^A proxy answered with its own login page/)).toBeOnTheScreen();
   });
 
-  it('passes a sign-in with the header from Advanced', async () => {
+  it('forwards a sign-in with the header from Advanced', async () => {
     const { account, proxy } = await startProxiedServer();
     await renderTestApp();
     await pressControl('Add server');
@@ -73,7 +73,7 @@ describe('a proxy with a sub-path that demands a header', () => {
     expect(proxy.refusedUrls).toEqual([]);
   });
 
-  it('passes the artwork and the direct stream of a track', async () => {
+  it('forwards the artwork and the direct stream of a track', async () => {
     const app = await renderTestApp({ accounts: [(await startProxiedServer()).account] });
 
     await app.playAlbum('Album 1');
@@ -85,7 +85,7 @@ describe('a proxy with a sub-path that demands a header', () => {
     expect(stream.headers.get('content-type')).toBe('audio/flac');
   });
 
-  it('passes HLS segments', async () => {
+  it('forwards HLS segments', async () => {
     const app = await renderTestApp({ accounts: [(await startProxiedServer()).account], networkState: MOBILE_DATA });
 
     await app.playAlbum('Album 1');
@@ -95,7 +95,7 @@ describe('a proxy with a sub-path that demands a header', () => {
     expect(segment.headers.get('content-type')).toMatch(/mp2t/i);
   });
 
-  it('passes downloads', async () => {
+  it('forwards downloads', async () => {
     await renderTestApp({ accounts: [(await startProxiedServer()).account] });
 
     await chooseItemAction(/^Album 1/, 'Download');
@@ -103,7 +103,7 @@ describe('a proxy with a sub-path that demands a header', () => {
     expect(await findControl(/^Album 1, .*Downloaded/)).toBeOnTheScreen();
   });
 
-  it('is left out of the shared report, with the token', async () => {
+  it('is named in the shared report without its header value or the token', async () => {
     const { account, proxy, server } = await startProxiedServer();
     const { adapters } = await renderTestApp({ accounts: [account] });
     await openEditServer();
@@ -138,11 +138,11 @@ describe('a local address', () => {
   it.each<[string, (app: TestApp) => void]>([
     ['the network changes', ({ adapters }) => adapters.networkMonitor.setState(WIFI)],
     ['its stream fails', ({ adapters }) => adapters.audioEngine.failTrack('network')],
-  ])('hands the playing track to the main address when %s', async (_cause, noticeLoss) => {
+  ])('hands the playing track to the main address when %s', async (_cause, signalAddressLoss) => {
     const { app, audioEngine, proxy, disconnectLocalAddress } = await playFromLocalAddress();
 
     disconnectLocalAddress();
-    noticeLoss(app);
+    signalAddressLoss(app);
 
     await waitFor(() => expect(audioEngine.currentTrack?.source.url).toContain(proxy.url));
     expect(audioEngine.loadCalls.at(-1)).toMatchObject({

@@ -4,6 +4,7 @@ import { createSeededRandom } from '../../dev/seeded-random';
 import { DAY_MS } from '../support/durations';
 import { startTestSystem, type TestSystem } from './support/start-test-system';
 import { NEXT_YEAR_MS, YESTERDAY_MS } from './support/test-product';
+import { sendNotification } from './support/test-purchase';
 
 let system: TestSystem;
 
@@ -24,59 +25,59 @@ describe.each(STORE_NAMES)('%s', (store) => {
   });
 
   it('applies a renewal or an extension', async () => {
-    const { installId, renew, createNotification } = await system.createSubscriber(store);
+    const subscriber = await system.createSubscriber(store);
 
-    renew(NEXT_YEAR_MS + DAY_MS);
-    await createNotification()(system.backend);
+    subscriber.renewSubscription(NEXT_YEAR_MS + DAY_MS);
+    await sendNotification(subscriber, system.backend);
 
-    expect(await system.backend.fetchEntitlement(installId)).toMatchObject({
+    expect(await system.backend.fetchEntitlement(subscriber.installId)).toMatchObject({
       inTrial: false,
       expiresAtMs: NEXT_YEAR_MS + DAY_MS,
     });
   });
 
   it('keeps a refund when an earlier notification arrives late and twice', async () => {
-    const { installId, refund, createNotification } = await system.createSubscriber(store);
-    const deliverRenewal = createNotification();
-    refund();
-    await createNotification()(system.backend);
+    const subscriber = await system.createSubscriber(store);
+    const deliverRenewal = subscriber.prepareNotification();
+    subscriber.refundPurchase();
+    await sendNotification(subscriber, system.backend);
 
     await deliverRenewal(system.backend);
     await deliverRenewal(system.backend);
 
-    expect(await system.backend.fetchEntitlement(installId)).toMatchObject({ active: false });
+    expect(await system.backend.fetchEntitlement(subscriber.installId)).toMatchObject({ active: false });
   });
 
   it('grants access again when a refund is reversed', async () => {
-    const { installId, refund, renew, createNotification } = await system.createSubscriber(store);
-    refund();
-    await createNotification()(system.backend);
+    const subscriber = await system.createSubscriber(store);
+    subscriber.refundPurchase();
+    await sendNotification(subscriber, system.backend);
 
-    renew();
-    await createNotification()(system.backend);
+    subscriber.renewSubscription();
+    await sendNotification(subscriber, system.backend);
 
-    expect(await system.backend.fetchEntitlement(installId)).toMatchObject({ active: true });
+    expect(await system.backend.fetchEntitlement(subscriber.installId)).toMatchObject({ active: true });
   });
 
   it('grants nothing for a receipt that is replayed after a refund', async () => {
-    const { receipt, refund } = await system.createSubscriber(store);
+    const { receipt, refundPurchase } = await system.createSubscriber(store);
 
-    refund();
+    refundPurchase();
 
     expect((await system.backend.postPurchase(store, receipt)).body).toMatchObject({ active: false });
   });
 
   it('keeps an active subscription when the install also sends an ended one', async () => {
     const { installId } = await system.createSubscriber(store);
-    const { receipt, refund } = await system.createSubscriber(store);
-    refund();
+    const { receipt, refundPurchase } = await system.createSubscriber(store);
+    refundPurchase();
 
     expect((await system.backend.postPurchase(store, receipt, installId)).body).toMatchObject({ active: true });
   });
 
   it('finds a refund a day after its notification was missed', async () => {
-    const { installId, refund } = await system.createSubscriber(store);
-    refund();
+    const { installId, refundPurchase } = await system.createSubscriber(store);
+    refundPurchase();
 
     await system.ageSubscriptions(installId, 1);
 
@@ -114,10 +115,10 @@ describe.each(STORE_NAMES)('%s', (store) => {
   );
 
   it('answers 503 to a notification during an outage, so that the store repeats it', async () => {
-    const { createNotification } = await system.createSubscriber(store);
+    const subscriber = await system.createSubscriber(store);
     system.failStoreRequests(500, '/subscriptions');
 
-    expect((await createNotification()(system.backend)).status).toBe(503);
+    expect((await sendNotification(subscriber, system.backend)).status).toBe(503);
   });
 
   it('does not call a receipt invalid during an outage', async () => {
@@ -132,17 +133,17 @@ describe.each(STORE_NAMES)('%s', (store) => {
 
   it("does not let one process's slow store response undo a refund that another process applied", async () => {
     const replica = await system.startReplica();
-    const { installId, refund, createNotification } = await system.createSubscriber(store);
+    const subscriber = await system.createSubscriber(store);
     const heldResponse = system.stores.holdNextResponse();
-    const slowDelivery = createNotification()(replica);
+    const slowDelivery = sendNotification(subscriber, replica);
     const sendActiveState = await heldResponse;
 
-    refund();
-    await createNotification()(system.backend);
+    subscriber.refundPurchase();
+    await sendNotification(subscriber, system.backend);
     sendActiveState();
 
     expect((await slowDelivery).status).toBe(204);
-    expect(await replica.fetchEntitlement(installId)).toMatchObject({ active: false });
+    expect(await replica.fetchEntitlement(subscriber.installId)).toMatchObject({ active: false });
   });
 });
 
@@ -171,13 +172,13 @@ it("ends in the stores' state on two processes under concurrent notifications", 
     let expectedEntitlement = {};
     for (let changeIndex = 0; changeIndex < 10; changeIndex += 1) {
       if (getRandom() < 0.5) {
-        subscriber.refund();
+        subscriber.refundPurchase();
         expectedEntitlement = { active: false, expiresAtMs: YESTERDAY_MS };
       } else {
-        subscriber.renew(NEXT_YEAR_MS + changeIndex);
+        subscriber.renewSubscription(NEXT_YEAR_MS + changeIndex);
         expectedEntitlement = { active: true, expiresAtMs: NEXT_YEAR_MS + changeIndex };
       }
-      const changeDeliveries = backends.map(subscriber.createNotification());
+      const changeDeliveries = backends.map(subscriber.prepareNotification());
       deliveries.push(...changeDeliveries);
       // The slower delivery overlaps the next change.
       await Promise.race(changeDeliveries);

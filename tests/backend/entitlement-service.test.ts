@@ -6,7 +6,7 @@ import { createFakePurchaseStore, type StoreAccount } from './support/fake-purch
 import { launchEntitlementService } from './support/launch-entitlement-service';
 import { startTestSystem, type TestSystem } from './support/start-test-system';
 import { NEXT_YEAR_MS } from './support/test-product';
-import { createTestPurchase, type TestPurchase } from './support/test-purchase';
+import { createTestPurchase, sendNotification, type TestPurchase } from './support/test-purchase';
 
 let system: TestSystem;
 
@@ -74,8 +74,8 @@ describe.each(STORE_NAMES)('the production EntitlementService with the backend a
     const app = await launchApp(account);
     await app.service.startTrial();
     await app.adapters.killProcess();
-    account.refund();
-    await account.createNotification()(system.backend);
+    account.refundPurchase();
+    await sendNotification(account, system.backend);
 
     const relaunchedApp = await launchApp(account, app.adapters.storage);
     await waitUntil(() => !relaunchedApp.getEntitlement().active);
@@ -87,8 +87,8 @@ describe.each(STORE_NAMES)('the production EntitlementService with the backend a
     const account = createAccount(storeName);
     const app = await launchApp(account);
     await app.service.startTrial();
-    account.refund();
-    await account.createNotification()(system.backend);
+    account.refundPurchase();
+    await sendNotification(account, system.backend);
     account.receipt = createAccount(storeName).receipt;
 
     app.adapters.clock.shiftWallClock(DAY_MS);

@@ -19,6 +19,7 @@ const outputDirectory = mkdtempSync(path.join(tmpdir(), 'music-player-preview-')
 let previewServer: Server | undefined;
 
 beforeAll(async () => {
+  // Throws before the slow build if Chromium is missing.
   findChromiumPath();
   previewServer = await startPreviewServer(outputDirectory);
 }, BUILD_TIMEOUT_MS);

@@ -11,8 +11,10 @@ const LIBRARY: LibraryDefinition = {
   playlists: [{ name: 'Drive', itemNames: ['Track 2.1', 'Track 1.1', 'Track 2.1', 'Track 1.3'] }],
 };
 
-/** Signs in on the phone, kills the app, and starts it again as the car does. */
-async function launchFromCar(library = LIBRARY, prepareApp?: (app: TestApp) => Promise<unknown>) {
+type PrepareApp = (app: TestApp) => Promise<unknown>;
+
+/** Signs in on the phone, kills the app and connects the car. `startApp` then starts the app without a screen. */
+async function prepareCarLaunch(library = LIBRARY, prepareApp?: PrepareApp) {
   const server = await startTestServer({ library });
   const phoneApp = await launchTestApp({ accounts: [server] });
   await prepareApp?.(phoneApp);
@@ -21,6 +23,11 @@ async function launchFromCar(library = LIBRARY, prepareApp?: (app: TestApp) => P
   const adapters = createTestAdapters({ storage: phoneApp.adapters.storage });
   adapters.carBridge.emit({ type: 'connection', isConnected: true });
   return { server, adapters, startApp: () => launchTestApp({ adapters }) };
+}
+
+async function launchFromCar(library = LIBRARY, prepareApp?: PrepareApp): Promise<TestApp> {
+  const { startApp } = await prepareCarLaunch(library, prepareApp);
+  return startApp();
 }
 
 async function downloadSecondAlbum({ findItem, getActiveServer }: TestApp): Promise<void> {
@@ -52,7 +59,7 @@ async function waitForEngineTitles({ adapters: { audioEngine } }: TestApp) {
 }
 
 it('answers a browse request that arrived before the app started', async () => {
-  const { adapters, startApp } = await launchFromCar();
+  const { adapters, startApp } = await prepareCarLaunch();
   const pendingTitles = browseTitles({ adapters }, []);
 
   await startApp();
@@ -65,7 +72,7 @@ it("lists the enabled carousels in the user's order", async () => {
     key,
     isEnabled: key !== 'randomAlbums',
   }));
-  const { startApp } = await launchFromCar(LIBRARY, (app) =>
+  const { startApp } = await prepareCarLaunch(LIBRARY, (app) =>
     app.getActiveServer().library.views.updateValues({ carousels }),
   );
 
@@ -73,7 +80,7 @@ it("lists the enabled carousels in the user's order", async () => {
 });
 
 it('plays an album from the chosen track', async () => {
-  const app = await (await launchFromCar()).startApp();
+  const app = await launchFromCar();
 
   await selectRow(app, ['Albums', 'Album 2'], 2);
 
@@ -81,7 +88,7 @@ it('plays an album from the chosen track', async () => {
 });
 
 it('plays a playlist from the second copy of a track', async () => {
-  const app = await (await launchFromCar()).startApp();
+  const app = await launchFromCar();
 
   await selectRow(app, ['Playlists', 'Drive'], 3);
 
@@ -89,7 +96,7 @@ it('plays a playlist from the second copy of a track', async () => {
 });
 
 it('plays a carousel of tracks in the order shown', async () => {
-  const { server, startApp } = await launchFromCar(createNumberedLibrary(1, 3));
+  const { server, startApp } = await prepareCarLaunch(createNumberedLibrary(1, 3));
   for (const playCount of [1, 2, 3]) {
     server.state.setUserData(server.state.getItemByName('track', `Track 1.${playCount}`).id, { playCount });
   }
@@ -102,7 +109,7 @@ it('plays a carousel of tracks in the order shown', async () => {
 });
 
 it('shuffles a list from its first row', async () => {
-  const app = await (await launchFromCar()).startApp();
+  const app = await launchFromCar();
 
   await selectRow(app, ['Albums'], 0);
 
@@ -112,7 +119,7 @@ it('shuffles a list from its first row', async () => {
 
 it("reaches every album within the car's row limit", async () => {
   const maxNodeCount = 12;
-  const app = await (await launchFromCar(createNumberedLibrary(500, 0))).startApp();
+  const app = await launchFromCar(createNumberedLibrary(500, 0));
   async function listAlbumTitles(node: CarNode | undefined): Promise<string[]> {
     if (node?.kind !== 'browsable' || /^Album \d+$/.test(node.title)) {
       return node?.kind === 'browsable' ? [node.title] : [];
@@ -127,7 +134,7 @@ it("reaches every album within the car's row limit", async () => {
 });
 
 it('searches the library', async () => {
-  const app = await (await launchFromCar()).startApp();
+  const app = await launchFromCar();
 
   expect(await app.adapters.carBridge.searchNodes('DRIV')).toMatchObject([{ title: 'Drive', kind: 'browsable' }]);
 });
@@ -136,7 +143,7 @@ it.each([
   ['album 2', ['Track 2.1', 'Track 2.2']],
   ['drive', ['Track 2.1', 'Track 1.1']],
 ])('plays the spoken request "%s"', async (query, expectedTitles) => {
-  const app = await (await launchFromCar()).startApp();
+  const app = await launchFromCar();
 
   app.adapters.carBridge.emit({ type: 'playFromSearch', query });
 
@@ -149,7 +156,7 @@ it('tells two tracks of one name apart by the spoken artist', async () => {
     artistNames: [name],
     tracks: [{ name: 'Home' }, { name: `Encore of ${name}` }],
   }));
-  const app = await (await launchFromCar({ albums })).startApp();
+  const app = await launchFromCar({ albums });
 
   app.adapters.carBridge.emit({ type: 'playFromSearch', query: 'home by bob' });
 
@@ -161,7 +168,7 @@ it('prefers the exact title of a spoken request to longer titles of the same art
     { name: 'One Night', artistNames: ['Ann'], tracks: [{ name: 'One More' }, { name: 'Last' }] },
     { name: 'Debut', artistNames: ['Ann'], tracks: [{ name: 'One' }, { name: 'Two' }] },
   ];
-  const app = await (await launchFromCar({ albums })).startApp();
+  const app = await launchFromCar({ albums });
 
   app.adapters.carBridge.emit({ type: 'playFromSearch', query: 'One by Ann' });
 
@@ -169,8 +176,8 @@ it('prefers the exact title of a spoken request to longer titles of the same art
 });
 
 describe('before the track sync is complete', () => {
-  async function launchWithIncompleteSync(prepareApp?: (app: TestApp) => Promise<unknown>) {
-    const { server, startApp } = await launchFromCar(LIBRARY, prepareApp);
+  async function launchWithIncompleteSync(prepareApp?: PrepareApp) {
+    const { server, startApp } = await prepareCarLaunch(LIBRARY, prepareApp);
     const app = await startApp();
     await app.adapters.waitForIdle();
     app.getActiveServer().sync.store.setState({ completeTypes: ['album', 'playlist'] });
@@ -200,7 +207,7 @@ describe('before the track sync is complete', () => {
 });
 
 it('explains a row that was listed before the server became unreachable', async () => {
-  const { server, startApp } = await launchFromCar();
+  const { server, startApp } = await prepareCarLaunch();
   const app = await startApp();
   const { carBridge } = app.adapters;
   const [, trackNode] = await browsePath(app, ['Albums', 'Album 1']);
@@ -214,7 +221,7 @@ it('explains a row that was listed before the server became unreachable', async 
 });
 
 it('resumes the last queue from a play button', async () => {
-  const app = await (await launchFromCar(LIBRARY, (phoneApp) => phoneApp.playAlbum('Album 2'))).startApp();
+  const app = await launchFromCar(LIBRARY, (phoneApp) => phoneApp.playAlbum('Album 2'));
 
   app.adapters.audioEngine.sendRemoteCommand({ type: 'play' });
 
@@ -222,7 +229,7 @@ it('resumes the last queue from a play button', async () => {
 });
 
 it('lists and plays only downloads when the server is unreachable', async () => {
-  const { server, startApp } = await launchFromCar(LIBRARY, downloadSecondAlbum);
+  const { server, startApp } = await prepareCarLaunch(LIBRARY, downloadSecondAlbum);
   await server.stop();
   const app = await startApp();
   await waitUntil(app.getActiveServer().library.isDownloadedOnly);
@@ -234,7 +241,7 @@ it('lists and plays only downloads when the server is unreachable', async () => 
 });
 
 it('omits a download that has no finished track', async () => {
-  const { server, startApp } = await launchFromCar();
+  const { server, startApp } = await prepareCarLaunch();
   const app = await startApp();
   server.faults.add({ type: 'hang', matches: ({ path }) => path.endsWith('/Download') });
 
@@ -250,7 +257,7 @@ it('shows a message when there is no server', async () => {
 });
 
 it('shows a message after a failed sign-in', async () => {
-  const { server, startApp } = await launchFromCar();
+  const { server, startApp } = await prepareCarLaunch();
   const app = await startApp();
 
   server.state.revokeTokens();
@@ -261,7 +268,7 @@ it('shows a message after a failed sign-in', async () => {
 });
 
 it('refuses a row that was listed before the subscription expired', async () => {
-  const app = await (await launchFromCar()).startApp();
+  const app = await launchFromCar();
   const { audioEngine, carBridge } = app.adapters;
   const [shuffleNode] = await browsePath(app, ['Albums']);
   app.entitlementService.setState('expired');

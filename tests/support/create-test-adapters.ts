@@ -50,8 +50,14 @@ const EMPTY_NETWORK_SSDP_CLIENT: SsdpClient = {
 function createMemoryCredentialStore(secrets: Map<string, string>): CredentialStore {
   return {
     getSecret: (key) => Promise.resolve(secrets.get(key) ?? null),
-    setSecret: (key, secret) => Promise.resolve(void secrets.set(key, secret)),
-    deleteSecret: (key) => Promise.resolve(void secrets.delete(key)),
+    setSecret(key, secret) {
+      secrets.set(key, secret);
+      return Promise.resolve();
+    },
+    deleteSecret(key) {
+      secrets.delete(key);
+      return Promise.resolve();
+    },
   };
 }
 

@@ -14,7 +14,7 @@ import { waitUntil } from './wait-until';
 export async function createTestSession(
   adapters: Adapters,
   account: TestAccount,
-  shouldSync = true,
+  { shouldSync = true }: { shouldSync?: boolean } = {},
 ): Promise<ServerSession> {
   const authenticationApi = createAuthenticationApi(adapters);
   const appDatabase = await openAppDatabase(adapters.openDatabase);
@@ -34,7 +34,7 @@ export async function createTestSession(
   return session;
 }
 
-/** Runs one whole sync. */
+/** Syncs the library of `session` once, and rejects if the sync fails. */
 export async function syncSession(adapters: Adapters, session: ServerSession): Promise<void> {
   const sync = await createSyncService({ session, adapters, isPlaybackBuffering: () => false });
   await waitUntil(() => sync.store.getState().activity !== 'syncing', 100_000);

@@ -16,7 +16,11 @@ export function createFakeBackgroundTaskRunner(): FakeBackgroundTaskRunner {
     beginTask(_name, onExpire) {
       const task = { onExpire };
       runningTasks.add(task);
-      return { end: () => void runningTasks.delete(task) };
+      return {
+        end() {
+          runningTasks.delete(task);
+        },
+      };
     },
     expireTasks() {
       for (const task of [...runningTasks]) {

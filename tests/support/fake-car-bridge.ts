@@ -55,7 +55,13 @@ export function createFakeCarBridge(): FakeCarBridge {
       pendingRequests.delete(requestId);
       return Promise.resolve();
     },
-    invalidateNodes: (nodeIds) => Promise.resolve(void invalidatedNodeIds.push(...nodeIds)),
-    showError: (message) => Promise.resolve(void errorMessages.push(message)),
+    invalidateNodes(nodeIds) {
+      invalidatedNodeIds.push(...nodeIds);
+      return Promise.resolve();
+    },
+    showError(message) {
+      errorMessages.push(message);
+      return Promise.resolve();
+    },
   };
 }

@@ -31,8 +31,14 @@ export function createFakeSystemUi(): FakeSystemUi {
         }
         systemUi.openDialog = { ...dialog, pressButton };
       }),
-    shareText: (text) => Promise.resolve(void systemUi.sharedTexts.push(text)),
-    openUrl: (url) => Promise.resolve(void systemUi.openedUrls.push(url)),
+    shareText(text) {
+      systemUi.sharedTexts.push(text);
+      return Promise.resolve();
+    },
+    openUrl(url) {
+      systemUi.openedUrls.push(url);
+      return Promise.resolve();
+    },
     openAppSettings: () => systemUi.openUrl(APP_SETTINGS_URL),
     setDisplayKeptAwake(isKeptAwake) {
       systemUi.isDisplayKeptAwake = isKeptAwake;

@@ -2,7 +2,7 @@ import { type Generated, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import type { PurchaseKey, SubscriptionState } from '../subscription.ts';
 
-const TIMEOUT_MS = 5000;
+const CONNECTION_TIMEOUT_MS = 5000;
 
 interface SubscriptionTable extends PurchaseKey, SubscriptionState {
   id: Generated<string>;
@@ -21,7 +21,11 @@ export interface Schema {
 export type Database = Kysely<Schema>;
 
 export function connectDatabase(databaseUrl: string, logError: (error: unknown) => void): Database {
-  const pool = new pg.Pool({ connectionString: databaseUrl, connectionTimeoutMillis: TIMEOUT_MS, keepAlive: true });
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    keepAlive: true,
+  });
   // Without listeners, a lost connection would end the process. The pool listens only to idle clients.
   pool.on('error', logError);
   pool.on('connect', (client) => client.on('error', logError));

@@ -40,7 +40,7 @@ async function replaceSubscription(transaction: Database, oldKey: PurchaseKey, r
 }
 
 export function createSubscriptionRepository(database: Database): SubscriptionRepository {
-  const updateSubscription = (key: PurchaseKey) =>
+  const buildSubscriptionUpdate = (key: PurchaseKey) =>
     database.updateTable('subscriptions').where((builder) => builder.and(key));
 
   return {
@@ -80,14 +80,14 @@ export function createSubscriptionRepository(database: Database): SubscriptionRe
       }),
 
     async endSubscription(key, revision) {
-      await updateSubscription(key)
+      await buildSubscriptionUpdate(key)
         .set({ hasAccess: false, refreshAt: getRefreshTime(ENDED_STATE, Date.now()), revision })
         .where('revision', '<', revision)
         .execute();
     },
 
     async claimRefresh(key) {
-      const { numUpdatedRows } = await updateSubscription(key)
+      const { numUpdatedRows } = await buildSubscriptionUpdate(key)
         .set({ refreshAt: new Date(Date.now() + REFRESH_RETRY_DELAY_MS) })
         .where('refreshAt', '<=', new Date())
         .executeTakeFirstOrThrow();

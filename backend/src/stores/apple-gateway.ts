@@ -17,7 +17,7 @@ import { type AppleEnvironment, createAppleApiClient } from './apple-api-client.
 import type { StoreGateway } from './store-gateway.ts';
 
 export interface AppleGateway extends StoreGateway {
-  /** Returns the purchase reference that `signedPayload` is about, or `null` if it is about none of ours. */
+  /** Returns the purchase reference that `signedPayload` is about, or `null` if it has no transaction of `PRODUCT_ID`. */
   verifyNotification: (signedPayload: string) => Promise<string | null>;
 }
 

@@ -44,7 +44,7 @@ function createUnavailableError(operation: string, error: unknown): ApiError {
   return new ApiError('storeUnavailable', `Google's ${operation} request failed: ${reason}`);
 }
 
-function getState({ subscriptionState }: Purchase, lineItem: LineItem): SubscriptionState {
+function getSubscriptionState({ subscriptionState }: Purchase, lineItem: LineItem): SubscriptionState {
   return {
     hasAccess: ACCESS_STATES.includes(subscriptionState ?? ''),
     inTrial: Boolean(lineItem.offerPhase?.freeTrial),
@@ -104,7 +104,7 @@ export function createGoogleGateway(
       if (!purchase || !lineItem || (purchase.testPurchase && !ACCEPT_TEST_PURCHASES)) {
         return null;
       }
-      const state = getState(purchase, lineItem);
+      const state = getSubscriptionState(purchase, lineItem);
       if (state.hasAccess && purchase.acknowledgementState === 'ACKNOWLEDGEMENT_STATE_PENDING') {
         await acknowledgePurchase(token);
       }

@@ -5,7 +5,7 @@ import type { Configuration } from '../configuration.ts';
 import { parseBody } from '../parse-body.ts';
 import { STORE_TIMEOUT_MS } from './store-gateway.ts';
 
-/** Returns the purchase token that a Pub/Sub push is about, or `null` if it is about none of ours. */
+/** Returns the purchase token that a Pub/Sub push is about, or `null` if it names no purchase of `APPLICATION_ID`. */
 export type VerifyGoogleNotification = (idToken: string, body: unknown) => Promise<string | null>;
 
 const ISSUERS = ['accounts.google.com', 'https://accounts.google.com'];

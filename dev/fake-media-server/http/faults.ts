@@ -55,7 +55,9 @@ export function createFaultRegistry(): FaultRegistry {
   return {
     add(fault) {
       remainingCounts.set(fault, fault.count ?? Infinity);
-      return () => void remainingCounts.delete(fault);
+      return () => {
+        remainingCounts.delete(fault);
+      };
     },
     clear: () => remainingCounts.clear(),
     takeFault(type, request) {

@@ -108,7 +108,9 @@ export function createAccountStore(systemId: string, getNowMs: () => number): Ac
       const nonce = accessToken.slice(0, NONCE_LENGTH);
       return revokedTokens.has(accessToken) ? undefined : users.find((user) => signToken(user, nonce) === accessToken);
     },
-    revokeToken: (accessToken) => void revokedTokens.add(accessToken),
+    revokeToken(accessToken) {
+      revokedTokens.add(accessToken);
+    },
     revokeTokens: (userId) => revokeSessions((session) => userId === undefined || session.userId === userId),
     quickConnectRequests,
     initiateQuickConnect(device) {

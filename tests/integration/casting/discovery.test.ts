@@ -168,7 +168,10 @@ describe('untrusted responders', () => {
   it('limits the descriptions that one address can make it request', async () => {
     const { casting, runAction, ssdpClient } = await startCastTest();
     let requestCount = 0;
-    const { url } = await startOtherDevice((_request, response) => response.end(String((requestCount += 1))));
+    const { url } = await startOtherDevice((_request, response) => {
+      requestCount += 1;
+      response.end('Not a description');
+    });
     ssdpClient.responders = Array.from({ length: 100 }, (_value, index) => ({ url: `${url}/${index}` }));
 
     await runAction(casting.startDiscovery);
@@ -179,14 +182,14 @@ describe('untrusted responders', () => {
   it('sends no action to a device that copies the UDN of the selected renderer', async () => {
     const { addRenderer, advanceTime, casting, discoverTargetId, renderer, runAction } = await startCastTest();
     const targetId = await discoverTargetId();
-    const impostor = await addRenderer({ host: OTHER_DEVICE_ADDRESS, udn: renderer.settings.udn });
+    const rendererWithSameUdn = await addRenderer({ host: OTHER_DEVICE_ADDRESS, udn: renderer.settings.udn });
     await runAction(casting.startDiscovery);
 
     await casting.selectTarget(targetId);
     await advanceTime(2000);
 
     expect(renderer.getState().playingTitle).toBe('a1');
-    expect(impostor.requests).toEqual([]);
+    expect(rendererWithSameUdn.requests).toEqual([]);
   });
 
   it("sends no action to another device that has taken the renderer's address", async () => {

@@ -83,7 +83,7 @@ export async function startCastTest(options: CastTestOptions = {}) {
     suspendApp,
     getPositionMs: () => playback.progressStore.getState().positionMs,
     getTargetNames: () => casting.store.getState().targets.map(({ name }) => name),
-    countActions: (action: string) => renderer.requests.filter((request) => request.action === action).length,
+    getActionCount: (action: string) => renderer.requests.filter((request) => request.action === action).length,
     getStartedNames: () =>
       playbackTest.listenEvents.filter(({ type }) => type === 'start').map(({ track }) => track.name),
   };

@@ -117,13 +117,13 @@ describe('volume', () => {
   });
 
   it('sends only the first and the last value of a drag', async () => {
-    const { casting, countActions, renderer, runAction, startCasting } = await startCastTest();
+    const { casting, getActionCount, renderer, runAction, startCasting } = await startCastTest();
     await startCasting();
 
     await runAction(() => [21, 30.5, 44, 58.2].forEach(casting.setVolume));
 
     expect(renderer.getState().volume).toBe(58);
-    expect(countActions('SetVolume')).toBe(2);
+    expect(getActionCount('SetVolume')).toBe(2);
   });
 
   it("returns to the renderer's volume when a change is lost", async () => {

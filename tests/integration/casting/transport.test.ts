@@ -27,24 +27,26 @@ describe.each(RENDERER_PROFILES)('%s', (profile) => {
   });
 
   it('hands each track over without loading it from the phone', async () => {
-    const { advanceTime, countActions, getStartedNames, getState, notices } = await startRendererPlayback({ profile });
+    const { advanceTime, getActionCount, getStartedNames, getState, notices } = await startRendererPlayback({
+      profile,
+    });
 
     await advanceTime(4 * TRACK_DURATION_MS);
 
     expect(getStartedNames()).toEqual(['a1', 'a2', 'a3', 'a4']);
-    expect(countActions('SetAVTransportURI')).toBe(1);
+    expect(getActionCount('SetAVTransportURI')).toBe(1);
     expect(getState()).toMatchObject({ status: 'ended', isOutputRemote: true });
     expect(notices).toEqual([]);
   });
 
   it('advances from the phone without SetNextAVTransportURI', async () => {
     const unsupportedActions = ['SetNextAVTransportURI'];
-    const { countActions, finishTrack, renderer } = await startRendererPlayback({ profile, unsupportedActions });
+    const { getActionCount, finishTrack, renderer } = await startRendererPlayback({ profile, unsupportedActions });
 
     await finishTrack();
 
     expect(renderer.getState().playingTitle).toBe('a2');
-    expect(countActions('SetNextAVTransportURI')).toBe(0);
+    expect(getActionCount('SetNextAVTransportURI')).toBe(0);
   });
 
   it('counts each repetition of one track as a listen', async () => {
@@ -57,7 +59,7 @@ describe.each(RENDERER_PROFILES)('%s', (profile) => {
     expect(getStartedNames()).toEqual(['a1', 'a1', 'a1']);
   });
 
-  it('plays the right track after a skip, although the old next URI survives it', async () => {
+  it('continues in queue order after a skip, although the renderer keeps the old next URI', async () => {
     const { advanceTime, finishTrack, getStartedNames, playback, renderer } = await startRendererPlayback({ profile });
     playback.skipToNext();
     await advanceTime(START_WAIT_MS);
@@ -80,12 +82,12 @@ it('keeps the current track while gmediarender reports the next URI early', asyn
 });
 
 it('polls the position once a second', async () => {
-  const { advanceTime, countActions, getPositionMs, renderer } = await startRendererPlayback();
-  const initialPollCount = countActions('GetPositionInfo');
+  const { advanceTime, getActionCount, getPositionMs, renderer } = await startRendererPlayback();
+  const initialPollCount = getActionCount('GetPositionInfo');
 
   await advanceTime(5000);
 
-  expect(countActions('GetPositionInfo') - initialPollCount).toBe(5);
+  expect(getActionCount('GetPositionInfo') - initialPollCount).toBe(5);
   expect(renderer.getState().positionMs - getPositionMs()).toBeLessThan(2000);
 });
 
@@ -137,7 +139,7 @@ it('corrects a handover that preceded a queue edit by less than a poll', async (
   expect(notices).toEqual([]);
 });
 
-it('stops after the track when the sleep timer says so', async () => {
+it('stops after the track when the sleep timer is set to the end of the track', async () => {
   const { finishTrack, getState, playback, renderer } = await startRendererPlayback();
 
   playback.setSleepTimer({ type: 'endOfTrack' });

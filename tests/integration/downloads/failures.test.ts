@@ -2,7 +2,7 @@ import type { Fault } from '../../../dev/fake-media-server/http/faults';
 import { DISK_FULL_MESSAGE } from '../../support/fail-database-writes';
 import { isOriginalTransfer, isTranscode, startDownloadTest, startSlowTransfer } from './start-download-test';
 
-const PAGE = { type: 'status', status: 200, body: '<html>Sign in</html>' } as const;
+const LOGIN_PAGE_FAULT = { type: 'status', status: 200, body: '<html>Sign in</html>' } as const;
 
 it('refuses a download below 500 MB of free space', async () => {
   const { app } = await startDownloadTest();
@@ -35,8 +35,8 @@ it('refuses an album whose tracks are unknown while the server is unreachable', 
 
 it.each<[string, Fault, string]>([
   ['a well-formed short body', { type: 'truncate', isCleanEnd: true }, 'incomplete'],
-  ['an HTML page', { ...PAGE, headers: { 'Content-Type': 'text/html' } }, 'invalidResponse'],
-  ['a page without a content type', PAGE, 'incomplete'],
+  ['an HTML page', { ...LOGIN_PAGE_FAULT, headers: { 'Content-Type': 'text/html' } }, 'invalidResponse'],
+  ['a page without a content type', LOGIN_PAGE_FAULT, 'incomplete'],
   ['a redirect', { type: 'status', status: 302, headers: { Location: '/login' } }, 'serverError'],
   ['status 403', { type: 'status', status: 403 }, 'notAllowed'],
   ['status 404', { type: 'status', status: 404 }, 'removedFromServer'],
@@ -53,7 +53,7 @@ it.each<[string, Fault, string]>([
 
 it('fails a transcode that is not audio', async () => {
   const { app, server } = await startDownloadTest({ settings: { downloadQuality: 'aac256' } });
-  server.faults.add({ ...PAGE, matches: isTranscode });
+  server.faults.add({ ...LOGIN_PAGE_FAULT, matches: isTranscode });
 
   await app.downloadItem('Track 2.1');
 

@@ -16,14 +16,14 @@ interface Interruption {
   type: 'kill' | 'outage' | 'networkChange' | 'deleteAndRequeue';
   /** The number of SQL statements that run first. */
   statementCount: number;
-  /** Where the server cuts the next two transfers. */
-  cutOffset: number;
+  /** The byte offset at which the server truncates the next two transfers. */
+  truncationOffset: number;
 }
 
 const interruptionArbitrary: fc.Arbitrary<Interruption> = fc.record({
   type: fc.constantFrom('kill', 'kill', 'outage', 'networkChange', 'deleteAndRequeue'),
   statementCount: fc.noBias(fc.integer({ min: 1, max: 120 })),
-  cutOffset: fc.noBias(fc.integer({ min: 0, max: MIN_TRACK_BYTES })),
+  truncationOffset: fc.noBias(fc.integer({ min: 0, max: MIN_TRACK_BYTES })),
 });
 
 /** Each file has its own non-repeating bytes, so that any splice or swap changes its hash. */
@@ -42,7 +42,7 @@ function createTracks() {
   });
 }
 
-/** Also resolves when the app has no more work. */
+/** Resolves after `statementCount` SQL statements, or earlier if the app becomes idle. */
 function waitForStatements({ adapters }: DownloadApp, statementCount: number): Promise<void> {
   let remainingCount = statementCount;
   return new Promise((resolve) => {
@@ -96,17 +96,17 @@ async function checkInterruptions(interruptions: Interruption[]): Promise<void> 
   await app.queueItem('Mix');
   app.adapters.networkMonitor.setState(WIFI);
 
-  for (const { type, statementCount, cutOffset } of interruptions) {
-    const removeCut = server.faults.add({
+  for (const { type, statementCount, truncationOffset } of interruptions) {
+    const removeTruncation = server.faults.add({
       type: 'truncate',
-      byteCount: cutOffset,
+      byteCount: truncationOffset,
       count: 2,
       matches: isOriginalTransfer,
     });
     await waitForStatements(app, statementCount);
     expect(app.adapters.loggedErrors).toEqual([]);
     app = await interruptApp(app, server, type);
-    removeCut();
+    removeTruncation();
   }
   await app.finishQueue();
 
@@ -120,7 +120,7 @@ async function checkInterruptions(interruptions: Interruption[]): Promise<void> 
   expect(app.adapters.loggedErrors).toEqual([]);
 }
 
-it('ends with identical originals, no stray file and the exact size after any kills and cuts', async () => {
+it('ends with identical originals, no stray file and the exact size after any kills and truncated transfers', async () => {
   const property = fc.asyncProperty(fc.array(interruptionArbitrary, { minLength: 5, maxLength: 10 }), (interruptions) =>
     checkInterruptions(interruptions).finally(runCleanups),
   );

@@ -19,7 +19,7 @@ import {
   waitForPausedTransfer,
 } from './start-download-test';
 
-const CUT_FIRST_TRANSFER: Fault = { type: 'truncate', count: 1, matches: isOriginalTransfer };
+const TRUNCATE_FIRST_TRANSFER: Fault = { type: 'truncate', count: 1, matches: isOriginalTransfer };
 const ERROR_PAGE = '<html>Sign in</html>'.repeat(500);
 
 /** Returns a test whose "Track 1.1" is partly downloaded, and resumes on Wi-Fi. */
@@ -45,7 +45,7 @@ it.each(SERVER_KINDS)('resumes by byte after a kill on %s', async (kind) => {
 it('restarts an interrupted transfer that wrote nothing, as on iOS', async () => {
   const { app, server } = await startDownloadTest();
   app.adapters.fileStore.doesWriteOnCompletion = true;
-  server.faults.add(CUT_FIRST_TRANSFER);
+  server.faults.add(TRUNCATE_FIRST_TRANSFER);
 
   await app.downloadItem('Track 1.1');
 
@@ -103,7 +103,7 @@ it.each([
   server.overrideRoute('GET /Items/:itemId/Download', (request, defaultHandler) =>
     defaultHandler({ ...request, headers: { ...request.headers, range: undefined } }),
   );
-  server.faults.add(CUT_FIRST_TRANSFER);
+  server.faults.add(TRUNCATE_FIRST_TRANSFER);
 
   await app.downloadItem(name);
 

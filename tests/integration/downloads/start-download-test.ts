@@ -61,7 +61,7 @@ export type DownloadApp = Awaited<ReturnType<typeof launchDownloadApp>>;
 /** Starts a download service on a frozen clock. After the first sync, the library changes only in `syncLibrary`. */
 export async function launchDownloadApp(account: TestAccount, options: LaunchOptions = {}) {
   const adapters = createTestAdapters({ storage: options.storage, isClockFrozen: true });
-  const session = await createTestSession(adapters, account, options.shouldSync);
+  const session = await createTestSession(adapters, account, { shouldSync: options.shouldSync });
   const { reader } = session.database;
   const sync = await createSyncService({ session, adapters, isPlaybackBuffering: () => false });
   await sync.dispose();

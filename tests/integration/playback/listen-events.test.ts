@@ -60,7 +60,7 @@ it('does not count a seek as listening', async () => {
   expect(listenEvents.at(-1)).toMatchObject({ positionMs: 103_000, listenedMs: 5000 });
 });
 
-it('does not count a seek when a tick from before it arrives late', async () => {
+it('does not count a seek when a progress event from before it arrives late', async () => {
   const { engine, listenEvents, playback, playTracks } = await startPlaybackTest();
   await playTracks(['a1']);
   const deliverEvents = engine.deferEvents();

@@ -32,7 +32,7 @@ export const QUEUE_STEPS = {
     if (model.isServerReachable) {
       applyUndoableEdit(model, () => {
         Object.assign(model, { items: names.map((name) => ({ name })), originalItems: null });
-        startItem(model, model.items[0], true);
+        startItem(model, model.items[0], { isPlaying: true });
       });
     }
   },
@@ -68,7 +68,7 @@ export const QUEUE_STEPS = {
       if (removedItem === model.currentItem && nextItem && nextItem !== removedItem) {
         startItem(model, nextItem);
       } else if (removedItem === model.currentItem) {
-        startItem(model, model.items.at(-1), false);
+        startItem(model, model.items.at(-1), { isPlaying: false });
       }
     });
   },
@@ -107,7 +107,7 @@ export const QUEUE_STEPS = {
   jumpToItem({ app, model }, { index }) {
     if (model.items.length > 0 && model.isServerReachable) {
       app.playback.jumpToItem(app.getUid(index));
-      startItem(model, model.items[index], true);
+      startItem(model, model.items[index], { isPlaying: true });
     }
   },
 } satisfies Record<string, Step>;
@@ -116,7 +116,7 @@ export const TRANSPORT_STEPS = {
   togglePlayback({ app, model }) {
     app.playback.togglePlayback();
     if (model.phase === 'ended') {
-      startItem(model, getAdjacentItem(model, 1) ?? model.items[0], false);
+      startItem(model, getAdjacentItem(model, 1) ?? model.items[0], { isPlaying: false });
     }
     if (model.phase === 'playing') {
       model.phase = 'paused';

@@ -4,9 +4,9 @@ import { createAlbum, createTrackNames, startPlaybackTest } from './start-playba
 const LIST_NAMES = createTrackNames('a', 5);
 
 /** Taps `a3` in a list whose query is still running. */
-async function tapTrackInList(isShuffleEnabled = false) {
-  const test = await startPlaybackTest();
-  const { adapters, getItem, getRowIds, playback } = test;
+async function tapTrackInList({ isShuffleEnabled = false } = {}) {
+  const app = await startPlaybackTest();
+  const { adapters, getItem, getRowIds, playback } = app;
   const list = Promise.withResolvers<number[]>();
   playback.setShuffleEnabled(isShuffleEnabled);
   const pendingCommand = playback.playFromList(getItem('a3').rowId, () => list.promise);
@@ -14,10 +14,10 @@ async function tapTrackInList(isShuffleEnabled = false) {
 
   function finishListQuery(): Promise<void> {
     list.resolve(getRowIds(LIST_NAMES));
-    return test.runAction(() => pendingCommand);
+    return app.runAction(() => pendingCommand);
   }
 
-  return { ...test, finishListQuery };
+  return { ...app, finishListQuery };
 }
 
 it('plays the tapped track before its list is loaded', async () => {
@@ -37,7 +37,7 @@ it('queues the list around the playing track without reloading it', async () => 
 });
 
 it('keeps the order of the list for when shuffle is disabled', async () => {
-  const { finishListQuery, getQueuedNames, playback } = await tapTrackInList(true);
+  const { finishListQuery, getQueuedNames, playback } = await tapTrackInList({ isShuffleEnabled: true });
   await finishListQuery();
 
   playback.setShuffleEnabled(false);
@@ -45,7 +45,7 @@ it('keeps the order of the list for when shuffle is disabled', async () => {
   expect(getQueuedNames()).toEqual(LIST_NAMES);
 });
 
-it('leaves a queue alone that replaced it meanwhile', async () => {
+it('does not change a queue that was started while the list was loading', async () => {
   const { finishListQuery, getQueuedNames, playTracks } = await tapTrackInList();
   await playTracks(['a3', 'a9']);
 
@@ -55,34 +55,34 @@ it('leaves a queue alone that replaced it meanwhile', async () => {
 });
 
 describe('a whole list of albums', () => {
-  async function playAlbums(trackCounts: number[], isShuffleEnabled: boolean) {
-    const test = await startPlaybackTest({
+  async function playAlbums(trackCounts: number[], { isShuffleEnabled = false } = {}) {
+    const app = await startPlaybackTest({
       albums: trackCounts.map((trackCount, index) => createAlbum('ab'.charAt(index), trackCount)),
     });
-    const context = { playback: test.playback, connection: test.session.database.reader, getRandom: () => 0.99 };
+    const context = { playback: app.playback, connection: app.session.database.reader, getRandom: () => 0.99 };
     const query = { type: 'album', sort: 'name', isDescending: false, isDownloadedOnly: false } as const;
-    await test.runAction(() =>
-      Promise.all([playWholeList(context, query, isShuffleEnabled), test.adapters.clock.advanceTime(1000)]),
+    await app.runAction(() =>
+      Promise.all([playWholeList(context, query, isShuffleEnabled), app.adapters.clock.advanceTime(1000)]),
     );
-    return test;
+    return app;
   }
 
   it('plays album by album', async () => {
-    const { engine, getQueuedNames } = await playAlbums([2, 2], false);
+    const { engine, getQueuedNames } = await playAlbums([2, 2]);
 
     expect(engine.getPlayingTitle()).toBe('a1');
     expect(getQueuedNames()).toEqual(['a1', 'a2', 'b1', 'b2']);
   });
 
   it('starts a shuffle at a random track and queues every track once', async () => {
-    const { engine, getQueuedNames } = await playAlbums([2, 2], true);
+    const { engine, getQueuedNames } = await playAlbums([2, 2], { isShuffleEnabled: true });
 
     expect(engine.getPlayingTitle()).toBe('b2');
     expect(getQueuedNames().sort()).toEqual(['a1', 'a2', 'b1', 'b2']);
   });
 
   it('plays although its first album is empty', async () => {
-    const { engine } = await playAlbums([0, 2], false);
+    const { engine } = await playAlbums([0, 2]);
 
     expect(engine.getPlayingTitle()).toBe('b1');
   });

@@ -42,7 +42,11 @@ export function getAdjacentItem(model: PlaybackModel, offset: 1 | -1): ModelItem
   return model.repeatMode === 'off' ? model.items[index] : model.items.at(index % model.items.length);
 }
 
-export function startItem(model: PlaybackModel, item: ModelItem | undefined, isPlaying = model.phase === 'playing') {
+export function startItem(
+  model: PlaybackModel,
+  item: ModelItem | undefined,
+  { isPlaying = model.phase === 'playing' } = {},
+) {
   model.currentItem = item;
   model.positionMs = 0;
   model.phase = item && isPlaying ? 'playing' : 'stopped';
@@ -69,7 +73,7 @@ export function applyUndoableEdit(model: PlaybackModel, applyEdit: () => void): 
   function undoEdit(): void {
     Object.assign(model, { items, originalItems });
     if (hasChangedCurrentItem) {
-      startItem(model, currentItem, phase === 'playing');
+      startItem(model, currentItem, { isPlaying: phase === 'playing' });
       model.positionMs = positionMs;
     }
   }

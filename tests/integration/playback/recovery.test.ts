@@ -174,7 +174,7 @@ it('treats an HTTP error in the last two seconds as the end of the track', async
 });
 
 describe('skipping', () => {
-  it('passes a track that the server has deleted', async () => {
+  it('skips a track that the server has deleted', async () => {
     const { engine, getItem, notices, runAction, server } = await startFirstTrack();
     server.state.removeItem(getItem('a1').id);
 
@@ -184,7 +184,7 @@ describe('skipping', () => {
     expect(notices).toMatchObject([{ type: 'trackSkipped', reason: 'gone', track: { name: 'a1' } }]);
   });
 
-  it('passes a row id that no longer exists', async () => {
+  it('skips a row id that no longer exists', async () => {
     const { engine, getItem, notices, playback, runAction } = await startPlaybackTest();
 
     await runAction(() => playback.playTracks([999_999, getItem('a2').rowId]));
@@ -193,7 +193,7 @@ describe('skipping', () => {
     expect(notices).toEqual([{ type: 'trackSkipped', reason: 'gone', track: null }]);
   });
 
-  it('passes a track whose every stream fails while the server answers', async () => {
+  it('skips a track whose every stream fails while the server answers', async () => {
     const { adapters, engine, notices, playTracks } = await startPlaybackTest();
     engine.getLoadResult = ({ metadata }) => (metadata.title === 'a1' ? 500 : 'ready');
 

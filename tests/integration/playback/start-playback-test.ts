@@ -59,7 +59,7 @@ async function launchPlayback(server: FakeMediaServer, options: PlaybackTestOpti
   await adapters.waitForIdle();
   registerCleanup(() => expect(adapters.loggedErrors).toEqual([]));
 
-  /** Also lets the app notice the change. */
+  /** Clears the server's faults, stops it unless `isReachable`, and waits for the app's connection check. */
   function setServerReachable(isReachable: boolean): Promise<void> {
     server.faults.clear();
     if (!isReachable) {
@@ -81,7 +81,11 @@ async function launchPlayback(server: FakeMediaServer, options: PlaybackTestOpti
   }
 
   function stallRepeatedly(stallCount: number): Promise<void> {
-    return runAction(() => Array.from({ length: stallCount }).forEach(() => engine.stallTrack()));
+    return runAction(() => {
+      for (let stallIndex = 0; stallIndex < stallCount; stallIndex += 1) {
+        engine.stallTrack();
+      }
+    });
   }
 
   return { ...testPlayback, server, engine, setServerReachable, markDownloaded, stallRepeatedly };

@@ -6,69 +6,69 @@ import { isFavoriteWrite, startWriteTest } from './start-write-test';
 
 describe.each(SERVER_KINDS)('favorites on %s', (kind) => {
   it.each(['a', 'Album', 'Artist', 'Genre'])('sends the favorite "%s" at once', async (name) => {
-    const test = await startWriteTest(kind);
+    const app = await startWriteTest(kind);
 
-    await test.runAction(() => test.favorites.toggleFavorite(test.getItem(name).id));
+    await app.runAction(() => app.favorites.toggleFavorite(app.getItem(name).id));
 
-    expect(test.getServerUserData(name).isFavorite).toBe(true);
+    expect(app.getServerUserData(name).isFavorite).toBe(true);
   });
 
   it('sends only the last of several offline toggles when the server returns', async () => {
-    const test = await startWriteTest(kind);
-    await test.setServerReachable(false);
-    await test.runAction(() => Promise.all([1, 2, 3].map(() => test.favorites.toggleFavorite(test.getItem('a').id))));
+    const app = await startWriteTest(kind);
+    await app.setServerReachable(false);
+    await app.runAction(() => Promise.all([1, 2, 3].map(() => app.favorites.toggleFavorite(app.getItem('a').id))));
 
-    test.server.faults.clear();
-    await test.adapters.clock.advanceTime(OFFLINE_RETRY_INTERVAL_MS);
+    app.server.faults.clear();
+    await app.adapters.clock.advanceTime(OFFLINE_RETRY_INTERVAL_MS);
 
-    expect(test.getServerUserData('a').isFavorite).toBe(true);
-    expect(test.server.requests.filter(isFavoriteWrite)).toHaveLength(1);
+    expect(app.getServerUserData('a').isFavorite).toBe(true);
+    expect(app.server.requests.filter(isFavoriteWrite)).toHaveLength(1);
   });
 
   it('sends a toggle made while the previous one is in flight', async () => {
-    const test = await startWriteTest(kind);
-    const releaseWrite = test.server.faults.add({ type: 'hang', matches: isFavoriteWrite });
-    await test.favorites.setFavorite(test.getItem('a').id, true);
-    await waitUntil(() => test.server.requests.some(isFavoriteWrite));
+    const app = await startWriteTest(kind);
+    const releaseWrite = app.server.faults.add({ type: 'hang', matches: isFavoriteWrite });
+    await app.favorites.setFavorite(app.getItem('a').id, true);
+    await waitUntil(() => app.server.requests.some(isFavoriteWrite));
 
-    await test.favorites.setFavorite(test.getItem('a').id, false);
-    await test.runAction(releaseWrite);
+    await app.favorites.setFavorite(app.getItem('a').id, false);
+    await app.runAction(releaseWrite);
 
-    expect(test.server.requests.filter(isFavoriteWrite)).toMatchObject([{ method: 'POST' }, { method: 'DELETE' }]);
+    expect(app.server.requests.filter(isFavoriteWrite)).toMatchObject([{ method: 'POST' }, { method: 'DELETE' }]);
   });
 
   it('keeps a pending favorite through a sync', async () => {
-    const test = await startWriteTest(kind);
-    test.server.faults.add({ type: 'status', status: 500, matches: isFavoriteWrite });
-    await test.favorites.setFavorite(test.getItem('a').id, true);
-    await test.adapters.clock.advanceTime(1000);
+    const app = await startWriteTest(kind);
+    app.server.faults.add({ type: 'status', status: 500, matches: isFavoriteWrite });
+    await app.favorites.setFavorite(app.getItem('a').id, true);
+    await app.adapters.clock.advanceTime(1000);
 
-    await test.runAction(test.sync.refreshLibrary);
+    await app.runAction(app.sync.refreshLibrary);
 
-    expect(await test.queryStoredItem('a')).toMatchObject({ isFavorite: 1 });
+    expect(await app.queryStoredItem('a')).toMatchObject({ isFavorite: 1 });
   });
 
   it("follows another client's change once the favorite has been sent", async () => {
-    const test = await startWriteTest(kind);
-    await test.favorites.setFavorite(test.getItem('a').id, true);
-    await test.adapters.clock.advanceTime(1000);
-    test.server.state.setUserData(test.getItem('a').id, { isFavorite: false });
+    const app = await startWriteTest(kind);
+    await app.favorites.setFavorite(app.getItem('a').id, true);
+    await app.adapters.clock.advanceTime(1000);
+    app.server.state.setUserData(app.getItem('a').id, { isFavorite: false });
 
-    await test.runAction(test.sync.refreshLibrary);
+    await app.runAction(app.sync.refreshLibrary);
 
-    expect(await test.queryStoredItem('a')).toMatchObject({ isFavorite: 0 });
+    expect(await app.queryStoredItem('a')).toMatchObject({ isFavorite: 0 });
   });
 
   it('removes the favorite from every id of an artist in two libraries', async () => {
-    const test = await startWriteTest(kind, [createAlbum('x', 1, { artistNames: ['Artist'], libraryName: 'Second' })]);
-    const { state } = test.server;
+    const app = await startWriteTest(kind, [createAlbum('x', 1, { artistNames: ['Artist'], libraryName: 'Second' })]);
+    const { state } = app.server;
     state.getItems('artist').forEach((artist) => state.setUserData(artist.id, { isFavorite: true }));
-    await test.runAction(test.sync.refreshLibrary);
+    await app.runAction(app.sync.refreshLibrary);
 
-    await test.favorites.toggleFavorite(test.getItem('Artist').id);
-    await test.adapters.clock.advanceTime(1000);
-    await test.runAction(test.sync.refreshLibrary);
+    await app.favorites.toggleFavorite(app.getItem('Artist').id);
+    await app.adapters.clock.advanceTime(1000);
+    await app.runAction(app.sync.refreshLibrary);
 
-    expect(await test.queryStoredItem('Artist')).toMatchObject({ isFavorite: 0 });
+    expect(await app.queryStoredItem('Artist')).toMatchObject({ isFavorite: 0 });
   });
 });

@@ -5,16 +5,16 @@ import { PLAYED_USER_DATA, startWriteTest, THRESHOLD_MS } from './start-write-te
 
 describe.each(SERVER_KINDS)('playback reports on %s', (kind) => {
   it('reports the start, progress every 10 s, a pause and the stop', async () => {
-    const test = await startWriteTest(kind);
+    const app = await startWriteTest(kind);
 
-    await test.playTracks(['a']);
-    await test.advancePosition(12_000);
-    await test.advancePosition(12_000);
-    await test.runAction(test.playback.pause);
-    await test.runAction(test.playback.dispose);
+    await app.playTracks(['a']);
+    await app.advancePosition(12_000);
+    await app.advancePosition(12_000);
+    await app.runAction(app.playback.pause);
+    await app.runAction(app.playback.dispose);
 
-    expect(test.server.state.sessionReports).toMatchObject([
-      { type: 'start', positionMs: 0, itemId: test.getItem('a').id },
+    expect(app.server.state.sessionReports).toMatchObject([
+      { type: 'start', positionMs: 0, itemId: app.getItem('a').id },
       { type: 'progress', positionMs: 10_000, isPaused: false },
       { type: 'progress', positionMs: 20_000, isPaused: false },
       { type: 'progress', positionMs: 24_000, isPaused: true },
@@ -23,121 +23,121 @@ describe.each(SERVER_KINDS)('playback reports on %s', (kind) => {
   });
 
   it('counts each repeat', async () => {
-    const test = await startWriteTest(kind);
-    test.playback.setRepeatMode('one');
+    const app = await startWriteTest(kind);
+    app.playback.setRepeatMode('one');
 
-    await test.playWholeTrack('a');
-    await test.runAction(test.engine.finishTrack);
-    await test.runAction(test.playback.dispose);
+    await app.playWholeTrack('a');
+    await app.runAction(app.engine.finishTrack);
+    await app.runAction(app.playback.dispose);
 
-    expect(test.getServerUserData('a').playCount).toBe(2);
-    expect(await test.queryStoredItem('a')).toMatchObject({ playCount: 2 });
+    expect(app.getServerUserData('a').playCount).toBe(2);
+    expect(await app.queryStoredItem('a')).toMatchObject({ playCount: 2 });
   });
 
   it.each([
     ['played', PLAYED_USER_DATA],
     ['never-played', { isFavorite: true, isPlayed: false, playCount: 0, lastPlayedAtMs: null }],
   ])('restores a %s track that is skipped just before the threshold', async (_description, userData) => {
-    const test = await startWriteTest(kind);
-    test.server.state.setUserData(test.getItem('a').id, userData);
+    const app = await startWriteTest(kind);
+    app.server.state.setUserData(app.getItem('a').id, userData);
 
-    await test.playTracks(['a']);
-    await test.advancePosition(THRESHOLD_MS - 500);
-    await test.skipTrack();
+    await app.playTracks(['a']);
+    await app.advancePosition(THRESHOLD_MS - 500);
+    await app.skipTrack();
 
-    expect(test.getServerUserData('a')).toEqual(userData);
+    expect(app.getServerUserData('a')).toEqual(userData);
   });
 
   it('counts once a track that is skipped and replayed at once', async () => {
-    const test = await startWriteTest(kind);
-    await test.playTracks(['a', 'a']);
+    const app = await startWriteTest(kind);
+    await app.playTracks(['a', 'a']);
 
-    await test.runAction(test.playback.skipToNext);
-    await test.runAction(test.engine.finishTrack);
+    await app.runAction(app.playback.skipToNext);
+    await app.runAction(app.engine.finishTrack);
 
-    expect(test.getServerUserData('a').playCount).toBe(1);
+    expect(app.getServerUserData('a').playCount).toBe(1);
   });
 
   it('does not lower a count that another device has also raised', async () => {
-    const test = await startWriteTest(kind);
-    await test.playTracks(['a']);
-    test.server.state.setUserData(test.getItem('a').id, { playCount: 2 });
+    const app = await startWriteTest(kind);
+    await app.playTracks(['a']);
+    app.server.state.setUserData(app.getItem('a').id, { playCount: 2 });
 
-    await test.skipTrack();
+    await app.skipTrack();
 
-    expect(test.getServerUserData('a').playCount).toBe(2);
+    expect(app.getServerUserData('a').playCount).toBe(2);
   });
 
   it('keeps a favorite change made during a skipped listen', async () => {
-    const test = await startWriteTest(kind);
-    test.server.state.setUserData(test.getItem('a').id, PLAYED_USER_DATA);
-    await test.playTracks(['a']);
+    const app = await startWriteTest(kind);
+    app.server.state.setUserData(app.getItem('a').id, PLAYED_USER_DATA);
+    await app.playTracks(['a']);
 
-    await test.favorites.setFavorite(test.getItem('a').id, false);
-    await test.skipTrack();
+    await app.favorites.setFavorite(app.getItem('a').id, false);
+    await app.skipTrack();
 
-    expect(test.getServerUserData('a')).toEqual({ ...PLAYED_USER_DATA, isFavorite: false });
+    expect(app.getServerUserData('a')).toEqual({ ...PLAYED_USER_DATA, isFavorite: false });
   });
 
   it('drops an undo that the user may not make', async () => {
-    const test = await startWriteTest(kind);
-    test.server.state.setUserData(test.getItem('a').id, PLAYED_USER_DATA);
-    test.server.state.user.canChangePreferences = false;
+    const app = await startWriteTest(kind);
+    app.server.state.setUserData(app.getItem('a').id, PLAYED_USER_DATA);
+    app.server.state.user.canChangePreferences = false;
 
-    await test.playTracks(['a']);
-    await test.skipTrack();
-    await test.adapters.clock.advanceTime(30_000);
+    await app.playTracks(['a']);
+    await app.skipTrack();
+    await app.adapters.clock.advanceTime(30_000);
 
-    expect(await test.queryPendingReports()).toEqual([]);
+    expect(await app.queryPendingReports()).toEqual([]);
   });
 
   it('sends no second start after a switch to HLS', async () => {
-    const test = await startWriteTest(kind, [createAlbum('x', 1)]);
-    await test.playTracks(['x1']);
+    const app = await startWriteTest(kind, [createAlbum('x', 1)]);
+    await app.playTracks(['x1']);
 
-    await test.stallRepeatedly(3);
-    await test.advancePosition(10_000);
+    await app.stallRepeatedly(3);
+    await app.advancePosition(10_000);
 
-    expect(test.server.state.sessionReports).toMatchObject([
+    expect(app.server.state.sessionReports).toMatchObject([
       { type: 'start', playMethod: 'DirectPlay' },
       { type: 'progress', playMethod: 'Transcode' },
     ]);
   });
 
   it('plays the next track while reports hang', async () => {
-    const test = await startWriteTest(kind);
-    test.server.faults.add({ type: 'hang' });
-    test.playback.playTracks(test.getRowIds(['a', 'b']));
-    await waitUntil(() => test.engine.getPlayingTitle() === 'a');
+    const app = await startWriteTest(kind);
+    app.server.faults.add({ type: 'hang' });
+    app.playback.playTracks(app.getRowIds(['a', 'b']));
+    await waitUntil(() => app.engine.getPlayingTitle() === 'a');
 
-    test.playback.skipToNext();
-    await waitUntil(() => test.engine.getPlayingTitle() === 'b');
+    app.playback.skipToNext();
+    await waitUntil(() => app.engine.getPlayingTitle() === 'b');
 
-    expect(test.server.state.sessionReports).toEqual([]);
+    expect(app.server.state.sessionReports).toEqual([]);
   });
 
   describe('after a sync that saw the start report', () => {
     async function startSyncedListen() {
-      const test = await startWriteTest(kind);
-      await test.playTracks(['a']);
-      await test.runAction(test.sync.refreshLibrary);
-      return test;
+      const app = await startWriteTest(kind);
+      await app.playTracks(['a']);
+      await app.runAction(app.sync.refreshLibrary);
+      return app;
     }
 
     it('stores a counted play once', async () => {
-      const test = await startSyncedListen();
+      const app = await startSyncedListen();
 
-      await test.advancePosition(THRESHOLD_MS);
+      await app.advancePosition(THRESHOLD_MS);
 
-      expect(await test.queryStoredItem('a')).toMatchObject({ playCount: 1 });
+      expect(await app.queryStoredItem('a')).toMatchObject({ playCount: 1 });
     });
 
     it('stores no play for a skip', async () => {
-      const test = await startSyncedListen();
+      const app = await startSyncedListen();
 
-      await test.skipTrack();
+      await app.skipTrack();
 
-      expect(await test.queryStoredItem('a')).toMatchObject({ playCount: 0, lastPlayedAtMs: null });
+      expect(await app.queryStoredItem('a')).toMatchObject({ playCount: 0, lastPlayedAtMs: null });
     });
   });
 });

@@ -15,68 +15,68 @@ import {
 const createPrompt = (choice: DuplicateChoice) => jest.fn(() => Promise.resolve(choice));
 
 describe.each(ALL_VERSIONS)('playlist entries on $kind $version', (serverVersion) => {
-  it('lands every move where it was dropped', async () => {
-    const test = await startPlaylistTest(serverVersion, 'abcd');
+  it('moves an entry from each index to each index', async () => {
+    const app = await startPlaylistTest(serverVersion, 'abcd');
 
     for (const [fromIndex, name] of [...'abcd'].entries()) {
       for (const toIndex of [0, 1, 2, 3]) {
-        test.setServerOrder('abcd');
-        await test.completeEdit(test.moveEntry('abcd', fromIndex, toIndex));
+        app.setServerOrder('abcd');
+        await app.completeEdit(app.moveEntry('abcd', fromIndex, toIndex));
 
-        expect(test.getServerOrder()).toBe([...'abcd'].toSpliced(fromIndex, 1).toSpliced(toIndex, 0, name).join(''));
+        expect(app.getServerOrder()).toBe([...'abcd'].toSpliced(fromIndex, 1).toSpliced(toIndex, 0, name).join(''));
       }
     }
   });
 
   it('applies successive edits in order', async () => {
-    const test = await startPlaylistTest(serverVersion, 'abc');
+    const app = await startPlaylistTest(serverVersion, 'abc');
 
-    await test.playlists.addTracks(test.playlistId, test.getRowIds(['e', 'd']), rejectPrompt);
-    await test.completeEdit(
-      Promise.all([test.removeEntry('abced', 1), test.moveEntry('aced', 3, 0), test.removeEntry('dace', 2)]),
+    await app.playlists.addTracks(app.playlistId, app.getRowIds(['e', 'd']), rejectPrompt);
+    await app.completeEdit(
+      Promise.all([app.removeEntry('abced', 1), app.moveEntry('aced', 3, 0), app.removeEntry('dace', 2)]),
     );
 
-    expect(test.getServerOrder()).toBe('dae');
-    expect(await test.queryStoredOrder()).toBe('dae');
+    expect(app.getServerOrder()).toBe('dae');
+    expect(await app.queryStoredOrder()).toBe('dae');
   });
 });
 
 describe.each(CURRENT_VERSIONS)('playlist edits on $kind', (serverVersion) => {
   it('creates a private playlist with a trimmed name', async () => {
-    const test = await startPlaylistTest(serverVersion, '');
+    const app = await startPlaylistTest(serverVersion, '');
 
-    const id = await test.playlists.createPlaylist('  Road\nMix ', test.getRowIds(['c', 'a']));
+    const id = await app.playlists.createPlaylist('  Road\nMix ', app.getRowIds(['c', 'a']));
 
-    expect(test.server.state.getPlaylist(id)).toMatchObject({ name: 'Road Mix', isPublic: false });
-    expect(test.getServerOrder(id)).toBe('ca');
-    expect(await test.queryStoredOrder(id)).toBe('ca');
+    expect(app.server.state.getPlaylist(id)).toMatchObject({ name: 'Road Mix', isPublic: false });
+    expect(app.getServerOrder(id)).toBe('ca');
+    expect(await app.queryStoredOrder(id)).toBe('ca');
   });
 
   it('renames a playlist', async () => {
-    const test = await startPlaylistTest(serverVersion, 'ab');
+    const app = await startPlaylistTest(serverVersion, 'ab');
 
-    await test.playlists.renamePlaylist(test.playlistId, 'Trip');
+    await app.playlists.renamePlaylist(app.playlistId, 'Trip');
 
-    expect(test.server.state.getPlaylist(test.playlistId).name).toBe('Trip');
-    expect(await test.queryStoredItem('Trip')).toMatchObject({ id: test.playlistId });
+    expect(app.server.state.getPlaylist(app.playlistId).name).toBe('Trip');
+    expect(await app.queryStoredItem('Trip')).toMatchObject({ id: app.playlistId });
   });
 
   it('deletes a playlist', async () => {
-    const test = await startPlaylistTest(serverVersion, 'ab');
+    const app = await startPlaylistTest(serverVersion, 'ab');
 
-    await test.playlists.deletePlaylist(test.playlistId);
+    await app.playlists.deletePlaylist(app.playlistId);
 
-    expect(test.server.state.getPlaylists()).toEqual([]);
-    expect(await test.queryStoredItem('Mix')).toBeUndefined();
+    expect(app.server.state.getPlaylists()).toEqual([]);
+    expect(await app.queryStoredItem('Mix')).toBeUndefined();
   });
 
   it('sends no request to delete an album', async () => {
-    const test = await startPlaylistTest(serverVersion, '');
-    const requestCount = test.server.requests.length;
+    const app = await startPlaylistTest(serverVersion, '');
+    const requestCount = app.server.requests.length;
 
-    await expect(test.playlists.deletePlaylist(test.getItem('Album').id)).rejects.toMatchObject({ reason: 'notFound' });
+    await expect(app.playlists.deletePlaylist(app.getItem('Album').id)).rejects.toMatchObject({ reason: 'notFound' });
 
-    expect(test.server.requests).toHaveLength(requestCount);
+    expect(app.server.requests).toHaveLength(requestCount);
   });
 
   it.each([
@@ -84,108 +84,108 @@ describe.each(CURRENT_VERSIONS)('playlist edits on $kind', (serverVersion) => {
     ['skipDuplicates', 'abc', 1],
     ['cancel', 'ab', 0],
   ] as const)('follows the choice %s for a duplicate', async (choice, expectedOrder, addedCount) => {
-    const test = await startPlaylistTest(serverVersion, 'ab');
+    const app = await startPlaylistTest(serverVersion, 'ab');
     const prompt = createPrompt(choice);
 
-    const result = await test.playlists.addTracks(test.playlistId, test.getRowIds(['b', 'c']), prompt);
+    const result = await app.playlists.addTracks(app.playlistId, app.getRowIds(['b', 'c']), prompt);
 
     expect(prompt.mock.calls).toEqual([[{ duplicateCount: 1, newCount: 1, canKeepDuplicates: true }]]);
-    expect(test.getServerOrder()).toBe(expectedOrder);
+    expect(app.getServerOrder()).toBe(expectedOrder);
     expect(result).toEqual({ addedCount });
   });
 
   it('asks about a duplicate that another client added', async () => {
-    const test = await startPlaylistTest(serverVersion, 'a');
-    test.setServerOrder('ab');
+    const app = await startPlaylistTest(serverVersion, 'a');
+    app.setServerOrder('ab');
     const prompt = createPrompt('skipDuplicates');
 
-    await test.playlists.addTracks(test.playlistId, test.getRowIds(['b', 'c']), prompt);
+    await app.playlists.addTracks(app.playlistId, app.getRowIds(['b', 'c']), prompt);
 
     expect(prompt).toHaveBeenCalledTimes(1);
-    expect(test.getServerOrder()).toBe('abc');
+    expect(app.getServerOrder()).toBe('abc');
   });
 
   it.each([
     [0, 'bac'],
     [2, 'abc'],
   ])('removes only the copy at index %d', async (index, expectedOrder) => {
-    const test = await startPlaylistTest(serverVersion, 'abac');
+    const app = await startPlaylistTest(serverVersion, 'abac');
 
-    await test.removeEntry('abac', index);
+    await app.removeEntry('abac', index);
 
-    expect(test.getServerOrder()).toBe(expectedOrder);
+    expect(app.getServerOrder()).toBe(expectedOrder);
   });
 
   it('moves the second copy of a track', async () => {
-    const test = await startPlaylistTest(serverVersion, 'abcad');
+    const app = await startPlaylistTest(serverVersion, 'abcad');
 
-    await test.moveEntry('abcad', 3, 2);
+    await app.moveEntry('abcad', 3, 2);
 
-    expect(test.getServerOrder()).toBe('abacd');
+    expect(app.getServerOrder()).toBe('abacd');
   });
 
   it('keeps videos and hidden entries when a copy is removed', async () => {
-    const test = await startPlaylistTest(serverVersion, 'aba');
-    const { state } = test.server;
+    const app = await startPlaylistTest(serverVersion, 'aba');
+    const { state } = app.server;
     const hiddenAlbum = state.addAlbum({ name: 'Hidden', libraryName: 'Private', tracks: [{ name: 'H' }] });
     state.user.forbiddenLibraryIds = [hiddenAlbum.libraryId ?? ''];
     const otherIds = [state.getItemByName('track', 'H').id, state.addVideo('V').id];
-    state.updatePlaylist(test.playlistId, { itemIds: [...otherIds, ...test.getTrackIds('aba')] });
+    state.updatePlaylist(app.playlistId, { itemIds: [...otherIds, ...app.getTrackIds('aba')] });
 
-    await test.removeEntry('aba', 2);
+    await app.removeEntry('aba', 2);
 
-    expect(test.getServerOrder()).toBe('HVab');
-    expect(await test.queryStoredOrder()).toBe('ab');
+    expect(app.getServerOrder()).toBe('HVab');
+    expect(await app.queryStoredOrder()).toBe('ab');
   });
 
   it('moves an entry past a video', async () => {
-    const test = await startPlaylistTest(serverVersion, 'abca');
-    const { state } = test.server;
-    state.updatePlaylist(test.playlistId, {
-      itemIds: test.getTrackIds('abca').toSpliced(1, 0, state.addVideo('V').id),
+    const app = await startPlaylistTest(serverVersion, 'abca');
+    const { state } = app.server;
+    state.updatePlaylist(app.playlistId, {
+      itemIds: app.getTrackIds('abca').toSpliced(1, 0, state.addVideo('V').id),
     });
 
-    await test.moveEntry('abca', 0, 1);
+    await app.moveEntry('abca', 0, 1);
 
-    expect(test.getServerOrder()).toBe('Vbaca');
+    expect(app.getServerOrder()).toBe('Vbaca');
   });
 
   it('keeps what another client added', async () => {
-    const test = await startPlaylistTest(serverVersion, 'aba');
-    test.setServerOrder('eabad');
+    const app = await startPlaylistTest(serverVersion, 'aba');
+    app.setServerOrder('eabad');
 
-    await test.removeEntry('aba', 2);
+    await app.removeEntry('aba', 2);
 
-    expect(test.getServerOrder()).toBe('eabd');
-    expect(await test.queryStoredOrder()).toBe('eabd');
+    expect(app.getServerOrder()).toBe('eabd');
+    expect(await app.queryStoredOrder()).toBe('eabd');
   });
 
   it('refuses to move an entry that another client removed', async () => {
-    const test = await startPlaylistTest(serverVersion, 'abc');
-    test.setServerOrder('bc');
+    const app = await startPlaylistTest(serverVersion, 'abc');
+    app.setServerOrder('bc');
 
-    await expect(test.moveEntry('abc', 0, 2)).rejects.toMatchObject({ reason: 'changedElsewhere' });
+    await expect(app.moveEntry('abc', 0, 2)).rejects.toMatchObject({ reason: 'changedElsewhere' });
 
-    expect(await test.queryStoredOrder()).toBe('bc');
+    expect(await app.queryStoredOrder()).toBe('bc');
   });
 
   it('adds 2,000 tracks in order', async () => {
-    const test = await startPlaylistTest(serverVersion, '', [createAlbum('x', 2000)]);
+    const app = await startPlaylistTest(serverVersion, '', [createAlbum('x', 2000)]);
     const names = createTrackNames('x', 2000).reverse();
 
-    await test.playlists.addTracks(test.playlistId, test.getRowIds(names), rejectPrompt);
+    await app.playlists.addTracks(app.playlistId, app.getRowIds(names), rejectPrompt);
 
-    expect(test.getServerOrder()).toBe(names.join(''));
-    expect(await test.queryStoredOrder()).toBe(names.join(''));
+    expect(app.getServerOrder()).toBe(names.join(''));
+    expect(await app.queryStoredOrder()).toBe(names.join(''));
   });
 
   it("stores another client's edit on a refresh", async () => {
-    const test = await startPlaylistTest(serverVersion, 'ab');
-    test.setServerOrder('cb');
+    const app = await startPlaylistTest(serverVersion, 'ab');
+    app.setServerOrder('cb');
 
-    await test.playlists.refreshPlaylist(test.playlistId);
+    await app.playlists.refreshPlaylist(app.playlistId);
 
-    expect(await test.queryStoredOrder()).toBe('cb');
+    expect(await app.queryStoredOrder()).toBe('cb');
   });
 
   it("grants everything on the user's own playlist", async () => {
@@ -203,13 +203,13 @@ describe.each(CURRENT_VERSIONS)('playlist edits on $kind', (serverVersion) => {
 });
 
 it('says that Jellyfin 10.11 cannot keep duplicates', async () => {
-  const test = await startPlaylistTest(JELLYFIN_10_11, 'ab');
+  const app = await startPlaylistTest(JELLYFIN_10_11, 'ab');
   const prompt = createPrompt('addAll');
 
-  const result = await test.playlists.addTracks(test.playlistId, test.getRowIds(['b', 'c', 'c']), prompt);
+  const result = await app.playlists.addTracks(app.playlistId, app.getRowIds(['b', 'c', 'c']), prompt);
 
   expect(prompt.mock.calls).toEqual([[{ duplicateCount: 1, newCount: 1, canKeepDuplicates: false }]]);
-  expect(await test.queryStoredOrder()).toBe('abc');
+  expect(await app.queryStoredOrder()).toBe('abc');
   expect(result).toEqual({ addedCount: 1 });
 });
 

@@ -14,12 +14,12 @@ import { relaunchApp } from './start-write-test';
 
 describe.each(CURRENT_VERSIONS)('playlist failures on $kind', (serverVersion) => {
   it('refuses an edit offline', async () => {
-    const test = await startPlaylistTest(serverVersion, 'abc');
-    await test.setServerReachable(false);
+    const app = await startPlaylistTest(serverVersion, 'abc');
+    await app.setServerReachable(false);
 
-    await expect(test.removeEntry('abc', 0)).rejects.toMatchObject({ reason: 'offline' });
+    await expect(app.removeEntry('abc', 0)).rejects.toMatchObject({ reason: 'offline' });
 
-    expect(await test.queryStoredOrder()).toBe('abc');
+    expect(await app.queryStoredOrder()).toBe('abc');
   });
 
   it.each([
@@ -27,50 +27,50 @@ describe.each(CURRENT_VERSIONS)('playlist failures on $kind', (serverVersion) =>
     ['serverError', { type: 'status', status: 204 }],
     ['offline', { type: 'dropRequest' }],
   ] as const)('rolls back with the reason %s', async (reason, fault) => {
-    const test = await startPlaylistTest(serverVersion, 'abc');
-    test.server.faults.add({ ...fault, matches: isWrite });
+    const app = await startPlaylistTest(serverVersion, 'abc');
+    app.server.faults.add({ ...fault, matches: isWrite });
 
-    await expect(test.moveEntry('abc', 0, 2)).rejects.toMatchObject({ name: 'PlaylistEditError', reason });
+    await expect(app.moveEntry('abc', 0, 2)).rejects.toMatchObject({ name: 'PlaylistEditError', reason });
 
-    expect(await test.queryStoredOrder()).toBe('abc');
+    expect(await app.queryStoredOrder()).toBe('abc');
   });
 
-  it('brings back a playlist whose deletion could not be sent', async () => {
-    const test = await startPlaylistTest(serverVersion, 'abc');
-    test.server.faults.add({ type: 'stopped' });
+  it('restores a playlist whose deletion could not be sent', async () => {
+    const app = await startPlaylistTest(serverVersion, 'abc');
+    app.server.faults.add({ type: 'stopped' });
 
-    await expect(test.playlists.deletePlaylist(test.playlistId)).rejects.toMatchObject({ reason: 'offline' });
+    await expect(app.playlists.deletePlaylist(app.playlistId)).rejects.toMatchObject({ reason: 'offline' });
 
-    expect(await test.queryStoredItem('Mix')).toMatchObject({ id: test.playlistId });
-    expect(await test.queryStoredOrder()).toBe('abc');
+    expect(await app.queryStoredItem('Mix')).toMatchObject({ id: app.playlistId });
+    expect(await app.queryStoredOrder()).toBe('abc');
   });
 
   it('hides a playlist that another client deleted', async () => {
-    const test = await startPlaylistTest(serverVersion, 'abc');
-    test.server.state.removeItem(test.playlistId);
+    const app = await startPlaylistTest(serverVersion, 'abc');
+    app.server.state.removeItem(app.playlistId);
 
-    await expect(test.removeEntry('abc', 0)).rejects.toMatchObject({ reason: 'notFound' });
+    await expect(app.removeEntry('abc', 0)).rejects.toMatchObject({ reason: 'notFound' });
 
-    expect(await test.queryStoredItem('Mix')).toBeUndefined();
+    expect(await app.queryStoredItem('Mix')).toBeUndefined();
   });
 
   it('keeps a later edit when an earlier one fails', async () => {
-    const test = await startPlaylistTest(serverVersion, 'abc');
-    test.server.faults.add({ type: 'status', status: 500, count: 1, matches: isWrite });
+    const app = await startPlaylistTest(serverVersion, 'abc');
+    app.server.faults.add({ type: 'status', status: 500, count: 1, matches: isWrite });
 
-    await Promise.allSettled([test.removeEntry('abc', 0), test.removeEntry('bc', 0)]);
+    await Promise.allSettled([app.removeEntry('abc', 0), app.removeEntry('bc', 0)]);
 
-    expect(test.getServerOrder()).toBe('ac');
-    expect(await test.queryStoredOrder()).toBe('ac');
+    expect(app.getServerOrder()).toBe('ac');
+    expect(await app.queryStoredOrder()).toBe('ac');
   });
 
   it('creates one playlist when the response is lost', async () => {
-    const test = await startPlaylistTest(serverVersion, '');
-    test.server.faults.add({ type: 'dropResponse', count: 1, matches: isWrite });
+    const app = await startPlaylistTest(serverVersion, '');
+    app.server.faults.add({ type: 'dropResponse', count: 1, matches: isWrite });
 
-    await test.playlists.createPlaylist('Mix', test.getRowIds(['a']));
+    await app.playlists.createPlaylist('Mix', app.getRowIds(['a']));
 
-    expect(test.server.state.getPlaylists().map(({ id }) => test.getServerOrder(id))).toEqual(['', 'a']);
+    expect(app.server.state.getPlaylists().map(({ id }) => app.getServerOrder(id))).toEqual(['', 'a']);
   });
 
   it('deletes a new playlist whose tracks are refused', async () => {
@@ -87,47 +87,49 @@ describe.each(CURRENT_VERSIONS)('playlist failures on $kind', (serverVersion) =>
     const names = createTrackNames('x', 250);
 
     async function startLongAddTest() {
-      const test = await startPlaylistTest(serverVersion, '', [createAlbum('x', names.length)]);
+      const app = await startPlaylistTest(serverVersion, '', [createAlbum('x', names.length)]);
       return {
-        ...test,
-        isSecondBatch: ({ query }: FakeRequest) => query.Ids?.startsWith(`${test.getItem('x101').id},`) ?? false,
-        addTracks: () => test.playlists.addTracks(test.playlistId, test.getRowIds(names), rejectPrompt),
+        ...app,
+        isSecondBatch: ({ query }: FakeRequest) => query.Ids?.startsWith(`${app.getItem('x101').id},`) ?? false,
+        addTracks: () => app.playlists.addTracks(app.playlistId, app.getRowIds(names), rejectPrompt),
       };
     }
 
     it.each(['dropRequest', 'dropResponse'] as const)('continues after %s', async (type) => {
-      const test = await startLongAddTest();
-      test.server.faults.add({ type, count: 1, matches: test.isSecondBatch });
+      const app = await startLongAddTest();
+      app.server.faults.add({ type, count: 1, matches: app.isSecondBatch });
 
-      await test.addTracks();
+      await app.addTracks();
 
-      expect(test.getServerOrder()).toBe(names.join(''));
+      expect(app.getServerOrder()).toBe(names.join(''));
     });
 
     it('shows the tracks that arrived when it cannot continue', async () => {
-      const test = await startLongAddTest();
-      test.server.faults.add({ type: 'status', status: 500, matches: test.isSecondBatch });
+      const app = await startLongAddTest();
+      app.server.faults.add({ type: 'status', status: 500, matches: app.isSecondBatch });
 
-      await expect(test.addTracks()).rejects.toMatchObject({ reason: 'partiallyAdded' });
+      await expect(app.addTracks()).rejects.toMatchObject({ reason: 'partiallyAdded' });
 
-      expect(await test.queryStoredOrder()).toBe(names.slice(0, 100).join(''));
+      expect(await app.queryStoredOrder()).toBe(names.slice(0, 100).join(''));
     });
   });
 
   it('never shows an older list while a sync and earlier edits are in flight', async () => {
-    const test = await startPlaylistTest(serverVersion, 'abcd');
+    const app = await startPlaylistTest(serverVersion, 'abcd');
     const shownOrders: Promise<string>[] = [];
-    const releaseRead = test.server.faults.add({ type: 'hang', count: 1, matches: isEntryRead });
-    test.session.database.changes.subscribe(
-      (topic) => topic === 'playlists' && shownOrders.push(test.queryStoredOrder()),
-    );
+    const releaseRead = app.server.faults.add({ type: 'hang', count: 1, matches: isEntryRead });
+    app.session.database.changes.subscribe((topic) => {
+      if (topic === 'playlists') {
+        shownOrders.push(app.queryStoredOrder());
+      }
+    });
 
     const operations = [
-      test.playlists.refreshPlaylist(test.playlistId),
-      test.removeEntry('abcd', 0),
-      test.moveEntry('bcd', 2, 0),
+      app.playlists.refreshPlaylist(app.playlistId),
+      app.removeEntry('abcd', 0),
+      app.moveEntry('bcd', 2, 0),
     ];
-    await waitUntil(async () => (await test.queryStoredOrder()) === 'dbc');
+    await waitUntil(async () => (await app.queryStoredOrder()) === 'dbc');
     shownOrders.length = 0;
     releaseRead();
     await Promise.all(operations);
@@ -136,72 +138,73 @@ describe.each(CURRENT_VERSIONS)('playlist failures on $kind', (serverVersion) =>
   });
 
   it('keeps a pending name when a listing arrives', async () => {
-    const test = await startPlaylistTest(serverVersion, 'ab');
-    test.server.state.addPlaylist({ name: 'Other' });
-    const releaseWrite = test.server.faults.add({ type: 'hang', matches: isWrite });
-    const rename = test.playlists.renamePlaylist(test.playlistId, 'Trip');
-    await waitUntil(async () => (await test.queryStoredItem('Trip')) !== undefined);
+    const app = await startPlaylistTest(serverVersion, 'ab');
+    app.server.state.addPlaylist({ name: 'Other' });
+    const releaseWrite = app.server.faults.add({ type: 'hang', matches: isWrite });
+    const rename = app.playlists.renamePlaylist(app.playlistId, 'Trip');
+    await waitUntil(async () => (await app.queryStoredItem('Trip')) !== undefined);
 
     const queries = [{ listing: 'playlists', sort: 'name', limit: 10 } as const];
-    await test.sync.fetchContent({ type: 'queries', queries }, test.session.signal);
+    await app.sync.fetchContent({ type: 'queries', queries }, app.session.signal);
 
-    expect(await test.queryStoredItem('Trip')).toMatchObject({ id: test.playlistId });
-    expect(await test.queryStoredItem('Other')).toMatchObject({ type: 'playlist' });
+    expect(await app.queryStoredItem('Trip')).toMatchObject({ id: app.playlistId });
+    expect(await app.queryStoredItem('Other')).toMatchObject({ type: 'playlist' });
     releaseWrite();
     await rename;
   });
 
   it("shows the server's list after a kill during an edit", async () => {
-    const test = await startPlaylistTest(serverVersion, 'abc');
-    const releaseRead = test.server.faults.add({ type: 'hang', matches: isEntryRead });
-    void test.removeEntry('abc', 0);
-    await waitUntil(async () => (await test.queryStoredOrder()) === 'bc');
-    await test.adapters.killProcess();
+    const app = await startPlaylistTest(serverVersion, 'abc');
+    const releaseRead = app.server.faults.add({ type: 'hang', matches: isEntryRead });
+    // The edit never settles, because the kill interrupts it.
+    void app.removeEntry('abc', 0);
+    await waitUntil(async () => (await app.queryStoredOrder()) === 'bc');
+    await app.adapters.killProcess();
     releaseRead();
 
-    const relaunched = bindPlaylist(await relaunchApp(test), test.playlistId);
+    const relaunchedApp = bindPlaylist(await relaunchApp(app), app.playlistId);
 
-    expect(await relaunched.queryStoredOrder()).toBe('abc');
+    expect(await relaunchedApp.queryStoredOrder()).toBe('abc');
   });
 });
 
 describe('a Jellyfin failure between clearing and refilling a playlist', () => {
   async function failReplacement({ isServerStopped }: { isServerStopped: boolean }) {
-    const test = await startPlaylistTest(JELLYFIN_12, 'aba');
-    const restoreRoute = test.server.overrideRoute('POST /Playlists/:itemId', () => {
+    const app = await startPlaylistTest(JELLYFIN_12, 'aba');
+    const restoreRoute = app.server.overrideRoute('POST /Playlists/:itemId', () => {
       restoreRoute();
-      test.setServerOrder('');
+      app.setServerOrder('');
       if (isServerStopped) {
-        test.server.faults.add({ type: 'stopped' });
+        app.server.faults.add({ type: 'stopped' });
       }
       return { status: 500 };
     });
-    await expect(test.removeEntry('aba', 2)).rejects.toMatchObject({ name: 'PlaylistEditError' });
-    await test.adapters.waitForIdle();
-    return test;
+    await expect(app.removeEntry('aba', 2)).rejects.toMatchObject({ name: 'PlaylistEditError' });
+    await app.adapters.waitForIdle();
+    return app;
   }
 
   it('is repaired at once', async () => {
-    const test = await failReplacement({ isServerStopped: false });
+    const app = await failReplacement({ isServerStopped: false });
 
-    expect(test.getServerOrder()).toBe('aba');
+    expect(app.getServerOrder()).toBe('aba');
   });
 
   it('is repaired when the server returns', async () => {
-    const test = await failReplacement({ isServerStopped: true });
+    const app = await failReplacement({ isServerStopped: true });
 
-    await test.setServerReachable(true);
+    await app.setServerReachable(true);
 
-    expect(test.getServerOrder()).toBe('aba');
-    expect(await test.queryStoredOrder()).toBe('aba');
+    expect(app.getServerOrder()).toBe('aba');
+    expect(await app.queryStoredOrder()).toBe('aba');
   });
 
   it('is repaired at the next launch', async () => {
-    const test = await failReplacement({ isServerStopped: true });
-    test.server.faults.clear();
+    const app = await failReplacement({ isServerStopped: true });
+    app.server.faults.clear();
 
-    await relaunchApp(test);
+    await relaunchApp(app);
 
-    expect(test.getServerOrder()).toBe('aba');
+    expect(app.getServerOrder()).toBe('aba');
   });
 });

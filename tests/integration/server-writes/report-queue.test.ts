@@ -14,10 +14,10 @@ import { isFavoriteWrite, relaunchApp, startWriteTest, type WriteTest } from './
 const SERVER_ERROR: Fault = { type: 'status', status: 500, matches: isFavoriteWrite };
 
 async function startWithFailedFavorite(fault: Fault): Promise<WriteTest> {
-  const test = await startWriteTest('jellyfin');
-  test.server.faults.add(fault);
-  await test.runAction(() => test.favorites.setFavorite(test.getItem('a').id, true));
-  return test;
+  const app = await startWriteTest('jellyfin');
+  app.server.faults.add(fault);
+  await app.runAction(() => app.favorites.setFavorite(app.getItem('a').id, true));
+  return app;
 }
 
 function getAttemptCount({ server }: WriteTest): number {
@@ -25,82 +25,82 @@ function getAttemptCount({ server }: WriteTest): number {
 }
 
 it('retries after 30 s, 2 minutes and 10 minutes', async () => {
-  const test = await startWithFailedFavorite(SERVER_ERROR);
+  const app = await startWithFailedFavorite(SERVER_ERROR);
   const attemptCounts: number[] = [];
 
   for (const durationMs of [29_999, 1, 119_999, 1, 599_999, 1, DAY_MS]) {
-    await test.adapters.clock.advanceTime(durationMs);
-    attemptCounts.push(getAttemptCount(test));
+    await app.adapters.clock.advanceTime(durationMs);
+    attemptCounts.push(getAttemptCount(app));
   }
 
   expect(attemptCounts).toEqual([1, 2, 2, 3, 3, 4, 4]);
 });
 
 it('retries at each launch, and drops the report after 10 attempts', async () => {
-  let test = await startWithFailedFavorite(SERVER_ERROR);
+  let app = await startWithFailedFavorite(SERVER_ERROR);
 
   for (let launchCount = 0; launchCount < 10; launchCount += 1) {
-    test = await relaunchApp(test);
+    app = await relaunchApp(app);
   }
 
-  expect(getAttemptCount(test)).toBe(10);
-  expect(await test.queryPendingReports()).toEqual([]);
+  expect(getAttemptCount(app)).toBe(10);
+  expect(await app.queryPendingReports()).toEqual([]);
 });
 
 it('drops the report of a deleted item at the second attempt', async () => {
-  const test = await startWithFailedFavorite({ type: 'status', status: 404, matches: isFavoriteWrite });
+  const app = await startWithFailedFavorite({ type: 'status', status: 404, matches: isFavoriteWrite });
 
-  await test.adapters.clock.advanceTime(30_000);
+  await app.adapters.clock.advanceTime(30_000);
 
-  expect(await test.queryPendingReports()).toEqual([]);
+  expect(await app.queryPendingReports()).toEqual([]);
 });
 
 it('sends other reports while one waits for its retry', async () => {
-  const test = await startWithFailedFavorite({ ...SERVER_ERROR, count: 1 });
+  const app = await startWithFailedFavorite({ ...SERVER_ERROR, count: 1 });
 
-  await test.runAction(() => test.favorites.setFavorite(test.getItem('b').id, true));
+  await app.runAction(() => app.favorites.setFavorite(app.getItem('b').id, true));
 
-  expect(['a', 'b'].map((name) => test.getServerUserData(name).isFavorite)).toEqual([false, true]);
+  expect(['a', 'b'].map((name) => app.getServerUserData(name).isFavorite)).toEqual([false, true]);
 });
 
 it('counts no attempt during two weeks offline', async () => {
-  let test = await startWithFailedFavorite({ type: 'stopped' });
+  let app = await startWithFailedFavorite({ type: 'stopped' });
 
   for (let dayCount = 0; dayCount < 14; dayCount += 1) {
-    test = await relaunchApp(test);
-    test.adapters.appStateMonitor.setState('background');
-    await test.adapters.clock.advanceTime(DAY_MS);
+    app = await relaunchApp(app);
+    app.adapters.appStateMonitor.setState('background');
+    await app.adapters.clock.advanceTime(DAY_MS);
   }
 
-  expect(await test.queryPendingReports()).toMatchObject([{ attemptCount: 0 }]);
+  expect(await app.queryPendingReports()).toMatchObject([{ attemptCount: 0 }]);
 });
 
 it('sends a report after a kill', async () => {
-  const test = await startWithFailedFavorite({ type: 'stopped' });
-  test.server.faults.clear();
+  const app = await startWithFailedFavorite({ type: 'stopped' });
+  app.server.faults.clear();
 
-  await relaunchApp(test);
+  await relaunchApp(app);
 
-  expect(test.getServerUserData('a').isFavorite).toBe(true);
+  expect(app.getServerUserData('a').isFavorite).toBe(true);
 });
 
 it('keeps a report while signed out, and sends it when the token is accepted again', async () => {
-  const test = await startWithFailedFavorite({ type: 'unauthorized' });
-  await test.adapters.clock.advanceTime(DAY_MS);
-  expect(await test.queryPendingReports()).toMatchObject([{ attemptCount: 0 }]);
+  const app = await startWithFailedFavorite({ type: 'unauthorized' });
+  await app.adapters.clock.advanceTime(DAY_MS);
+  expect(await app.queryPendingReports()).toMatchObject([{ attemptCount: 0 }]);
 
-  await test.setServerReachable(true);
+  await app.setServerReachable(true);
 
-  expect(test.getServerUserData('a').isFavorite).toBe(true);
+  expect(app.getServerUserData('a').isFavorite).toBe(true);
 });
 
 it('sends nothing once its session is disposed', async () => {
-  const test = await startWithFailedFavorite(SERVER_ERROR);
+  const app = await startWithFailedFavorite(SERVER_ERROR);
 
-  await test.session.dispose();
-  await test.adapters.clock.advanceTime(DAY_MS);
+  await app.session.dispose();
+  await app.adapters.clock.advanceTime(DAY_MS);
 
-  expect(getAttemptCount(test)).toBe(1);
+  expect(getAttemptCount(app)).toBe(1);
 });
 
 it('sends a report only to its own server, although another has the same item ids', async () => {

@@ -24,7 +24,7 @@ const actionArbitrary = fc.oneof(
 const faultArbitrary = fc.record({
   type: fc.constantFrom('dropRequest', 'dropResponse'),
   writeIndex: fc.constantFrom(0, 0, 0, 1, 2, 3, 4),
-  isKilling: fc.boolean(),
+  shouldKillApp: fc.boolean(),
 });
 const stepArbitrary = fc.record({ action: actionArbitrary, fault: fc.option(faultArbitrary, { freq: 4 }) });
 
@@ -37,37 +37,37 @@ interface Model {
 }
 
 /** Runs one step, updates `model` with what the user saw, and returns whether the app was killed. */
-async function runStep(test: PlaylistTest, model: Model, { action, fault }: Step): Promise<boolean> {
-  const killed = Promise.withResolvers<'killed'>();
+async function runStep(app: PlaylistTest, model: Model, { action, fault }: Step): Promise<boolean> {
+  const killResult = Promise.withResolvers<'killed'>();
   const names = [...model.order];
   let isKilled = false;
   let writeCount = 0;
 
   function killApp(): void {
     isKilled = true;
-    killed.resolve(test.adapters.killProcess().then(() => 'killed'));
+    killResult.resolve(app.adapters.killProcess().then(() => 'killed'));
   }
 
   async function runListen(name: (typeof NAMES)[number], isCounted: boolean): Promise<void> {
-    await test.playTracks([name]);
+    await app.playTracks([name]);
     if (!isKilled) {
-      await test.advancePosition(THRESHOLD_MS - 500);
+      await app.advancePosition(THRESHOLD_MS - 500);
     }
     if (!isKilled && isCounted) {
-      await test.advancePosition(500);
+      await app.advancePosition(500);
       model.tracks[name].playCount += 1;
     }
     if (!isKilled) {
-      await test.skipTrack();
+      await app.skipTrack();
     }
   }
 
   async function recordEdit(edit: Promise<unknown>, editedNames: string[]): Promise<void> {
     const editedOrder = editedNames.join('');
-    const status = Promise.allSettled([test.completeEdit(edit)]).then(([result]) => result.status);
-    const outcome = await Promise.race([status, killed.promise]);
+    const status = Promise.allSettled([app.completeEdit(edit)]).then(([result]) => result.status);
+    const outcome = await Promise.race([status, killResult.promise]);
     // The user saw no result of an edit that a kill interrupted, so it may have been applied, but only whole.
-    if (outcome === 'fulfilled' || (outcome === 'killed' && test.getServerOrder() === editedOrder)) {
+    if (outcome === 'fulfilled' || (outcome === 'killed' && app.getServerOrder() === editedOrder)) {
       model.order = editedOrder;
     }
   }
@@ -78,24 +78,27 @@ async function runStep(test: PlaylistTest, model: Model, { action, fault }: Step
         return runListen(action.name, action.isCounted);
       case 'toggleFavorite':
         model.tracks[action.name].isFavorite = !model.tracks[action.name].isFavorite;
-        return test.favorites.toggleFavorite(test.getItem(action.name).id);
+        return app.favorites.toggleFavorite(app.getItem(action.name).id);
       case 'setReachable':
-        return Promise.race([test.session.connection.checkConnection(), killed.promise]);
+        return Promise.race([app.session.connection.checkConnection(), killResult.promise]);
       case 'add': {
-        const edit = test.playlists.addTracks(test.playlistId, test.getRowIds([action.name]), () =>
+        const edit = app.playlists.addTracks(app.playlistId, app.getRowIds([action.name]), () =>
           Promise.resolve('addAll'),
         );
         return recordEdit(edit, [...names, action.name]);
       }
       case 'remove': {
+        if (names.length <= 1) {
+          return;
+        }
         const index = action.index % names.length;
-        return names.length > 1 && recordEdit(test.removeEntry(model.order, index), names.toSpliced(index, 1));
+        return recordEdit(app.removeEntry(model.order, index), names.toSpliced(index, 1));
       }
       case 'move': {
         const fromIndex = action.fromIndex % names.length;
         const toIndex = action.toIndex % names.length;
         const movedNames = names.toSpliced(fromIndex, 1).toSpliced(toIndex, 0, model.order.charAt(fromIndex));
-        return recordEdit(test.moveEntry(model.order, fromIndex, toIndex), movedNames);
+        return recordEdit(app.moveEntry(model.order, fromIndex, toIndex), movedNames);
       }
       case 'kill':
         return killApp();
@@ -103,23 +106,23 @@ async function runStep(test: PlaylistTest, model: Model, { action, fault }: Step
   }
 
   if (action.type === 'setReachable') {
-    test.server.faults.clear();
-    test.server.faults.add({ type: 'stopped', matches: () => !action.isReachable });
+    app.server.faults.clear();
+    app.server.faults.add({ type: 'stopped', matches: () => !action.isReachable });
   }
   const removeFault =
     fault &&
-    test.server.faults.add({
+    app.server.faults.add({
       type: fault.type,
       matches(request) {
         writeCount += isWrite(request) ? 1 : 0;
         const isMatch = isWrite(request) && writeCount === fault.writeIndex + 1;
-        if (isMatch && fault.isKilling) {
+        if (isMatch && fault.shouldKillApp) {
           killApp();
         }
         return isMatch;
       },
     });
-  await test.runAction(runAction);
+  await app.runAction(runAction);
   removeFault?.();
   return isKilled;
 }
@@ -127,24 +130,24 @@ async function runStep(test: PlaylistTest, model: Model, { action, fault }: Step
 async function checkSteps(serverVersion: ServerVersion, steps: Step[]): Promise<void> {
   const createTrack = () => ({ playCount: 0, isFavorite: false });
   const model: Model = { tracks: { a: createTrack(), b: createTrack(), c: createTrack() }, order: INITIAL_ORDER };
-  let test = await startPlaylistTest(serverVersion, INITIAL_ORDER);
+  let app = await startPlaylistTest(serverVersion, INITIAL_ORDER);
 
   for (const step of steps) {
-    if (await runStep(test, model, step)) {
-      test = bindPlaylist(await relaunchApp(test), test.playlistId);
+    if (await runStep(app, model, step)) {
+      app = bindPlaylist(await relaunchApp(app), app.playlistId);
     }
   }
-  await test.setServerReachable(true);
-  await test.adapters.clock.advanceTime(ALL_RETRIES_MS);
-  await test.runAction(test.sync.refreshLibrary);
+  await app.setServerReachable(true);
+  await app.adapters.clock.advanceTime(ALL_RETRIES_MS);
+  await app.runAction(app.sync.refreshLibrary);
 
-  expect(await test.queryPendingReports()).toEqual([]);
-  expect(test.getServerOrder()).toBe(model.order);
-  expect(await test.queryStoredOrder()).toBe(model.order);
+  expect(await app.queryPendingReports()).toEqual([]);
+  expect(app.getServerOrder()).toBe(model.order);
+  expect(await app.queryStoredOrder()).toBe(model.order);
   for (const name of NAMES) {
     const { playCount, isFavorite } = model.tracks[name];
-    expect(test.getServerUserData(name)).toMatchObject({ playCount, isFavorite });
-    expect(await test.queryStoredItem(name)).toMatchObject({ playCount, isFavorite: Number(isFavorite) });
+    expect(app.getServerUserData(name)).toMatchObject({ playCount, isFavorite });
+    expect(await app.queryStoredItem(name)).toMatchObject({ playCount, isFavorite: Number(isFavorite) });
   }
 }
 

@@ -75,29 +75,29 @@ function makeEntryIdsTemporary({ overrideRoute }: FakeMediaServer): void {
 
 /** Starts with the synced playlist "Mix". An order such as `abc` has one letter for each track's name. */
 export async function startPlaylistTest(serverVersion: ServerVersion, order: string, extraAlbums?: AlbumDefinition[]) {
-  const test = await startWriteTest(serverVersion.kind, extraAlbums);
-  const { server, session, sync } = test;
+  const app = await startWriteTest(serverVersion.kind, extraAlbums);
+  const { server, session, sync } = app;
   server.state.version = serverVersion.version;
   serverVersion.addDefects?.forEach((addDefect) => addDefect(server));
   await session.connection.resetConnection();
-  const playlistTest = bindPlaylist(test, server.state.addPlaylist({ name: 'Mix' }).id);
+  const playlistTest = bindPlaylist(app, server.state.addPlaylist({ name: 'Mix' }).id);
   playlistTest.setServerOrder(order);
-  await test.runAction(sync.refreshLibrary);
+  await app.runAction(sync.refreshLibrary);
   return playlistTest;
 }
 
-export function bindPlaylist(test: WriteTest, playlistId: string) {
-  const { state } = test.server;
-  const getTrackIds = (order: string) => [...order].map((name) => test.getItem(name).id);
+export function bindPlaylist(app: WriteTest, playlistId: string) {
+  const { state } = app.server;
+  const getTrackIds = (order: string) => [...order].map((name) => app.getItem(name).id);
 
   /** Lets the time pass for which an edit can wait for Jellyfin's refresh. */
   async function completeEdit(edit: Promise<unknown>): Promise<void> {
-    await Promise.allSettled([edit, test.adapters.clock.advanceTime(2000)]);
+    await Promise.allSettled([edit, app.adapters.clock.advanceTime(2000)]);
     await edit;
   }
 
   return {
-    ...test,
+    ...app,
     playlistId,
     completeEdit,
     getTrackIds,
@@ -108,10 +108,10 @@ export function bindPlaylist(test: WriteTest, playlistId: string) {
         .itemIds.map((itemId) => state.getItem(itemId).name)
         .join(''),
     queryStoredOrder: async (id = playlistId) =>
-      (await queryPlaylistTracks(test.session.database.reader, id)).map((track) => track.name).join(''),
+      (await queryPlaylistTracks(app.session.database.reader, id)).map((track) => track.name).join(''),
     removeEntry: (shownOrder: string, index: number) =>
-      test.playlists.removeEntry(playlistId, getTrackIds(shownOrder), index),
+      app.playlists.removeEntry(playlistId, getTrackIds(shownOrder), index),
     moveEntry: (shownOrder: string, fromIndex: number, toIndex: number) =>
-      test.playlists.moveEntry(playlistId, getTrackIds(shownOrder), fromIndex, toIndex),
+      app.playlists.moveEntry(playlistId, getTrackIds(shownOrder), fromIndex, toIndex),
   };
 }

@@ -30,19 +30,19 @@ export const isUserDataWrite = ({ path }: FakeRequest) => path.endsWith('/UserDa
 
 /** Starts a server and a synced app, by default with the downloaded tracks `a` to `e`, on a frozen clock. */
 export async function startWriteTest(kind: ServerKind, extraAlbums: AlbumDefinition[] = []): Promise<WriteTest> {
-  const test = await startPlaybackTest({ kind, albums: [ALBUM, ...extraAlbums] });
-  test.server.state.playlistRefreshDelayMs = 0;
-  await test.markDownloaded(TRACK_NAMES);
-  return addWriteServices(test);
+  const app = await startPlaybackTest({ kind, albums: [ALBUM, ...extraAlbums] });
+  app.server.state.playlistRefreshDelayMs = 0;
+  await app.markDownloaded(TRACK_NAMES);
+  return addWriteServices(app);
 }
 
 /** Kills the app and launches it again. */
-export async function relaunchApp(test: WriteTest): Promise<WriteTest> {
-  return addWriteServices(await relaunchPlayback(test));
+export async function relaunchApp(app: WriteTest): Promise<WriteTest> {
+  return addWriteServices(await relaunchPlayback(app));
 }
 
-async function addWriteServices(test: PlaybackTest) {
-  const { engine, getItem, playback, runAction, server, session } = test;
+async function addWriteServices(app: PlaybackTest) {
+  const { engine, getItem, playback, runAction, server, session } = app;
 
   /** Ends the current listen without adding listening time. */
   async function skipTrack(): Promise<void> {
@@ -51,13 +51,13 @@ async function addWriteServices(test: PlaybackTest) {
   }
 
   async function playWholeTrack(name: string): Promise<void> {
-    await test.playTracks([name]);
+    await app.playTracks([name]);
     await runAction(engine.finishTrack);
   }
 
   return {
-    ...test,
-    ...(await createWriteServices(test)),
+    ...app,
+    ...(await createWriteServices(app)),
     skipTrack,
     playWholeTrack,
     advancePosition: (durationMs: number) => runAction(() => engine.advancePosition(durationMs)),

@@ -10,74 +10,74 @@ async function fetchTrackResponse({ adapters, getItem, session }: WriteTest, nam
 }
 
 it('ignores the play in a response that was requested before the undo of a skip', async () => {
-  const test = await startWriteTest('jellyfin');
-  await test.playTracks(['a']);
-  const storeResponse = await fetchTrackResponse(test, 'a');
-  await test.skipTrack();
+  const app = await startWriteTest('jellyfin');
+  await app.playTracks(['a']);
+  const storeResponse = await fetchTrackResponse(app, 'a');
+  await app.skipTrack();
 
   await storeResponse();
 
-  expect(await test.queryStoredItem('a')).toMatchObject({ playCount: 0, lastPlayedAtMs: null });
+  expect(await app.queryStoredItem('a')).toMatchObject({ playCount: 0, lastPlayedAtMs: null });
 });
 
 it('keeps a play whose report is pending', async () => {
-  const test = await startWriteTest('jellyfin');
-  const storeResponse = await fetchTrackResponse(test, 'a');
-  await test.setServerReachable(false);
-  await test.playWholeTrack('a');
+  const app = await startWriteTest('jellyfin');
+  const storeResponse = await fetchTrackResponse(app, 'a');
+  await app.setServerReachable(false);
+  await app.playWholeTrack('a');
 
   await storeResponse();
 
-  expect(await test.queryStoredItem('a')).toMatchObject({ playCount: 1 });
+  expect(await app.queryStoredItem('a')).toMatchObject({ playCount: 1 });
 });
 
-it('takes a later play on another device', async () => {
-  const test = await startWriteTest('jellyfin');
-  await test.playWholeTrack('a');
-  await test.adapters.clock.advanceTime(1000);
-  test.server.state.setUserData(test.getItem('a').id, { playCount: 2 });
+it('stores a later play from another device', async () => {
+  const app = await startWriteTest('jellyfin');
+  await app.playWholeTrack('a');
+  await app.adapters.clock.advanceTime(1000);
+  app.server.state.setUserData(app.getItem('a').id, { playCount: 2 });
 
-  await test.runAction(test.sync.refreshLibrary);
+  await app.runAction(app.sync.refreshLibrary);
 
-  expect(await test.queryStoredItem('a')).toMatchObject({ playCount: 2 });
+  expect(await app.queryStoredItem('a')).toMatchObject({ playCount: 2 });
 });
 
 describe('once a full disk has space again', () => {
   it('counts a play that began and ended on the full disk', async () => {
-    const test = await startWriteTest('jellyfin');
+    const app = await startWriteTest('jellyfin');
 
-    await runOnFullDisk(test.adapters, () => test.playWholeTrack('a'));
+    await runOnFullDisk(app.adapters, () => app.playWholeTrack('a'));
 
-    expect(test.getServerUserData('a').playCount).toBe(1);
+    expect(app.getServerUserData('a').playCount).toBe(1);
   });
 
   it('does not undo a play that reached its threshold on the full disk', async () => {
-    const test = await startWriteTest('jellyfin');
-    await test.playTracks(['a']);
+    const app = await startWriteTest('jellyfin');
+    await app.playTracks(['a']);
 
-    await runOnFullDisk(test.adapters, () => test.advancePosition(THRESHOLD_MS).then(test.skipTrack));
+    await runOnFullDisk(app.adapters, () => app.advancePosition(THRESHOLD_MS).then(app.skipTrack));
 
-    expect(test.getServerUserData('a').playCount).toBe(1);
+    expect(app.getServerUserData('a').playCount).toBe(1);
   });
 
   it('stores the play of a paused listen before a kill', async () => {
-    const test = await startWriteTest('jellyfin');
-    await test.playTracks(['a']);
-    await runOnFullDisk(test.adapters, () =>
-      test.advancePosition(THRESHOLD_MS).then(() => test.runAction(test.playback.pause)),
+    const app = await startWriteTest('jellyfin');
+    await app.playTracks(['a']);
+    await runOnFullDisk(app.adapters, () =>
+      app.advancePosition(THRESHOLD_MS).then(() => app.runAction(app.playback.pause)),
     );
 
-    await relaunchApp(test);
+    await relaunchApp(app);
 
-    expect(test.getServerUserData('a').playCount).toBe(1);
+    expect(app.getServerUserData('a').playCount).toBe(1);
   });
 
   it('sends a favorite that takes the report id of a listen that was not stored', async () => {
-    const test = await startWriteTest('jellyfin');
-    await runOnFullDisk(test.adapters, () => test.playTracks(['a']));
+    const app = await startWriteTest('jellyfin');
+    await runOnFullDisk(app.adapters, () => app.playTracks(['a']));
 
-    await test.runAction(() => test.favorites.setFavorite(test.getItem('b').id, true));
+    await app.runAction(() => app.favorites.setFavorite(app.getItem('b').id, true));
 
-    expect(test.getServerUserData('b').isFavorite).toBe(true);
+    expect(app.getServerUserData('b').isFavorite).toBe(true);
   });
 });

@@ -16,7 +16,7 @@ const startServer = () => startTestServer({ library: createNumberedLibrary(1, 1)
 
 async function launchSession(account: TestAccount, storage?: DeviceStorage) {
   const adapters = createTestAdapters({ storage, isClockFrozen: true });
-  const { api, connection } = await createTestSession(adapters, account, false);
+  const { api, connection } = await createTestSession(adapters, account, { shouldSync: false });
   await adapters.waitForIdle();
   const statuses = new Set([connection.store.getState().status]);
   connection.store.subscribe(({ status }) => statuses.add(status));

@@ -11,8 +11,8 @@ import { getServerSnapshot, queryDatabaseSnapshot } from '../../support/library-
 import { SERVER_KINDS, startTestServer } from '../../support/test-server';
 import { waitUntil } from '../../support/wait-until';
 
-/** Returns zero or one ids. */
-function pickId(state: FakeServerState, type: 'album' | 'track' | 'playlist', choice: number): string[] {
+/** Returns a list with the id of the item that `choice` selects, or an empty list if no item has `type`. */
+function pickIds(state: FakeServerState, type: 'album' | 'track' | 'playlist', choice: number): string[] {
   const items = state.getItems(type);
   return items.slice(choice % items.length, (choice % items.length) + 1).map((item) => item.id);
 }
@@ -27,21 +27,21 @@ const MUTATIONS = {
       addedAtMs: choice % 2 === 0 ? Date.UTC(2001, 0, 1) : undefined,
     }),
   addLooseTrack: (state, choice) => state.addLooseTrack({ name: `Loose ${choice}` }),
-  removeAlbum: (state, choice) => pickId(state, 'album', choice).forEach(state.removeItem),
-  removeTrack: (state, choice) => pickId(state, 'track', choice).forEach(state.removeItem),
+  removeAlbum: (state, choice) => pickIds(state, 'album', choice).forEach(state.removeItem),
+  removeTrack: (state, choice) => pickIds(state, 'track', choice).forEach(state.removeItem),
   removeLibrary: (state) => state.removeLibrary(state.addLibrary('Live').id),
   renameAlbum: (state, choice) =>
-    pickId(state, 'album', choice).forEach((id) => state.updateItem(id, { name: `Renamed ${choice}` })),
+    pickIds(state, 'album', choice).forEach((id) => state.updateItem(id, { name: `Renamed ${choice}` })),
   retagTrack: (state, choice) =>
-    pickId(state, 'track', choice).forEach((id) =>
+    pickIds(state, 'track', choice).forEach((id) =>
       state.updateItem(id, { trackNumber: choice % 20, artistNames: [`Guest ${choice % 3}`] }),
     ),
   setFavorite: (state, choice) =>
-    pickId(state, choice % 2 ? 'track' : 'album', choice % 4).forEach((id) =>
+    pickIds(state, choice % 2 ? 'track' : 'album', choice % 4).forEach((id) =>
       state.setUserData(id, { isFavorite: choice % 3 > 0 }),
     ),
   playTrack: (state, choice) =>
-    pickId(state, 'track', choice).forEach((id) =>
+    pickIds(state, 'track', choice).forEach((id) =>
       state.setUserData(id, { playCount: choice + 1, lastPlayedAtMs: Date.now() }),
     ),
   addPlaylist: (state, choice) =>
@@ -53,10 +53,10 @@ const MUTATIONS = {
         .map((track) => track.id),
     }),
   reversePlaylist: (state, choice) =>
-    pickId(state, 'playlist', choice).forEach((id) =>
+    pickIds(state, 'playlist', choice).forEach((id) =>
       state.updatePlaylist(id, { itemIds: state.getPlaylist(id).itemIds.reverse() }),
     ),
-  removePlaylist: (state, choice) => pickId(state, 'playlist', choice).forEach(state.removeItem),
+  removePlaylist: (state, choice) => pickIds(state, 'playlist', choice).forEach(state.removeItem),
 } satisfies Record<string, (state: FakeServerState, choice: number) => unknown>;
 
 const FAULTS: Fault[] = [{ type: 'status', status: 503 }, { type: 'dropResponse' }, { type: 'truncate' }];
@@ -125,7 +125,7 @@ it.each(SERVER_KINDS)('converges to the content of %s after random changes and i
     await runCleanups();
     const server = await startTestServer({ kind, library: createNumberedLibrary(20, 15) });
     const signInAdapters = createTestAdapters();
-    await createTestSession(signInAdapters, server, false);
+    await createTestSession(signInAdapters, server, { shouldSync: false });
     await signInAdapters.killProcess();
     for (const launch of launches) {
       await runLaunch(server, signInAdapters.storage, launch);

@@ -10,7 +10,7 @@ import { startTestServer } from '../../support/test-server';
 export async function createUnsyncedApp(library: LibraryDefinition, options?: TestAdapterOptions) {
   const server = await startTestServer({ library });
   const adapters = createTestAdapters(options);
-  const session = await createTestSession(adapters, server, false);
+  const session = await createTestSession(adapters, server, { shouldSync: false });
   return {
     server,
     adapters,

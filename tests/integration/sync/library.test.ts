@@ -36,8 +36,8 @@ it('lists an artist of two libraries once, in each library', async () => {
 
 it('loses no track when deletions shift the pages during a pass', async () => {
   const { server, session, runSync } = await createUnsyncedApp(createNumberedLibrary(40, 10));
-  const restoreRoute = server.overrideRoute('GET /Items', async (request, handleRequest) => {
-    const response = await handleRequest(request);
+  const restoreRoute = server.overrideRoute('GET /Items', async (request, defaultHandler) => {
+    const response = await defaultHandler(request);
     if (isTrackPassRequest(request)) {
       restoreRoute();
       (response.json as { Items: { Id: string }[] }).Items.slice(0, 50).forEach((item) =>
@@ -56,8 +56,8 @@ it('keeps every row when the server lists nothing but still has the items', asyn
   const { server, session, runSync } = await createUnsyncedApp(createNumberedLibrary(3, 2));
   await runSync();
   for (const route of ['GET /Items', 'GET /Artists', 'GET /Artists/AlbumArtists', 'GET /Genres']) {
-    server.overrideRoute(route, (request, handleRequest) =>
-      request.query.Ids ? handleRequest(request) : { json: { Items: [], TotalRecordCount: 0 } },
+    server.overrideRoute(route, (request, defaultHandler) =>
+      request.query.Ids ? defaultHandler(request) : { json: { Items: [], TotalRecordCount: 0 } },
     );
   }
 

@@ -14,9 +14,9 @@ function readList({ json }: FakeResponse) {
 }
 
 function inflateTotalCount(server: FakeMediaServer, route: string): void {
-  server.overrideRoute(route, async (request, handleRequest) => {
-    const { Items, TotalRecordCount } = readList(await handleRequest(request));
-    return { json: { Items, TotalRecordCount: TotalRecordCount && TotalRecordCount + 2 } };
+  server.overrideRoute(route, async (request, defaultHandler) => {
+    const { Items, TotalRecordCount } = readList(await defaultHandler(request));
+    return { json: { Items, TotalRecordCount: TotalRecordCount === 0 ? 0 : TotalRecordCount + 2 } };
   });
 }
 
@@ -46,12 +46,12 @@ it('syncs a server on which pages above 100 items time out', async () => {
 
 it('loses no track when the order of tied tracks differs between two pages', async () => {
   const { server, session, runSync } = await createUnsyncedApp(createNumberedLibrary(4, 100));
-  server.overrideRoute('GET /Items', async (request, handleRequest) => {
+  server.overrideRoute('GET /Items', async (request, defaultHandler) => {
     const startIndex = Number(request.query.StartIndex);
     if (!isTrackPassRequest(request) || startIndex === 0) {
-      return handleRequest(request);
+      return defaultHandler(request);
     }
-    const list = readList(await handleRequest({ ...request, query: { ...request.query, StartIndex: '', Limit: '' } }));
+    const list = readList(await defaultHandler({ ...request, query: { ...request.query, StartIndex: '', Limit: '' } }));
     // The track after the first page moves before the overlap, so that neither page lists it.
     list.Items.splice(230, 0, ...list.Items.splice(250, 1));
     return { json: { ...list, Items: list.Items.slice(startIndex) } };
@@ -84,8 +84,8 @@ it('starts no later pass for a count that stays too high', async () => {
 
 it('needs one pass for a library with a malformed track', async () => {
   const { server, session, runSync } = await createUnsyncedApp(createNumberedLibrary(3, 10));
-  server.overrideRoute('GET /Items', async (request, handleRequest) => {
-    const list = readList(await handleRequest(request));
+  server.overrideRoute('GET /Items', async (request, defaultHandler) => {
+    const list = readList(await defaultHandler(request));
     return { json: { ...list, Items: list.Items.map((item) => (item.Name === 'Track 2.2' ? {} : item)) } };
   });
 

@@ -9,7 +9,9 @@ const BUILD_SETTINGS = {
 
 function loadAppConfig(environment: Record<string, string>): Promise<void> {
   jest.replaceProperty(process, 'env', { NODE_ENV: 'test', ...environment });
-  return jest.isolateModulesAsync(async () => void (await import('../../../app.config')));
+  return jest.isolateModulesAsync(async () => {
+    await import('../../../app.config');
+  });
 }
 
 afterEach(() => jest.restoreAllMocks());
