@@ -56,7 +56,9 @@ export async function createActiveServer(
     }
   });
   const casting = createCastService({ session, adapters, playback });
-  playback.favoritePresses.subscribe((track) => void favorites.toggleFavorite(track.id).catch(adapters.logError));
+  playback.favoritePresses.subscribe((track) => {
+    favorites.toggleFavorite(track.id).catch(adapters.logError);
+  });
 
   return {
     ...sessionServices,

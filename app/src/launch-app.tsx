@@ -42,7 +42,11 @@ export function launchApp({
   return function Root() {
     const { content } = useStore(store);
     // After a start from the car, the phone's window appears long after the services are ready.
-    useEffect(() => (content ? onReady?.() : undefined), [content]);
+    useEffect(() => {
+      if (content) {
+        onReady?.();
+      }
+    }, [content]);
     return content;
   };
 }

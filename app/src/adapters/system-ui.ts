@@ -11,7 +11,7 @@ export interface Dialog<Value> {
   buttons: DialogButton<Value>[];
 }
 
-/** Interface that the operating system draws or drives. */
+/** The operating system's dialogs, share sheet, links, display lock and haptics. */
 export interface SystemUi {
   /** Resolves with the pressed button's value, or `null` when the dialog is dismissed. */
   showDialog: <Value>(dialog: Dialog<Value>) => Promise<Value | null>;

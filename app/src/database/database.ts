@@ -5,6 +5,12 @@ import { createEventEmitter, type EventSource } from '../utilities/event-emitter
 import { type Migration, runMigrations } from './run-migrations';
 import { createSqliteDialect } from './sqlite-dialect';
 
+/** `busy_timeout` is in milliseconds, and a negative `cache_size` is in KiB. */
+const SHARED_PRAGMAS = ['busy_timeout = 5000', 'cache_size = -16000', 'temp_store = memory'];
+/** `wal_autocheckpoint` is in pages. */
+const WRITER_PRAGMAS = ['journal_mode = wal', 'synchronous = normal', 'wal_autocheckpoint = 8000', 'foreign_keys = on'];
+const READER_PRAGMAS = ['query_only = on'];
+
 /** What a write changed. Screens query again when a topic that they read changes. */
 export type ChangeTopic = 'library' | 'userData' | 'playlists' | 'downloads';
 
@@ -37,20 +43,15 @@ export async function connectDatabase<Schema>(
 
   async function openConnection(pragmas: string[]): Promise<Kysely<Schema>> {
     const connection = new Kysely<Schema>({ dialect: createSqliteDialect(await openDatabase(name)) });
-    for (const pragma of ['busy_timeout = 5000', 'cache_size = -16000', 'temp_store = memory', ...pragmas]) {
+    for (const pragma of [...SHARED_PRAGMAS, ...pragmas]) {
       await sql.raw(`pragma ${pragma}`).execute(connection);
     }
     return connection;
   }
 
-  const writer = await openConnection([
-    'journal_mode = wal',
-    'synchronous = normal',
-    'wal_autocheckpoint = 8000',
-    'foreign_keys = on',
-  ]);
+  const writer = await openConnection(WRITER_PRAGMAS);
   await runMigrations(writer, migrations);
-  const reader = await openConnection(['query_only = on']);
+  const reader = await openConnection(READER_PRAGMAS);
 
   return {
     reader: reader.withPlugin({

@@ -12,6 +12,8 @@ export type ItemRow = Omit<
 
 /** Sorts below every character of a sort key, so that "Air" precedes "Air Supply". */
 const KEY_SEPARATOR = '\u0001';
+/** The end of the id separates albums that share a name, and keeps the indexes small. */
+const ALBUM_ID_SUFFIX_LENGTH = 6;
 /** Sorts above every name, so that items without an artist come last. */
 const MISSING_ARTIST_KEY = '\u{10FFFD}';
 
@@ -66,8 +68,8 @@ function joinNames(names: string[]): string | null {
 
 /** Keeps an album's tracks together and in order when a list is sorted by year or artist. */
 function getTrackOrderKey(track: ServerItem): string {
-  // The end of the id separates albums that share a name, and keeps the indexes small.
-  const albumKey = getSortKey(track.albumName ?? track.name) + KEY_SEPARATOR + (track.albumId?.slice(-6) ?? '');
+  const albumIdSuffix = track.albumId?.slice(-ALBUM_ID_SUFFIX_LENGTH) ?? '';
+  const albumKey = getSortKey(track.albumName ?? track.name) + KEY_SEPARATOR + albumIdSuffix;
   return albumKey + KEY_SEPARATOR + padNumber(track.discNumber ?? 1) + padNumber(track.trackNumber);
 }
 

@@ -20,6 +20,7 @@ export function getSortKey(name: string): string {
   if (words === '') {
     return `!${normalizedName}`;
   }
+  // Each number is prefixed with its digit count, so that 9 sorts before 10.
   return words.replace(NUMBER, (_match, digits: string) => String(digits.length).padStart(2, '0') + digits);
 }
 

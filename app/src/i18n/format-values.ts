@@ -2,8 +2,8 @@ import type { TFunction } from 'i18next';
 import { MINUTE_MS } from '../utilities/time-units';
 
 /** Decimal units, as both phone systems show storage. */
-const MEGABYTE = 1e6;
-const GIGABYTE = 1e9;
+const MEGABYTE_BYTES = 1e6;
+const GIGABYTE_BYTES = 1e9;
 
 /** Returns `3:07`, or `1:03:07` from one hour. */
 export function formatClockTime(durationMs: number): string {
@@ -25,9 +25,9 @@ export function formatDuration(t: TFunction, durationMs: number): string {
 }
 
 export function formatSize(t: TFunction, sizeBytes: number): string {
-  return sizeBytes >= GIGABYTE
-    ? t('common.gigabytes', { size: Math.round((sizeBytes / GIGABYTE) * 100) / 100 })
-    : t('common.megabytes', { size: Math.ceil((sizeBytes / MEGABYTE) * 10) / 10 });
+  return sizeBytes >= GIGABYTE_BYTES
+    ? t('common.gigabytes', { size: Math.round((sizeBytes / GIGABYTE_BYTES) * 100) / 100 })
+    : t('common.megabytes', { size: Math.ceil((sizeBytes / MEGABYTE_BYTES) * 10) / 10 });
 }
 
 /** Joins the parts that are present with a middle dot. */

@@ -59,8 +59,8 @@ function getRedirectedAddress(address: ServerAddress, location: string | null): 
   if (targetUrl.protocol !== sourceUrl.protocol && !isUpgrade) {
     throw new ConnectionError('unreachable', `${address.baseUrl} redirected to insecure scheme ${targetUrl.protocol}`);
   }
-  const keepsHeaders = targetUrl.origin === sourceUrl.origin || (isSameHostname && isUpgrade);
-  return { baseUrl: getBaseUrl(targetUrl), customHeaders: keepsHeaders ? address.customHeaders : {} };
+  const shouldKeepHeaders = targetUrl.origin === sourceUrl.origin || (isSameHostname && isUpgrade);
+  return { baseUrl: getBaseUrl(targetUrl), customHeaders: shouldKeepHeaders ? address.customHeaders : {} };
 }
 
 function parseProbeResponse({ baseUrl, customHeaders }: ServerAddress, response: HttpResponse): ProbedServer {

@@ -38,7 +38,7 @@ export interface ServerKindApi extends Pick<PlaylistApi, 'createPlaylist' | 'ren
   fetchPlaylistPermissions: (playlistId: string) => Promise<PlaylistPermissions>;
 }
 
-/** What one API call works with. It is obtained at the time of the call, because the address and token can change. */
+/** The context of one API call. It is obtained at the time of the call, because the address and token can change. */
 export interface CallContext extends HttpClient {
   endpoint: ServerEndpoint;
   kindApi: ServerKindApi;

@@ -26,11 +26,18 @@ export function Button({
   const palette = usePalette();
   const color = variant === 'primary' ? 'onAccent' : 'accent';
   const backgroundColor = variant === 'primary' ? palette.accent : palette.surface;
+
+  function handlePress(): void {
+    if (!isBusy) {
+      onPress();
+    }
+  }
+
   return (
     <Touchable
       aria-label={label}
       aria-busy={isBusy}
-      onPress={() => !isBusy && onPress()}
+      onPress={handlePress}
       style={[styles.button, variant !== 'text' && [styles.filled, { backgroundColor }], style]}
       {...touchableProps}
     >

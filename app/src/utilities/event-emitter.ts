@@ -13,7 +13,9 @@ export function createEventEmitter<Event>(): EventEmitter<Event> {
   return {
     subscribe(listener) {
       listeners.add(listener);
-      return () => void listeners.delete(listener);
+      return () => {
+        listeners.delete(listener);
+      };
     },
     emit(event) {
       for (const listener of [...listeners]) {

@@ -29,7 +29,11 @@ export function createSystemUi(logError: Adapters['logError']): SystemUi {
       // Android rejects even a redundant call when the car has started the app without an activity.
       if (isKeptAwake !== isDisplayKeptAwake) {
         isDisplayKeptAwake = isKeptAwake;
-        await (isKeptAwake ? activateKeepAwakeAsync(KEEP_AWAKE_TAG) : deactivateKeepAwake(KEEP_AWAKE_TAG));
+        if (isKeptAwake) {
+          await activateKeepAwakeAsync(KEEP_AWAKE_TAG);
+        } else {
+          await deactivateKeepAwake(KEEP_AWAKE_TAG);
+        }
       }
     },
     playHaptic(kind) {

@@ -51,7 +51,7 @@ export interface TrackFilesTable {
 }
 
 export interface DownloadTables {
-  /** What the user asked for. */
+  /** One row for each track, album or playlist that the user chose to download. */
   downloads: DownloadsTable;
   /** A download's tracks, in their order at download time. */
   downloadTracks: { downloadItemId: string; trackIndex: number; trackId: string };

@@ -89,10 +89,22 @@ export async function loadListNodes(
   }
 
   const groups = splitRange([startIndex, startIndex + rangeRowIds.length], maxRowCount);
+  return [...shuffleNodes, ...(await queryGroupNodes(context, list, rowIds, groups))];
+}
+
+/** Returns one node for each of `groups`, titled with its first and last name or position in `rowIds`. */
+async function queryGroupNodes(
+  context: CarContext,
+  list: CarList,
+  rowIds: number[],
+  groups: IndexRange[],
+): Promise<CarNode[]> {
+  const { t } = context;
+  const { reader } = context.session.database;
   const getBoundaryRowIds = ([groupStart, groupEnd]: IndexRange) =>
     [groupStart, groupEnd - 1].flatMap((index) => rowIds[index] ?? []);
   const boundaryItems = await queryItemsByRowId(reader, groups.flatMap(getBoundaryRowIds));
-  const groupNodes = groups.map((group) => {
+  return groups.map((group) => {
     const items = getBoundaryRowIds(group).flatMap((rowId) => boundaryItems.get(rowId) ?? []);
     const isAlphabetical = list.type !== 'item' && list.type !== 'carousel';
     const labels = isAlphabetical ? items.map((item) => shortenName(getItemTitle(t, item))) : [group[0] + 1, group[1]];
@@ -101,7 +113,6 @@ export async function loadListNodes(
       { title: labels.join(' – '), artwork: getArtwork(context, items[0]) },
     );
   });
-  return [...shuffleNodes, ...groupNodes];
 }
 
 function shortenName(name: string): string {

@@ -13,7 +13,7 @@ export interface CarContext {
   library: LibraryService;
   playback: PlaybackService;
   t: TFunction;
-  /** Keeps the random albums the same during one drive. */
+  /** Keeps the random albums the same until the car disconnects. */
   randomSeed: number;
 }
 

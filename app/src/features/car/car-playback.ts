@@ -5,7 +5,7 @@ import { type CarContext, loadListTrackRowIds } from './car-lists';
 import type { CarList, CarRoute } from './car-route';
 import { querySpokenItem } from './query-spoken-item';
 
-/** What the driver has asked to hear. */
+/** The tracks that a selected row or a voice request resolves to. */
 export type CarSelection = { trackRowIds: number[]; options?: PlayOptions } | 'currentQueue';
 
 const EMPTY_SELECTION: CarSelection = { trackRowIds: [] };

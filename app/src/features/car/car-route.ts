@@ -1,35 +1,35 @@
 import * as v from 'valibot';
 import { CAROUSEL_KEYS } from '../library/home-queries';
 
-const indexSchema = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
+const IndexSchema = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
 
-const carListSchema = v.variant('type', [
+const CarListSchema = v.variant('type', [
   v.object({ type: v.picklist(['playlists', 'albums', 'downloads']) }),
   v.object({ type: v.literal('carousel'), key: v.picklist(CAROUSEL_KEYS) }),
   /** The tracks of an album, a playlist, an artist or a genre. */
   v.object({ type: v.literal('item'), itemId: v.string() }),
 ]);
 
-const carRouteSchema = v.variant('action', [
+const CarRouteSchema = v.variant('action', [
   v.object({ action: v.literal('home') }),
   /** `range` is the start and the exclusive end of one group of a long list. */
   v.object({
     action: v.literal('browse'),
-    list: carListSchema,
-    range: v.optional(v.tuple([indexSchema, indexSchema])),
+    list: CarListSchema,
+    range: v.optional(v.tuple([IndexSchema, IndexSchema])),
   }),
-  v.object({ action: v.literal('shuffle'), list: carListSchema }),
+  v.object({ action: v.literal('shuffle'), list: CarListSchema }),
   /** `index` tells two copies of the track in `list` apart. Without a list, the track plays in its album. */
   v.object({
     action: v.literal('play'),
     trackId: v.string(),
-    list: v.optional(carListSchema),
-    index: v.optional(indexSchema),
+    list: v.optional(CarListSchema),
+    index: v.optional(IndexSchema),
   }),
 ]);
 
-export type CarList = v.InferOutput<typeof carListSchema>;
-export type CarRoute = v.InferOutput<typeof carRouteSchema>;
+export type CarList = v.InferOutput<typeof CarListSchema>;
+export type CarRoute = v.InferOutput<typeof CarRouteSchema>;
 
 /** A node id holds its whole route, because a car can send one that an earlier process gave it. */
 export function toNodeId(route: CarRoute): string {
@@ -37,6 +37,6 @@ export function toNodeId(route: CarRoute): string {
 }
 
 export function parseNodeId(nodeId: string): CarRoute | null {
-  const result = v.safeParse(v.pipe(v.string(), v.parseJson(), carRouteSchema), nodeId);
+  const result = v.safeParse(v.pipe(v.string(), v.parseJson(), CarRouteSchema), nodeId);
   return result.success ? result.output : null;
 }

@@ -94,7 +94,9 @@ export function startCarService<Server extends CarServer>({
     switch (event.type) {
       case 'connection':
         isConnected = event.isConnected;
-        randomSeed = isConnected ? randomSeed : getRandom();
+        if (!isConnected) {
+          randomSeed = getRandom();
+        }
         return;
       case 'browse':
         return event.nodeId === CAR_ROOT_NODE_ID
@@ -116,10 +118,14 @@ export function startCarService<Server extends CarServer>({
   }
 
   function refreshOnChange<State>(store: StoreApi<State>, key: keyof State): Unsubscribe {
-    return store.subscribe((state, previousState) => state[key] !== previousState[key] && refreshTabs());
+    return store.subscribe((state, previousState) => {
+      if (state[key] !== previousState[key]) {
+        refreshTabs();
+      }
+    });
   }
 
-  function followActiveServer(): void {
+  function subscribeToActiveServer(): void {
     const { activeServer } = activeServerStore.getState();
     serverSubscriptions.forEach((unsubscribe) => unsubscribe());
     serverSubscriptions = activeServer
@@ -132,8 +138,10 @@ export function startCarService<Server extends CarServer>({
     refreshTabs();
   }
 
-  followActiveServer();
-  activeServerStore.subscribe(followActiveServer);
+  subscribeToActiveServer();
+  activeServerStore.subscribe(subscribeToActiveServer);
   refreshOnChange(entitlement, 'active');
-  carBridge.subscribe((event) => void handleEvent(event).catch(logError));
+  carBridge.subscribe((event) => {
+    handleEvent(event).catch(logError);
+  });
 }

@@ -144,7 +144,9 @@ export function createCastService({ session, adapters, playback }: CastServiceOp
       activeCast?.volumeControl.refreshVolume().catch(adapters.logError);
       return discovery.startDiscovery();
     },
-    setVolume: (volume) => void activeCast?.volumeControl.setVolume(volume).catch(adapters.logError),
+    setVolume(volume) {
+      activeCast?.volumeControl.setVolume(volume).catch(adapters.logError);
+    },
     async dispose() {
       selectionController.abort();
       unsubscribeFromPlayback();

@@ -55,7 +55,7 @@ export function createRendererDiscovery(options: RendererDiscoveryOptions): Rend
       requestCounts.set(datagram.senderAddress, requestCount + 1);
       const description = await fetchDeviceDescription(adapters.fetch, locationUrl, signal).catch(ignoreRendererError);
       if (description) {
-        targetList.recordAnswer(description);
+        targetList.recordResponse(description);
       } else {
         // A Samsung TV's description is occasionally empty, so its next answer is tried again.
         requestedUrls.delete(locationUrl);
@@ -65,7 +65,9 @@ export function createRendererDiscovery(options: RendererDiscoveryOptions): Rend
 
   async function runSearch(signal: AbortSignal): Promise<void> {
     const handleDatagram = createDatagramHandler(signal);
-    const unsubscribe = ssdpClient.subscribe((datagram) => void handleDatagram(datagram).catch(logError));
+    const unsubscribe = ssdpClient.subscribe((datagram) => {
+      handleDatagram(datagram).catch(logError);
+    });
     let discoveryStatus: DiscoveryStatus = 'searching';
     updateState({ discoveryStatus });
     try {

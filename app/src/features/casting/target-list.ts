@@ -12,30 +12,30 @@ export interface CastTarget {
 
 /** The renderers that have answered recently. */
 export interface TargetList {
-  recordAnswer: (description: DeviceDescription) => void;
+  recordResponse: (description: DeviceDescription) => void;
   removeExpiredTargets: (activeTargetId: string | null) => void;
   getDescription: (targetId: string) => DeviceDescription | null;
 }
 
 export function createTargetList(clock: Clock, onChange: (targets: CastTarget[]) => void): TargetList {
-  const entries = new Map<string, { description: DeviceDescription; answeredAtMs: number }>();
+  const entries = new Map<string, { description: DeviceDescription; respondedAtMs: number }>();
 
   function publishTargets(): void {
     onChange([...entries].map(([id, { description }]) => ({ id, name: description.name })));
   }
 
   return {
-    recordAnswer(description) {
+    recordResponse(description) {
       // The id includes the address, so that a device that copies a UDN cannot replace the renderer that owns it.
       const targetId = `${description.udn}@${new URL(description.locationUrl).hostname}`;
       if (entries.has(targetId) || entries.size < MAX_TARGET_COUNT) {
-        entries.set(targetId, { description, answeredAtMs: clock.getNowMs() });
+        entries.set(targetId, { description, respondedAtMs: clock.getNowMs() });
         publishTargets();
       }
     },
     removeExpiredTargets(activeTargetId) {
-      for (const [targetId, { answeredAtMs }] of entries) {
-        if (targetId !== activeTargetId && clock.getNowMs() - answeredAtMs >= TARGET_EXPIRY_MS) {
+      for (const [targetId, { respondedAtMs }] of entries) {
+        if (targetId !== activeTargetId && clock.getNowMs() - respondedAtMs >= TARGET_EXPIRY_MS) {
           entries.delete(targetId);
           publishTargets();
         }

@@ -21,6 +21,6 @@ export interface ConnectionMonitor extends EndpointProvider {
   store: StoreApi<ConnectionState>;
   /** Probes the server now, or joins the probe that is running, and resolves with the resulting status. */
   checkConnection: () => Promise<ServerStatus>;
-  /** Forgets the verified address and checks again. Call it when the network, an address or a token changes. */
+  /** Clears the verified address and checks again. Call it when the network, an address or a token changes. */
   resetConnection: () => Promise<ServerStatus>;
 }

@@ -21,7 +21,7 @@ interface ConnectionMonitorOptions {
   signal: AbortSignal;
 }
 
-/** What is known on one network with one set of credentials. `resetConnection` starts the next one. */
+/** The endpoint and the running check for one network and token. `resetConnection` starts the next one. */
 interface Generation {
   controller: AbortController;
   endpoint?: Promise<ServerEndpoint>;
@@ -110,7 +110,8 @@ export function createConnectionMonitor(options: ConnectionMonitorOptions): Conn
 
   async function checkConnection(): Promise<ServerStatus> {
     const checkedGeneration = generation;
-    await (checkedGeneration.runningCheck ??= runCheck(checkedGeneration));
+    checkedGeneration.runningCheck ??= runCheck(checkedGeneration);
+    await checkedGeneration.runningCheck;
     return checkedGeneration === generation ? store.getState().status : checkConnection();
   }
 
@@ -120,6 +121,7 @@ export function createConnectionMonitor(options: ConnectionMonitorOptions): Conn
       throw new AbortError();
     }
     if (!usedGeneration.endpoint && store.getState().status !== 'authFailed') {
+      // The check sets `usedGeneration.endpoint` synchronously.
       void checkConnection();
     }
     if (!usedGeneration.endpoint) {

@@ -27,9 +27,13 @@ export function scheduleConnectionChecks(
     connection.store.subscribe(scheduleRetry),
     networkMonitor.subscribe(() => void connection.resetConnection()),
     // A suspended app can miss a network change, so its address is verified again.
-    appStateMonitor.subscribe((state) =>
-      state === 'foreground' ? void connection.resetConnection() : cancelRetry?.(),
-    ),
+    appStateMonitor.subscribe((appState) => {
+      if (appState === 'foreground') {
+        void connection.resetConnection();
+      } else {
+        cancelRetry?.();
+      }
+    }),
   ];
   signal.addEventListener('abort', () => {
     cancelRetry?.();

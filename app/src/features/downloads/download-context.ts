@@ -3,7 +3,7 @@ import type { Adapters } from '../../adapters/adapters';
 import type { ServerSession } from '../servers/server-session';
 import type { Settings } from '../settings/settings';
 
-/** What each step of a download needs. */
+/** The dependencies of each step of a download. */
 export interface DownloadContext {
   session: ServerSession;
   adapters: Adapters;

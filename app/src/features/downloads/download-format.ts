@@ -1,9 +1,26 @@
 import type { DownloadQuality } from '../../database/schema/download-tables';
+import { PROGRESSIVE_AAC_BITRATE_KBPS } from '../../media-server/transcode-parameters';
 import { listAudioFormats, type StreamConditions, type TrackEncoding } from '../playback/phone-output/format-selection';
 
 export type TranscodeType = 'progressiveAac' | 'progressiveFlac';
 
-const CONTAINER_EXTENSIONS = 'aac aif aiff caf flac m4a m4b mka mp3 mp4 oga ogg opus wav webm'.split(' ');
+const CONTAINER_EXTENSIONS = [
+  'aac',
+  'aif',
+  'aiff',
+  'caf',
+  'flac',
+  'm4a',
+  'm4b',
+  'mka',
+  'mp3',
+  'mp4',
+  'oga',
+  'ogg',
+  'opus',
+  'wav',
+  'webm',
+];
 
 const EXTENSIONS_BY_CODEC = new Map([
   ['aac', 'm4a'],
@@ -20,7 +37,8 @@ export function selectDownloadFormat(
   quality: DownloadQuality,
   conditions: Omit<StreamConditions, 'maxBitrateKbps'>,
 ): 'originalDownload' | TranscodeType | null {
-  const [format] = listAudioFormats(track, { ...conditions, maxBitrateKbps: quality === 'aac256' ? 256 : null });
+  const maxBitrateKbps = quality === 'aac256' ? PROGRESSIVE_AAC_BITRATE_KBPS : null;
+  const [format] = listAudioFormats(track, { ...conditions, maxBitrateKbps });
   switch (format?.type) {
     case undefined:
       return null;

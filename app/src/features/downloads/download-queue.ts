@@ -20,9 +20,9 @@ interface Job {
 
 /** Runs the pending rows of the database: three tracks and one image at a time. */
 export interface DownloadQueue {
-  /** Starts what may start and updates the store. Call it after a change of the pending rows. */
+  /** Starts the pending jobs that the conditions allow, and updates the store. Call it after a write of rows. */
   refreshQueue: () => Promise<void>;
-  /** Aborts the transfers of `trackIds` and of artwork, and resolves when they write no more. */
+  /** Aborts the transfers of `trackIds` and of artwork, and resolves when they have stopped writing. */
   stopTransfers: (trackIds: string[]) => Promise<void>;
   /** Resolves when no transfer runs. Call it after aborting the context's signal. */
   waitForShutdown: () => Promise<void>;
@@ -90,7 +90,10 @@ export function createDownloadQueue(context: DownloadContext, store: DownloadSto
   }
 
   async function startArtworkJob(): Promise<void> {
-    const image = canStartJob() && artworkJobs.size === 0 && (await queryNextImage(database.reader, lastImageRowId));
+    if (!canStartJob() || artworkJobs.size > 0) {
+      return;
+    }
+    const image = await queryNextImage(database.reader, lastImageRowId);
     if (image) {
       startJob(artworkJobs, image.itemId, async (jobContext) => {
         if ((await downloadArtwork(jobContext, image)) !== 'interrupted') {
@@ -124,7 +127,7 @@ export function createDownloadQueue(context: DownloadContext, store: DownloadSto
   }
 
   signal.addEventListener('abort', abortJobs);
-  subscribeToConditions(context, (hasRouteChanged) => {
+  subscribeToConditions(context, ({ hasRouteChanged }) => {
     if (hasRouteChanged) {
       abortJobs();
     }

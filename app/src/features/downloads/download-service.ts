@@ -82,7 +82,7 @@ export function createDownloadService(options: DownloadServiceOptions): Download
     return rows.map((row) => row.itemId);
   }
 
-  /** Rows go before files, so a kill in between leaves only orphans, which the next launch deletes. */
+  /** Deletes rows before files, so an interruption leaves only orphaned files, which `reconcileFiles` deletes. */
   async function changeDownloads(writeRows: (transaction: ServerConnection) => Promise<ReleasedFiles>): Promise<void> {
     const { trackIds, paths } = await database.runTransaction(['downloads'], writeRows);
     if (paths.length > 0) {

@@ -48,8 +48,8 @@ async function transferTrack(transfer: TrackTransfer): Promise<TransferOutcome> 
     return 'unsupportedFormat';
   }
   if (format === 'originalDownload') {
-    const queryResumedBytes = async () => (await queryTrackFile(reader, track.id)).sizeBytes;
-    return runWithRetries(transfer, () => fetchOriginal(transfer), queryResumedBytes);
+    const queryResumeOffset = async () => (await queryTrackFile(reader, track.id)).sizeBytes;
+    return runWithRetries(transfer, () => fetchOriginal(transfer), queryResumeOffset);
   }
   return runWithRetries(transfer, () => fetchTranscode(transfer, format));
 }

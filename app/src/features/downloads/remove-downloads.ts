@@ -4,7 +4,7 @@ import { toSqlList } from '../../database/sql-values';
 import { splitIntoBatches } from '../../utilities/split-into-batches';
 import { TRACK_BATCH_SIZE } from './track-files';
 
-/** What lost its last owner. After the commit, the caller stops the transfers and deletes the files. */
+/** The files that no download refers to. After the commit, the caller stops their transfers and deletes them. */
 export interface ReleasedFiles {
   trackIds: string[];
   paths: string[];

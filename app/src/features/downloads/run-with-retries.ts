@@ -12,26 +12,27 @@ const TRANSIENT_REASONS: DownloadFailureReason[] = ['incomplete', 'invalidRespon
 export type TransferOutcome = 'done' | 'interrupted' | DownloadFailureReason;
 
 /**
- * Runs `runAttempt` until it succeeds or its retries are used up. Only failures against a reachable server count, and
- * the count restarts whenever `getKeptBytes` reaches a new maximum.
+ * Runs `runAttempt` until it succeeds or its retries are exhausted. Only failures against a reachable server count, and
+ * the count restarts whenever `getResumeOffset` reaches a new maximum.
  */
 export async function runWithRetries(
   context: DownloadContext,
   runAttempt: () => Promise<void>,
-  getKeptBytes: () => Promise<number> = () => Promise.resolve(0),
+  getResumeOffset: () => Promise<number> = () => Promise.resolve(0),
 ): Promise<TransferOutcome> {
   const { adapters, signal } = context;
   let retryCount = 0;
-  let maxKeptBytes = 0;
+  let maxResumeOffset = 0;
 
+  /** Rejects with `error` when no retry applies to it. */
   async function waitForRetry(error: unknown): Promise<void> {
     if (isAbortError(error)) {
       throw error;
     }
     await assertServerOnline(context);
-    const keptBytes = await getKeptBytes();
-    if (keptBytes > maxKeptBytes) {
-      maxKeptBytes = keptBytes;
+    const resumeOffset = await getResumeOffset();
+    if (resumeOffset > maxResumeOffset) {
+      maxResumeOffset = resumeOffset;
       retryCount = 0;
     }
     const delayMs = RETRY_DELAYS_MS[retryCount];
@@ -44,7 +45,12 @@ export async function runWithRetries(
 
   async function runAttempts(): Promise<void> {
     await assertCanDownload(context);
-    await runAttempt().catch((error: unknown) => waitForRetry(error).then(runAttempts));
+    try {
+      await runAttempt();
+    } catch (error) {
+      await waitForRetry(error);
+      await runAttempts();
+    }
   }
 
   try {
@@ -68,8 +74,12 @@ function assertServerOnline({ session, signal }: DownloadContext): Promise<void>
     const rejectAsAborted = () => reject(new AbortError());
     signal.throwIfAborted();
     signal.addEventListener('abort', rejectAsAborted);
-    session.connection
-      .checkConnection()
-      .then((status) => (status === 'online' ? resolve() : rejectAsAborted()), reject);
+    session.connection.checkConnection().then((status) => {
+      if (status === 'online') {
+        resolve();
+      } else {
+        rejectAsAborted();
+      }
+    }, reject);
   });
 }

@@ -19,21 +19,24 @@ export function getWaitingActivity({
  * Calls `listener` when `getWaitingActivity` can have changed, until `context.signal` is aborted. `hasRouteChanged`
  * means that running transfers have an outdated network, address or Wi-Fi rule.
  */
-export function subscribeToConditions(context: DownloadContext, listener: (hasRouteChanged: boolean) => void): void {
+export function subscribeToConditions(
+  context: DownloadContext,
+  listener: (change: { hasRouteChanged: boolean }) => void,
+): void {
   const { adapters, session, settings, signal } = context;
   let lastBaseUrl = session.connection.store.getState().address?.baseUrl;
   const subscriptions = [
-    adapters.networkMonitor.subscribe(() => listener(true)),
+    adapters.networkMonitor.subscribe(() => listener({ hasRouteChanged: true })),
     settings.subscribe(({ isDownloadWifiOnly }, previousSettings) => {
       if (isDownloadWifiOnly !== previousSettings.isDownloadWifiOnly) {
-        listener(true);
+        listener({ hasRouteChanged: true });
       }
     }),
     session.connection.store.subscribe(({ address }) => {
       // Each return to the foreground clears `address` until it is verified again, which is no change of route.
       const previousBaseUrl = lastBaseUrl;
       lastBaseUrl = address?.baseUrl ?? lastBaseUrl;
-      listener(previousBaseUrl !== undefined && previousBaseUrl !== lastBaseUrl);
+      listener({ hasRouteChanged: previousBaseUrl !== undefined && previousBaseUrl !== lastBaseUrl });
     }),
   ];
   signal.addEventListener('abort', () => subscriptions.forEach((unsubscribe) => unsubscribe()));

@@ -20,5 +20,6 @@ export function getAlbumRows(tracks: LibraryItem[]): (LibraryItem | AlbumDisc)[]
     disc.trackRowIds.push(track.rowId);
     rows.push(track);
   }
-  return rows.length > tracks.length + 1 ? rows : tracks;
+  const discCount = rows.length - tracks.length;
+  return discCount > 1 ? rows : tracks;
 }

@@ -13,15 +13,19 @@ export const ALBUM_TRACK_ORDER = sql`coalesce(items.discNumber, 1), items.trackN
 const IS_DOWNLOADED = sql<SqlBool>`exists (select 1 from trackFiles where trackId = items.id and state = 'done')`;
 
 /** A downloaded track stays in its album after the server has removed it. */
-export function getTrackAvailability(isDownloadedOnly: boolean) {
+export function getAvailabilityCondition(isDownloadedOnly: boolean) {
   return isDownloadedOnly ? IS_DOWNLOADED : sql<SqlBool>`(items.removedAtMs is null or ${IS_DOWNLOADED})`;
 }
 
 /** Returns `null` for a playlist that is deleted and not downloaded. Other removed items can still have downloads. */
 export async function queryDetailItem(connection: ServerConnection, itemId: string): Promise<LibraryItem | null> {
   const row = await selectLibraryItems(connection).select('removedAtMs').where('id', '=', itemId).executeTakeFirst();
-  const item = row ? toLibraryItem(row) : null;
-  return item?.type === 'playlist' && row?.removedAtMs !== null && item.downloadState === null ? null : item;
+  if (!row) {
+    return null;
+  }
+  const item = toLibraryItem(row);
+  const isDeletedPlaylist = item.type === 'playlist' && row.removedAtMs !== null;
+  return isDeletedPlaylist && item.downloadState === null ? null : item;
 }
 
 export async function queryAlbumTracks(
@@ -31,7 +35,7 @@ export async function queryAlbumTracks(
 ): Promise<LibraryItem[]> {
   const rows = await selectLibraryItems(connection)
     .where('items.albumId', '=', albumId)
-    .where(getTrackAvailability(isDownloadedOnly))
+    .where(getAvailabilityCondition(isDownloadedOnly))
     .orderBy(ALBUM_TRACK_ORDER)
     .execute();
   return rows.map(toLibraryItem);
@@ -91,7 +95,7 @@ async function queryAppearances(
     .where(
       sql<SqlBool>`items.id in (
           select albumId from items
-          where rowId in (${links} and itemType = 'track' and kind = 'artist') and ${getTrackAvailability(isDownloadedOnly)})
+          where rowId in (${links} and itemType = 'track' and kind = 'artist') and ${getAvailabilityCondition(isDownloadedOnly)})
         and items.rowId not in (${links} and itemType = 'album' and kind = 'albumArtist')`,
     )
     .orderBy('items.yearSortKey', 'desc')

@@ -116,9 +116,12 @@ export async function queryListCount(connection: ServerConnection, filter: ListF
 
 export const INDEX_LETTERS = [...'#ABCDEFGHIJKLMNOPQRSTUVWXYZ'];
 
+/** No row has this id, so it identifies a cursor from `getLetterCursor`. */
+export const LETTER_CURSOR_ROW_ID = 0;
+
 /** Returns the cursor just before the names that start with `letter`. `#` stands for digits and symbols. */
 export function getLetterCursor(letter: string, isDescending: boolean): ListCursor {
   const firstKey = letter === '#' ? '' : letter.toLowerCase();
   const followingKey = letter === '#' ? 'a' : String.fromCharCode(firstKey.charCodeAt(0) + 1);
-  return { sortKey: isDescending ? followingKey : firstKey, rowId: 0 };
+  return { sortKey: isDescending ? followingKey : firstKey, rowId: LETTER_CURSOR_ROW_ID };
 }

@@ -1,6 +1,13 @@
 import type { LibraryItem } from '../../database/library-item';
 import type { ServerConnection } from '../../database/server-database';
-import { getLetterCursor, type ListQuery, PAGE_SIZE, type PageRequest, queryListPage } from './list-queries';
+import {
+  getLetterCursor,
+  LETTER_CURSOR_ROW_ID,
+  PAGE_SIZE,
+  queryListPage,
+  type ListQuery,
+  type PageRequest,
+} from './list-queries';
 
 /** The pages that a screen keeps. It bounds a list's memory, and the work of querying it again after a write. */
 export const MAX_PAGE_COUNT = 5;
@@ -33,7 +40,7 @@ export async function queryWindowPage(
   const { items, previousCursor, nextCursor } = await queryListPage(connection, query, position);
   const offset = position.direction === 'next' ? position.offset : position.offset - items.length;
   // A jump to a letter after the last name shows the last item.
-  if (items.length === 0 && position.cursor?.rowId === 0 && position.direction === 'next') {
+  if (items.length === 0 && position.cursor?.rowId === LETTER_CURSOR_ROW_ID && position.direction === 'next') {
     return {
       ...(await queryWindowPage(connection, query, { ...position, direction: 'previous', limit: 1, offset: 1 })),
       next: null,

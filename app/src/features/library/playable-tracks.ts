@@ -1,7 +1,7 @@
 import { type RawBuilder, sql } from 'kysely';
 import { type LibraryItem, queryItemsByRowId } from '../../database/library-item';
 import type { ServerConnection } from '../../database/server-database';
-import { ALBUM_TRACK_ORDER, getCreditTracksQuery, getTrackAvailability, queryAlbumTracks } from './detail-queries';
+import { ALBUM_TRACK_ORDER, getCreditTracksQuery, getAvailabilityCondition, queryAlbumTracks } from './detail-queries';
 import { type ListQuery, planSortedRows, queryListCount } from './list-queries';
 import { queryAvailablePlaylistTracks } from './playlist-tracks';
 
@@ -37,6 +37,7 @@ export async function queryStartTrackRowId(
   query: ListQuery,
   fraction: number,
 ): Promise<number | null> {
+  // The integer part of `position` selects the item, and its fractional part selects one of the item's tracks.
   const position = fraction === 0 ? 0 : fraction * (await queryListCount(connection, query));
   const sortedRows = await planSortedRows(connection, query);
   const rowIds = await queryRowIds(connection, sql`${sortedRows} limit 1 offset ${Math.floor(position)}`);
@@ -56,7 +57,7 @@ export async function queryListTrackRowIds(connection: ServerConnection, query: 
   const rowIds = await queryRowIds(
     connection,
     sql`select items.rowId from (${sortedRows}) as list cross join items as parent on parent.rowId = list.rowId ${join}
-      where ${getTrackAvailability(query.isDownloadedOnly)}
+      where ${getAvailabilityCondition(query.isDownloadedOnly)}
       order by list.sortKey ${direction}, list.rowId ${direction}, ${order}`,
   );
   // A track can belong to several artists, genres or playlists.

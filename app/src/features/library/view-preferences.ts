@@ -5,7 +5,7 @@ import { ITEM_TYPES, type ItemType } from '../../media-server/server-item';
 import { CAROUSEL_KEYS } from './home-queries';
 import { LIBRARY_SORTS, type LibrarySort } from './list-queries';
 
-/** The sorts that mean something for each type. */
+/** The sorts that apply to each item type. */
 export const SORTS_BY_TYPE: Record<ItemType, readonly LibrarySort[]> = {
   album: LIBRARY_SORTS,
   track: LIBRARY_SORTS,
@@ -29,7 +29,7 @@ function createCollectionViewSchema(defaultLayout: 'list' | 'grid') {
   );
 }
 
-const viewPreferencesSchema = v.object({
+const ViewPreferencesSchema = v.object({
   selectedType: v.fallback(v.picklist(ITEM_TYPES), 'album'),
   /** `null` shows every music library. */
   libraryId: v.fallback(v.nullable(v.string()), null),
@@ -44,9 +44,9 @@ const viewPreferencesSchema = v.object({
   recentSearches: v.fallback(v.array(v.string()), () => []),
 });
 
-export type ViewPreferences = v.InferOutput<typeof viewPreferencesSchema>;
+export type ViewPreferences = v.InferOutput<typeof ViewPreferencesSchema>;
 export type CollectionView = ViewPreferences[ItemType];
 
 export function loadViewPreferences(database: ServerDatabase): Promise<PreferenceStore<ViewPreferences>> {
-  return loadPreferenceStore(database, 'views', viewPreferencesSchema);
+  return loadPreferenceStore(database, 'views', ViewPreferencesSchema);
 }

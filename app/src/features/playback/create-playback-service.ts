@@ -56,7 +56,9 @@ export async function createPlaybackService(options: PlaybackServiceOptions): Pr
     availability,
     emitNotice: notices.emit,
     emitListenEvent: listenEvents.emit,
-    addDisposer: (callback) => void disposers.push(callback),
+    addDisposer(callback) {
+      disposers.push(callback);
+    },
   };
 
   const controller = createPlaybackController(context, createPhoneOutput(context, settings), entitlement);

@@ -14,7 +14,11 @@ export function startCurrentTrackRefresh(context: PlaybackContext): void {
     }
   }
 
-  context.addDisposer(session.database.changes.subscribe(() => void refreshTrack().catch(adapters.logError)));
+  context.addDisposer(
+    session.database.changes.subscribe(() => {
+      refreshTrack().catch(adapters.logError);
+    }),
+  );
   context.addDisposer(
     store.subscribe(({ currentItem, currentTrack }, previous) => {
       // A gapless transition installs the track as it was when it was preloaded.

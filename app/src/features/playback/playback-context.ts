@@ -6,7 +6,7 @@ import type { PlaybackStore } from './playback-store';
 import type { NavigationState } from './queue/queue-navigation';
 import type { TrackAvailability } from './track-availability';
 
-/** What the parts of one playback service share. */
+/** The state and dependencies that the modules of one `PlaybackService` share. */
 export interface PlaybackContext extends PlaybackStore {
   session: ServerSession;
   adapters: Adapters;

@@ -9,11 +9,17 @@ import { queryTrack } from './track-queries';
 
 const MAX_CONSECUTIVE_FAILURES = 5;
 
+interface StartOptions {
+  playWhenReady: boolean;
+  /** Defaults to 0. */
+  positionMs?: number;
+}
+
 /** Connects the queue to an output: it decides which item is current and whether it may play. */
 export interface PlaybackController {
   /** Begins a new listen of the current item of `queue`. Returns false, and changes nothing, if that is refused. */
-  startQueue: (queue: Queue, playWhenReady: boolean, positionMs?: number) => boolean;
-  startItem: (index: number, playWhenReady: boolean) => void;
+  startQueue: (queue: Queue, options: StartOptions) => boolean;
+  startItem: (index: number, options: StartOptions) => void;
   play: () => void;
   pause: () => void;
   seekToPosition: (positionMs: number) => void;
@@ -40,7 +46,7 @@ export function createPlaybackController(
   let isDisposed = false;
 
   /** Calls `handleResult` unless a later request or the end of the listen has superseded `request`. */
-  function awaitLatest<Result>(request: Promise<Result>, handleResult: (result: Result) => void): void {
+  function awaitLatestRequest<Result>(request: Promise<Result>, handleResult: (result: Result) => void): void {
     latestRequest = request;
     request
       .then((result) => {
@@ -72,7 +78,7 @@ export function createPlaybackController(
     if (!currentItem) {
       return;
     }
-    awaitLatest(queryTrack(session.database.reader, currentItem.trackRowId), (track) => {
+    awaitLatestRequest(queryTrack(session.database.reader, currentItem.trackRowId), (track) => {
       progressStore.setState({ durationMs: track?.durationMs ?? null });
       updateState({ currentTrack: track });
       if (!store.getState().playWhenReady) {
@@ -86,7 +92,7 @@ export function createPlaybackController(
     });
   }
 
-  function startQueue(queue: Queue, playWhenReady: boolean, positionMs = 0): boolean {
+  function startQueue(queue: Queue, { playWhenReady, positionMs = 0 }: StartOptions): boolean {
     if (isDisposed || (playWhenReady && !checkEntitlement())) {
       return false;
     }
@@ -104,8 +110,8 @@ export function createPlaybackController(
     return true;
   }
 
-  function startItem(index: number, playWhenReady: boolean): void {
-    startQueue({ ...store.getState().queue, currentIndex: index }, playWhenReady);
+  function startItem(index: number, options: StartOptions): void {
+    startQueue({ ...store.getState().queue, currentIndex: index }, options);
   }
 
   function endQueue(): void {
@@ -120,7 +126,7 @@ export function createPlaybackController(
     const nextIndex = findIndexAfterTrackEnd(getNavigationState(context));
     consecutiveFailureCount = 0;
     if (sleepTimer?.type === 'endOfTrack') {
-      startItem(nextIndex ?? queue.currentIndex, false);
+      startItem(nextIndex ?? queue.currentIndex, { playWhenReady: false });
       updateState({ sleepTimer: null });
     } else if (nextIndex === null) {
       endQueue();
@@ -130,7 +136,7 @@ export function createPlaybackController(
       updateState({ queue: { ...queue, currentIndex: nextIndex }, currentTrack: playingTrack.track });
       connection.acceptTransition(playingTrack);
     } else {
-      startItem(nextIndex, playWhenReady);
+      startItem(nextIndex, { playWhenReady });
     }
   }
 
@@ -142,10 +148,10 @@ export function createPlaybackController(
     if (nextIndex === null) {
       endQueue();
     } else if (failureCount >= Math.min(MAX_CONSECUTIVE_FAILURES, getQueueLength(queue))) {
-      startItem(nextIndex, false);
+      startItem(nextIndex, { playWhenReady: false });
       emitNotice({ type: 'stoppedAfterFailures', failureCount });
     } else {
-      startItem(nextIndex, playWhenReady);
+      startItem(nextIndex, { playWhenReady });
       consecutiveFailureCount = failureCount;
     }
   }
@@ -162,7 +168,7 @@ export function createPlaybackController(
     } else if (index === queue.currentIndex) {
       loadCurrentItem();
     } else {
-      startItem(index, true);
+      startItem(index, { playWhenReady: true });
     }
   }
 
@@ -181,7 +187,7 @@ export function createPlaybackController(
     } else {
       // After a launch or a suspension, the offline status can be out of date.
       connection.unloadTracks();
-      awaitLatest(session.connection.checkConnection(), loadFirstAvailableItem);
+      awaitLatestRequest(session.connection.checkConnection(), loadFirstAvailableItem);
     }
   }
 

@@ -3,7 +3,7 @@ import type { CancelTimer } from '../../adapters/clock';
 import type { PlaybackContext } from './playback-context';
 import { type StoredPlayback, writeStoredPlayback } from './stored-playback';
 
-/** The most listening that a kill can lose. */
+/** The largest error of the restored position after the process is killed. */
 const POSITION_SAVE_INTERVAL_MS = 5000;
 const RETRY_DELAY_MS = 30_000;
 
@@ -54,6 +54,7 @@ export function startPlaybackPersistence(context: PlaybackContext, restored: Sto
   function saveIfChanged(): void {
     const { positionMs, ...settings } = getSnapshot();
     const { positionMs: requestedPositionMs, ...requestedSettings } = requestedState;
+    // While not playing, every change of position is a seek and is stored.
     const minDistanceMs = store.getState().status === 'playing' ? POSITION_SAVE_INTERVAL_MS : 1;
     if (!shallow(settings, requestedSettings) || Math.abs(positionMs - requestedPositionMs) >= minDistanceMs) {
       void saveState();

@@ -39,7 +39,7 @@ export function createQueueCommands(
   function applyEdit(queue: Queue): void {
     history.discardEdit();
     if (store.getState().status === 'idle') {
-      controller.startQueue(queue, false);
+      controller.startQueue(queue, { playWhenReady: false });
     } else {
       updateState({ queue });
     }
@@ -63,7 +63,7 @@ export function createQueueCommands(
     }
     const orderedQueue = { ...queue, currentIndex };
     const newQueue = isShuffleEnabled ? shuffleWholeQueue(orderedQueue, adapters.getRandom) : orderedQueue;
-    return controller.startQueue(newQueue, true);
+    return controller.startQueue(newQueue, { playWhenReady: true });
   }
 
   function removeItemAtIndex(index: number): void {
@@ -75,9 +75,9 @@ export function createQueueCommands(
     }
     const nextIndex = findNextIndex({ ...getNavigationState(context), queue }, index);
     if (nextIndex === null) {
-      controller.startQueue(queue, false);
+      controller.startQueue(queue, { playWhenReady: false });
     } else {
-      controller.startQueue({ ...queue, currentIndex: nextIndex }, playWhenReady);
+      controller.startQueue({ ...queue, currentIndex: nextIndex }, { playWhenReady });
     }
   }
 

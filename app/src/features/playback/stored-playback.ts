@@ -6,7 +6,7 @@ import type { ServerConnection, ServerSchema } from '../../database/server-datab
 import { toSqlBoolean } from '../../database/sql-values';
 import type { Queue } from './queue/queue';
 
-/** What survives a kill. */
+/** The playback state that is restored at the next launch. */
 export interface StoredPlayback {
   queue: Queue;
   positionMs: number;

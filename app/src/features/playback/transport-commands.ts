@@ -15,7 +15,7 @@ export function createTransportCommands(context: PlaybackContext, controller: Pl
   function play(): void {
     if (store.getState().status === 'ended') {
       // Tracks that were added after the end play first.
-      controller.startItem(findNextIndex(getNavigationState(context)) ?? 0, false);
+      controller.startItem(findNextIndex(getNavigationState(context)) ?? 0, { playWhenReady: false });
     }
     controller.play();
   }
@@ -35,11 +35,17 @@ export function createTransportCommands(context: PlaybackContext, controller: Pl
   return {
     play,
     pause: controller.pause,
-    togglePlayback: () => (store.getState().playWhenReady ? controller.pause() : play()),
+    togglePlayback() {
+      if (store.getState().playWhenReady) {
+        controller.pause();
+      } else {
+        play();
+      }
+    },
     skipToNext() {
       const nextIndex = findNextIndex(getNavigationState(context));
       if (nextIndex !== null) {
-        controller.startItem(nextIndex, store.getState().playWhenReady);
+        controller.startItem(nextIndex, { playWhenReady: store.getState().playWhenReady });
       }
     },
     skipToPrevious() {
@@ -47,7 +53,7 @@ export function createTransportCommands(context: PlaybackContext, controller: Pl
       if (previousIndex === null || progressStore.getState().positionMs > RESTART_THRESHOLD_MS) {
         seekToPosition(0);
       } else {
-        controller.startItem(previousIndex, store.getState().playWhenReady);
+        controller.startItem(previousIndex, { playWhenReady: store.getState().playWhenReady });
       }
     },
     jumpToItem(uid) {
@@ -56,7 +62,7 @@ export function createTransportCommands(context: PlaybackContext, controller: Pl
         return;
       }
       if (findAvailableIndex(getNavigationState(context), index) === index) {
-        controller.startItem(index, true);
+        controller.startItem(index, { playWhenReady: true });
       } else {
         refuseOfflineCommand(context);
       }

@@ -7,7 +7,7 @@ import { findItemIndex, getNextUid } from './queue/queue';
 export interface UndoHistory {
   /** Runs `applyEdit`, and offers to undo it if it changed a queue that was not empty. */
   recordEdit: (edit: UndoableEdit, applyEdit: () => void) => void;
-  /** Called for an edit that an undo would revert too. */
+  /** Drops the snapshot. Call it before an edit that is not undoable, which restoring the snapshot would revert. */
   discardEdit: () => void;
   undoEdit: () => void;
 }
@@ -34,7 +34,7 @@ export function createUndoHistory(context: PlaybackContext, controller: Playback
     const restoredQueue = { ...state.queue, firstUid: getNextUid(store.getState().queue) };
     const hasStartedRadio =
       editedState.repeatMode !== state.repeatMode || editedState.isRadioEnabled !== state.isRadioEnabled;
-    if (controller.startQueue(restoredQueue, state.playWhenReady, positionMs) && hasStartedRadio) {
+    if (controller.startQueue(restoredQueue, { playWhenReady: state.playWhenReady, positionMs }) && hasStartedRadio) {
       updateState({ repeatMode: state.repeatMode, isRadioEnabled: state.isRadioEnabled });
     }
   }
@@ -45,7 +45,7 @@ export function createUndoHistory(context: PlaybackContext, controller: Playback
     const restoredQueue = { ...state.queue, trackRowIds: queue.trackRowIds, radioFlags: queue.radioFlags };
     const currentIndex = currentItem && findItemIndex(restoredQueue, currentItem.uid);
     if (editedState.currentItem !== state.currentItem || currentIndex === null) {
-      controller.startQueue(restoredQueue, state.playWhenReady, positionMs);
+      controller.startQueue(restoredQueue, { playWhenReady: state.playWhenReady, positionMs });
     } else {
       updateState({ queue: { ...restoredQueue, currentIndex } });
     }

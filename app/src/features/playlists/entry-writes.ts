@@ -17,7 +17,7 @@ import {
 import { PlaylistEditError } from './playlist-edit-error';
 import type { ServerPlaylist } from './server-playlist';
 
-/** A long add takes many requests. After a failure it continues from what arrived, as long as that keeps growing. */
+/** A large add takes many requests. After a failure it resumes at the count that the server has, if that has grown. */
 export async function writeAdd({ api }: ServerSession, playlist: ServerPlaylist, edit: AddEdit): Promise<void> {
   const playlistId = playlist.item.id;
   const addedIds = getAddedTrackIds(playlist.trackIds, edit);

@@ -12,7 +12,7 @@ export type ConfirmedPlaylist = ServerPlaylist | PlaylistContent | null;
 /** Keeps each stored playlist equal to its confirmed content with its pending edits applied. */
 export interface OptimisticPlaylists {
   beginEdit: (playlistId: string, edit: PlaylistEdit) => Promise<void>;
-  /** Ends the playlist's oldest edit. Without `confirmed`, the content confirmed earlier stands. */
+  /** Ends the playlist's oldest edit. Without `confirmed`, the previously confirmed content is kept. */
   endEdit: (playlistId: string, confirmed?: ConfirmedPlaylist) => Promise<void>;
 }
 

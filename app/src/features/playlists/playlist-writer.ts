@@ -14,7 +14,7 @@ const MAX_RENAME_COUNT = 4;
 /** Sends playlist edits as the requests that give the right result on the server's version. */
 export interface PlaylistWriter {
   createPlaylist: (name: string) => Promise<string>;
-  /** Waits for the end of a refresh that could undo `edit` unnoticed. Returns whether it had to. */
+  /** Waits for the end of a refresh that could undo `edit` unnoticed. Returns whether it waited. */
   waitForRefresh: (playlist: ServerPlaylist, edit: PlaylistEdit) => Promise<boolean>;
   /** `playlist` must have just been fetched, because its entry ids expire. */
   writeEdit: (playlist: ServerPlaylist, edit: PlaylistEdit) => Promise<void>;
@@ -43,7 +43,7 @@ export function createPlaylistWriter(session: ServerSession, clock: Clock): Play
     for (let renameCount = 0; renameCount < MAX_RENAME_COUNT; renameCount += 1) {
       await api.renamePlaylist(item.id, name).finally(() => waitForDelay(clock, REFRESH_DURATION_MS, signal));
       const [current] = await api.fetchItemsByIds('playlist', [item.id]);
-      // A third name is another client's rename, which stands.
+      // Only the previous name means a revert. Any other is this rename or another client's, and is kept.
       if (current?.name !== item.name) {
         return;
       }

@@ -49,10 +49,11 @@ export function createLiveListen(options: LiveListenOptions): LiveListen {
   let unsentStopReport: PlaybackReport | null = null;
   let cancelRetry: CancelTimer | undefined;
 
-  /** Stores whatever of the listen a full disk has kept from being stored so far. Returns its report's id. */
+  /** Stores the report and the counted play unless they are stored, and retries after a failure. Returns the id. */
   function storeListen(): Promise<number> {
     return enqueueWrite(async () => {
-      const reportId = (storedReportId ??= await insertLiveReport());
+      storedReportId ??= await insertLiveReport();
+      const reportId = storedReportId;
       if (isCounted && !isPlayStored) {
         await database.runTransaction(['userData'], (transaction) => storeCountedPlay(transaction, reportId, trackId));
         isPlayStored = true;

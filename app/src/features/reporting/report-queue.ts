@@ -5,7 +5,7 @@ import type { ServerSession } from '../servers/server-session';
 import { createLiveListen, type LiveListen } from './live-listen';
 import { createReportSender } from './report-sender';
 
-/** One server's favorites and listens on their way to it. Each is stored before it is sent. */
+/** One server's unsent favorite and listen reports. Each is stored before it is sent. */
 export interface ReportQueue {
   /** Sends the due reports in the background. Call it after storing one. */
   sendPendingReports: () => void;

@@ -38,21 +38,24 @@ export async function sendListenReport(
       return correctPlay(earlierBaseline, current);
     }
     // An earlier attempt can have moved the date backwards without counting.
-    const baseline = { ...current, lastPlayedAtMs: Math.max(getDateMs(current), getDateMs(earlierBaseline)) };
+    const baseline = {
+      ...current,
+      lastPlayedAtMs: Math.max(getLastPlayedAtMs(current), getLastPlayedAtMs(earlierBaseline)),
+    };
     await storeChanges({ increment: { baseline, sentAtMs: clock.getNowMs() } });
     return correctPlay(baseline, await api.markPlayed(trackId, payload.startedAtMs));
   }
 
   /** `markPlayed` overwrites a newer date, and Emby may not count it. */
   async function correctPlay(baseline: UserData, current: UserData): Promise<UserData> {
-    if (current.playCount > baseline.playCount && getDateMs(current) >= getDateMs(baseline)) {
+    if (current.playCount > baseline.playCount && getLastPlayedAtMs(current) >= getLastPlayedAtMs(baseline)) {
       return current;
     }
     const corrected = {
       isFavorite: current.isFavorite,
       isPlayed: true,
       playCount: Math.max(current.playCount, baseline.playCount + 1),
-      lastPlayedAtMs: Math.max(getDateMs(baseline), payload.startedAtMs),
+      lastPlayedAtMs: Math.max(getLastPlayedAtMs(baseline), payload.startedAtMs),
     };
     await api.updateUserData(trackId, corrected);
     return corrected;
@@ -66,7 +69,11 @@ export async function sendListenReport(
     await storeChanges({ undoneUserData: current });
     const restored = { ...baseline, isFavorite: current.isFavorite };
     const wasNeverPlayed = baseline.playCount === 0 && !baseline.isPlayed && baseline.lastPlayedAtMs === null;
-    await (wasNeverPlayed ? api.clearUserData(trackId) : api.updateUserData(trackId, restored));
+    if (wasNeverPlayed) {
+      await api.clearUserData(trackId);
+    } else {
+      await api.updateUserData(trackId, restored);
+    }
     return restored;
   }
 
@@ -79,6 +86,6 @@ export async function sendListenReport(
   return payload.increment ? undoStart(payload.increment.baseline) : null;
 }
 
-function getDateMs(userData: UserData | undefined): number {
+function getLastPlayedAtMs(userData: UserData | undefined): number {
   return userData?.lastPlayedAtMs ?? 0;
 }

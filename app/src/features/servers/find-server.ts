@@ -30,7 +30,7 @@ function isPlainHttp(url: string): boolean {
 export async function findServer(search: ServerSearch): Promise<ProbedServer> {
   const { authenticationApi, customHeaders } = search;
   const { candidateUrls, hasExplicitScheme } = parseServerAddress(search.addressText);
-  // Custom headers are secrets, so they are not sent over HTTP on a guess.
+  // Custom headers are secrets, so they are sent over HTTP only when `addressText` names that scheme.
   const canProbePlainHttp = hasExplicitScheme || Object.keys(customHeaders).length === 0;
   const controller = new AbortController();
   const probes = candidateUrls
@@ -38,11 +38,8 @@ export async function findServer(search: ServerSearch): Promise<ProbedServer> {
     .map((baseUrl) => authenticationApi.probeServer({ baseUrl, customHeaders }, { signal: controller.signal }));
 
   const probedServer = await selectFirstSuccess(probes).finally(() => controller.abort());
-  if (
-    !hasExplicitScheme &&
-    isPlainHttp(probedServer.baseUrl) &&
-    !(await search.confirmPlainHttp(probedServer.baseUrl))
-  ) {
+  const isImplicitPlainHttp = !hasExplicitScheme && isPlainHttp(probedServer.baseUrl);
+  if (isImplicitPlainHttp && !(await search.confirmPlainHttp(probedServer.baseUrl))) {
     throw new AbortError();
   }
   return probedServer;
@@ -51,7 +48,12 @@ export async function findServer(search: ServerSearch): Promise<ProbedServer> {
 /** Returns the first result in the order of `probes`, not in the order of their completion. */
 async function selectFirstSuccess(probes: Promise<ProbedServer>[]): Promise<ProbedServer> {
   const errors: unknown[] = [];
-  const settledProbes = probes.map((probe) => probe.catch((error: unknown) => void errors.push(error)));
+  const settledProbes = probes.map((probe) =>
+    probe.catch((error: unknown) => {
+      errors.push(error);
+      return null;
+    }),
+  );
   for (const settledProbe of settledProbes) {
     const probedServer = await settledProbe;
     if (probedServer) {

@@ -102,7 +102,7 @@ export async function createServerRegistry<Owner extends SessionOwner>(
     await credentialStore.deleteSecret(serverId);
     await adapters.fileStore.deletePath(serverId);
     await adapters.deleteDatabase(getServerDatabaseName(serverId));
-    // The row goes last, so that an interrupted deletion leaves a server that can be deleted again.
+    // The row is deleted last, so that an interrupted deletion leaves a server that can be deleted again.
     await appDatabase.runTransaction([], (transaction) =>
       transaction.deleteFrom('servers').where('id', '=', serverId).execute(),
     );

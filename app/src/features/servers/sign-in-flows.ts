@@ -105,7 +105,7 @@ export async function signInToSavedServer(
   if (hasSameSystemId && signInResult.userId === server.userId) {
     return servers.renewSignIn(server.id, signIn);
   }
-  // A server that was rebuilt with its id file intact shows only in the user's new id.
+  // A server that was rebuilt with the same `systemId` gives the same `userName` a new `userId`.
   if (hasSameSystemId && signInResult.userName !== server.userName) {
     throw new DifferentUserError(`The sign-in has userId ${signInResult.userId}, expected ${server.userId}`);
   }

@@ -59,5 +59,7 @@ export function isRefreshDue(cached: CachedEntitlement): boolean {
 /** Returns the time to the expiry or to the end of the offline grace, whichever is next, or `Infinity`. */
 export function getTimeToDeadlineMs(cached: CachedEntitlement | null): number {
   const delaysMs = cached?.active ? [getTimeToExpiryMs(cached), OFFLINE_GRACE_MS - cached.ageMs] : [];
-  return delaysMs.filter((delayMs) => delayMs > 0).reduce((a, b) => Math.min(a, b), Infinity);
+  return delaysMs
+    .filter((delayMs) => delayMs > 0)
+    .reduce((minDelayMs, delayMs) => Math.min(minDelayMs, delayMs), Infinity);
 }

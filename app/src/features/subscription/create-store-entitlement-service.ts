@@ -116,7 +116,13 @@ export async function createStoreEntitlementService({
     recoveryScheduler.requestCheck();
   }
 
-  adapters.appStateMonitor.subscribe((appState) => (appState === 'foreground' ? requestChecks() : cache.saveAge()));
+  adapters.appStateMonitor.subscribe((appState) => {
+    if (appState === 'foreground') {
+      requestChecks();
+    } else {
+      cache.saveAge();
+    }
+  });
   adapters.networkMonitor.subscribe(requestChecks);
   purchaseStore.subscribe(recoveryScheduler.requestCheck);
   // When access ends, the store account may already hold a newer purchase.

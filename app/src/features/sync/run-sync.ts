@@ -5,6 +5,7 @@ import { fetchContent, HOME_CONTENT } from './fetch-content';
 import { fetchTotalCount } from './fetch-pages';
 import { queryListingStates } from './listing-queries';
 import { purgeRemovedItems, removeUnlistedItems } from './remove-items';
+import { queryAreCreditsInvalidated } from './store-items';
 import type { SyncContext } from './sync-context';
 import { fetchAreCreditsStale, syncCredits } from './sync-credits';
 import { LISTED_ITEM_TYPES, syncLibraries } from './sync-libraries';
@@ -79,9 +80,7 @@ export async function syncTracks(run: SyncRun): Promise<boolean> {
       await removeUnlistedItems(run, itemType);
     }
   }
-  if (
-    await run.database.reader.selectFrom('libraries').select('id').where('creditCounts', '=', '').executeTakeFirst()
-  ) {
+  if (await queryAreCreditsInvalidated(run.database.reader)) {
     await syncCredits(run);
     await syncFavorites(
       run,

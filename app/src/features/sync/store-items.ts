@@ -60,3 +60,8 @@ export async function removeFromLibraries(
 export async function invalidateCredits(transaction: ServerConnection): Promise<void> {
   await transaction.updateTable('libraries').set({ creditCounts: '' }).where('creditCounts', 'is not', null).execute();
 }
+
+export async function queryAreCreditsInvalidated(connection: ServerConnection): Promise<boolean> {
+  const row = await connection.selectFrom('libraries').select('id').where('creditCounts', '=', '').executeTakeFirst();
+  return row !== undefined;
+}

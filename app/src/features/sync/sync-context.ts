@@ -2,7 +2,7 @@ import type { Clock } from '../../adapters/clock';
 import type { ServerDatabase } from '../../database/server-database';
 import type { MediaServerApi } from '../../media-server/media-server-api';
 
-/** What each step of a sync needs. */
+/** The dependencies of each step of a sync. */
 export interface SyncContext {
   api: MediaServerApi;
   database: ServerDatabase;

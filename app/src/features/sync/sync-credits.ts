@@ -48,11 +48,15 @@ export async function syncCredits(context: SyncContext): Promise<void> {
 
   const itemsByKey = mergeByName(libraries.flatMap((library) => library.items));
   const rowIdsById = await storeItems(database, { items: [...itemsByKey.values()], requestedAtMs });
-  const getRowId = (item: ServerItem) => rowIdsById.get(itemsByKey.get(getCreditKey(item))?.id ?? '') ?? [];
+
+  function getMergedRowId(item: ServerItem): number | undefined {
+    const mergedItem = itemsByKey.get(getCreditKey(item));
+    return mergedItem && rowIdsById.get(mergedItem.id);
+  }
 
   for (const itemType of ['artist', 'genre'] as const) {
     for (const { libraryId, items } of libraries) {
-      const rowIds = items.filter((item) => item.type === itemType).flatMap(getRowId);
+      const rowIds = items.filter((item) => item.type === itemType).flatMap((item) => getMergedRowId(item) ?? []);
       await database.runTransaction(['library'], async (transaction) => {
         await transaction
           .deleteFrom('libraryItems')

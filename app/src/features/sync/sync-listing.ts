@@ -119,9 +119,10 @@ async function runPass(context: SyncContext, state: ListingState, reportProgress
 
   const totalCount = await fetchTotalCount(context, query);
   const countOffset = totalCount - (await queryListedCount(database.reader, state));
-  const wasUndisturbed = state.nextIndex === 0 && totalCounts.add(totalCount).size === 1;
+  totalCounts.add(totalCount);
+  const wasCountConstant = state.nextIndex === 0 && totalCounts.size === 1;
   // Malformed items raise the offset, and items that exist but are not listed lower it.
-  const isOffsetExplained = wasUndisturbed && countOffset >= -retainedItems.length && countOffset <= malformedCount;
+  const isOffsetExplained = wasCountConstant && countOffset >= -retainedItems.length && countOffset <= malformedCount;
   // When two passes miss the same number of items, the server counts items that it never lists.
   const isOffsetRepeated = countOffset > 0 && countOffset === state.countOffset;
   const outcome = countOffset === 0 || isOffsetExplained || isOffsetRepeated ? { nextIndex: null } : getNextPass(state);

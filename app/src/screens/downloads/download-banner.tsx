@@ -14,20 +14,22 @@ export function DownloadBanner() {
   const { t } = useTranslation();
   const { backgroundTaskRunner, logError, systemUi } = useServices().adapters;
   const activity = useStore(useActiveServer().downloads.store, (state) => state.activity);
-  const needsForeground = activity === 'downloading' && !backgroundTaskRunner.canRunIndefinitely;
-  const shouldStayAwake = useIsFocused() && needsForeground;
+  const isForegroundRequired = activity === 'downloading' && !backgroundTaskRunner.canRunIndefinitely;
+  const shouldStayAwake = useIsFocused() && isForegroundRequired;
 
   useEffect(() => {
     if (shouldStayAwake) {
       systemUi.setDisplayKeptAwake(true).catch(logError);
-      return () => void systemUi.setDisplayKeptAwake(false).catch(logError);
+      return () => {
+        systemUi.setDisplayKeptAwake(false).catch(logError);
+      };
     }
   }, [logError, shouldStayAwake, systemUi]);
 
   if (activity === 'waitingForWifi' || activity === 'waitingForServer') {
     return <Banner icon={activity === 'waitingForWifi' ? Wifi : CloudOff} message={t(`downloads.${activity}`)} />;
   }
-  return needsForeground ? (
+  return isForegroundRequired ? (
     <Banner icon={Smartphone} message={t('downloads.keepOpen')} />
   ) : (
     <StatusBanner itemType={null} />

@@ -2,7 +2,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { LibraryItem } from '../../database/library-item';
 import { AppText } from '../../ui/app-text';
 import { IconButton } from '../../ui/icon-button';
-import { isPending, useDownload, useDownloadActions } from './use-download-actions';
+import { isDownloadPending, useDownload, useDownloadActions } from './use-download-actions';
 
 /** The download button of a detail header, with the count of ready tracks while it runs. */
 export function DownloadButton({ item }: { item: LibraryItem }) {
@@ -11,7 +11,7 @@ export function DownloadButton({ item }: { item: LibraryItem }) {
   const isComplete = download?.state === 'done' && !download.hasChanged;
   return (
     <>
-      {download && isPending(download) && (
+      {download && isDownloadPending(download) && (
         <AppText variant="label" color="accent">
           {download.readyTrackCount}/{download.trackCount}
         </AppText>

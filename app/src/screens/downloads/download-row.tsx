@@ -9,7 +9,7 @@ import { ProgressBar } from '../../ui/progress-bar';
 import { SPACING } from '../../ui/theme';
 import { ItemRow } from '../shared/item-row';
 import { useActiveServer } from '../shared/services-context';
-import { isPending, useDownloadActions } from './use-download-actions';
+import { isDownloadPending, useDownloadActions } from './use-download-actions';
 
 export function DownloadRow({ download, onPress }: { download: Download; onPress?: () => void }) {
   const { t } = useTranslation();
@@ -44,7 +44,7 @@ export function DownloadRow({ download, onPress }: { download: Download; onPress
         )
       }
     >
-      {isPending(download) && (
+      {isDownloadPending(download) && (
         <View style={styles.progress}>
           <ProgressBar fraction={fraction} height={3} />
         </View>

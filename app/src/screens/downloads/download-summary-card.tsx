@@ -18,13 +18,12 @@ export function DownloadSummaryCard({ summary }: { summary: DownloadSummary }) {
   const { sizeBytes, trackCount, readyTrackCount, failedTrackCount } = summary;
 
   async function clearDownloads(): Promise<void> {
-    if (
-      await confirm({
-        title: t('downloads.clearTitle'),
-        message: t('downloads.clearMessage'),
-        confirmLabel: t('common.delete'),
-      })
-    ) {
+    const isConfirmed = await confirm({
+      title: t('downloads.clearTitle'),
+      message: t('downloads.clearMessage'),
+      confirmLabel: t('common.delete'),
+    });
+    if (isConfirmed) {
       await downloads.clearDownloads();
     }
   }

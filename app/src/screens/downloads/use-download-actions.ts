@@ -21,7 +21,7 @@ export function useDownload(itemId: string): Download | null {
   return useDatabaseQuery(['download', itemId], (connection) => queryDownload(connection, itemId)).data ?? null;
 }
 
-export function isPending(download: Download | null): boolean {
+export function isDownloadPending(download: Download | null): boolean {
   return download?.state === 'queued' || download?.state === 'downloading';
 }
 
@@ -34,14 +34,15 @@ export function useDownloadActions(item: LibraryItem, download: Download | null)
   const runAction = useRunAction();
   const showToast = useShowToast();
 
-  function createAction(icon: LucideIcon, label: string, run: () => Promise<void>): DownloadAction {
-    return { icon, label, onPress: () => runAction(run()) };
+  function createAction(icon: LucideIcon, label: string, runCommand: () => Promise<void>): DownloadAction {
+    return { icon, label, onPress: () => runAction(runCommand()) };
   }
 
   async function startDownload(): Promise<void> {
     await downloads.downloadItem(item);
-    const needsWifi = settings.store.getState().isDownloadWifiOnly && adapters.networkMonitor.getState().isMetered;
-    showToast({ message: t(needsWifi ? 'downloads.addedForWifi' : 'downloads.added') });
+    const isWaitingForWifi =
+      settings.store.getState().isDownloadWifiOnly && adapters.networkMonitor.getState().isMetered;
+    showToast({ message: t(isWaitingForWifi ? 'downloads.addedForWifi' : 'downloads.added') });
   }
 
   async function deleteDownload(): Promise<void> {
@@ -65,7 +66,7 @@ export function useDownloadActions(item: LibraryItem, download: Download | null)
     return [
       ...(download.hasChanged ? [updateAction] : []),
       ...(download.state === 'failed' ? [retryAction] : []),
-      isPending(download)
+      isDownloadPending(download)
         ? createAction(CircleStop, t('downloads.cancelDownload'), deleteDownload)
         : createAction(Trash, t('downloads.deleteDownload'), deleteDownload),
     ];

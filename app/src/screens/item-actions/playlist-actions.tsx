@@ -18,13 +18,12 @@ export function PlaylistActions({ playlist: { id, name } }: { playlist: LibraryI
   const runAction = useRunAction();
 
   async function deletePlaylist(): Promise<void> {
-    if (
-      await confirm({
-        title: t('playlists.deleteTitle', { name }),
-        message: t('playlists.deleteMessage'),
-        confirmLabel: t('common.delete'),
-      })
-    ) {
+    const isConfirmed = await confirm({
+      title: t('playlists.deleteTitle', { name }),
+      message: t('playlists.deleteMessage'),
+      confirmLabel: t('common.delete'),
+    });
+    if (isConfirmed) {
       navigation.goBack();
       await playlists.deletePlaylist(id);
     }

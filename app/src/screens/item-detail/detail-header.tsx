@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { LibraryItem } from '../../database/library-item';
 import { getItemArtist, getItemTitle } from '../../features/library/item-text';
+import type { PlayOptions } from '../../features/playback/playback-service';
 import { formatDuration, joinDetails } from '../../i18n/format-values';
 import { AppText } from '../../ui/app-text';
 import { Button } from '../../ui/button';
@@ -72,9 +73,9 @@ export function DetailHeader({ item, details, tracks }: DetailHeaderProps) {
   const { isCompactLandscape } = useWindowLayout();
   const title = getItemTitle(t, item);
 
-  function playItem(isShuffleEnabled: boolean): void {
+  function playItem(options: PlayOptions): void {
     const rowIds = tracks?.length ? Promise.resolve(tracks.map((track) => track.rowId)) : library.loadTrackRowIds(item);
-    runTrackAction(rowIds, (trackRowIds) => playback.playTracks(trackRowIds, { isShuffleEnabled }));
+    runTrackAction(rowIds, (trackRowIds) => playback.playTracks(trackRowIds, options));
   }
 
   return (
@@ -107,14 +108,14 @@ export function DetailHeader({ item, details, tracks }: DetailHeaderProps) {
             icon={Play}
             isIconFilled
             label={t('playback.play')}
-            onPress={() => playItem(false)}
+            onPress={() => playItem({ isShuffleEnabled: false })}
             style={styles.button}
           />
           <Button
             icon={Shuffle}
             variant="tonal"
             label={t('playback.shuffle')}
-            onPress={() => playItem(true)}
+            onPress={() => playItem({ isShuffleEnabled: true })}
             style={styles.button}
           />
         </View>
@@ -128,12 +129,17 @@ function ArtistLink({ album }: { album: LibraryItem }) {
   const { t } = useTranslation();
   const { openItem, showItemActions } = useItemNavigation();
   const [artist, secondArtist] = useCreditedArtists(album);
+
+  function openArtist(): void {
+    if (artist && !secondArtist) {
+      openItem(artist);
+    } else {
+      showItemActions(album);
+    }
+  }
+
   return (
-    <Touchable
-      role="link"
-      onPress={() => (artist && !secondArtist ? openItem(artist) : showItemActions(album))}
-      style={styles.artist}
-    >
+    <Touchable role="link" onPress={openArtist} style={styles.artist}>
       <AppText variant="headline" color="accent" isCentered numberOfLines={2}>
         {getItemArtist(t, album)}
       </AppText>

@@ -51,7 +51,7 @@ export function ItemDetail({ itemKey, onScroll }: { itemKey: DetailKey; onScroll
   const { data: item, isPending, isError, refetch } = useDetailItem(itemKey);
   const { isFetching, isStored } = useServerContent('track', getItemContentRequest(itemKey));
   const scroll = useDetailScroll(itemKey, onScroll);
-  const isWhole = itemKey.type === 'playlist' || (itemKey.type === 'album' && (isFetching || isStored));
+  const isContentComplete = itemKey.type === 'playlist' || (itemKey.type === 'album' && (isFetching || isStored));
 
   function renderContent() {
     if (isError) {
@@ -74,7 +74,7 @@ export function ItemDetail({ itemKey, onScroll }: { itemKey: DetailKey; onScroll
 
   return (
     <View style={styles.screen}>
-      <StatusBanner itemType={isWhole ? null : 'track'} />
+      <StatusBanner itemType={isContentComplete ? null : 'track'} />
       {renderContent()}
     </View>
   );

@@ -16,11 +16,11 @@ import { useLibraryScope } from '../shared/use-library-scope';
 import { useListItems } from '../shared/use-list-items';
 import { useRequireOnline } from '../shared/use-require-online';
 import { useIsSynced, useServerContent } from '../shared/use-server-content';
-import { CollectionToolbar, isFiltered } from './collection-toolbar';
+import { CollectionToolbar, hasActiveFilter } from './collection-toolbar';
 import { LetterIndex } from './letter-index';
 import { useCollectionView } from './use-collection-view';
 
-/** A shorter list is quicker to scroll than to index. */
+/** A list with fewer items shows no letter index. */
 const MIN_INDEXED_ITEM_COUNT = 20;
 
 export function CollectionPane() {
@@ -109,7 +109,7 @@ function EmptyCollection({ query }: { query: ListQuery }) {
   if (!isSynced && !query.isDownloadedOnly) {
     return <LoadingState />;
   }
-  if (isFiltered(query)) {
+  if (hasActiveFilter(query)) {
     const action = { label: t('library.clearFilters'), onPress: clearFilters };
     return (
       <EmptyState icon={icon} title={t('library.noMatchTitle')} message={t('library.noMatchMessage')} action={action} />

@@ -17,7 +17,7 @@ import { useListCount } from '../shared/use-list-count';
 import { useIsSynced } from '../shared/use-server-content';
 import { useCollectionView } from './use-collection-view';
 
-export function isFiltered({ type, genreName, isFavoritesOnly, libraryId }: ListFilter): boolean {
+export function hasActiveFilter({ type, genreName, isFavoritesOnly, libraryId }: ListFilter): boolean {
   return Boolean(genreName || isFavoritesOnly || (libraryId && type !== 'playlist'));
 }
 
@@ -26,7 +26,7 @@ export function CollectionViewButtons() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { type, view, updateView } = useCollectionView();
-  const hasFilter = isFiltered({ ...useLibraryScope(), ...view, type, genreName: view.genre?.name });
+  const hasFilter = hasActiveFilter({ ...useLibraryScope(), ...view, type, genreName: view.genre?.name });
   const isGrid = view.layout === 'grid';
   return (
     <View style={styles.buttons}>
@@ -57,7 +57,7 @@ interface CollectionToolbarProps {
   query: ListFilter;
   /** Counting reads the whole index, so it waits for the first page instead of delaying it. */
   hasFirstPage: boolean;
-  onPlayAll: (isShuffleEnabled: boolean) => void;
+  onPlayAll: (options: { isShuffleEnabled: boolean }) => void;
 }
 
 export function CollectionToolbar({ query, hasFirstPage, onPlayAll }: CollectionToolbarProps) {
@@ -82,14 +82,14 @@ export function CollectionToolbar({ query, hasFirstPage, onPlayAll }: Collection
         isFilled
         label={t('library.playAll')}
         disabled={count === 0}
-        onPress={() => onPlayAll(false)}
+        onPress={() => onPlayAll({ isShuffleEnabled: false })}
       />
       <IconButton
         icon={Shuffle}
         size={20}
         label={t('library.shuffleAll')}
         disabled={count === 0}
-        onPress={() => onPlayAll(true)}
+        onPress={() => onPlayAll({ isShuffleEnabled: true })}
       />
     </View>
   );

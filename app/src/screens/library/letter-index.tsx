@@ -25,7 +25,7 @@ export function LetterIndex({ letter, isDescending, onSelect }: LetterIndexProps
   const [touchedLetter, setTouchedLetter] = useState<string | null>(null);
   const letters = isDescending ? [...INDEX_LETTERS].reverse() : INDEX_LETTERS;
   const currentLetter = letter ?? getLetterAt(0);
-  // A low window labels only some letters, and a touch still reaches all of them.
+  // A short window labels only some letters, and a touch still reaches all of them.
   const labelStep = Math.ceil((letters.length * TEXT_STYLES.small.lineHeight) / height);
 
   function getLetterAt(index: number): string {

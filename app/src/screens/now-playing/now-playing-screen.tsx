@@ -54,6 +54,12 @@ export function NowPlayingScreen({ navigation }: RootScreenProps<'NowPlaying'>) 
   };
   useToastAtTop();
 
+  function showTrackActions(): void {
+    if (track) {
+      showItemActions(track);
+    }
+  }
+
   return (
     <PaletteContext value={ARTWORK_PALETTE}>
       <StatusBar barStyle="light-content" />
@@ -78,7 +84,7 @@ export function NowPlayingScreen({ navigation }: RootScreenProps<'NowPlaying'>) 
                   icon={Ellipsis}
                   label={t('common.moreActions')}
                   disabled={!track}
-                  onPress={() => track && showItemActions(track)}
+                  onPress={showTrackActions}
                 />
               </View>
               <View style={styles.artwork}>

@@ -11,15 +11,18 @@ import { useItemNavigation } from '../shared/use-item-navigation';
 export function TrackTitles({ track }: { track: LibraryItem }) {
   const { t } = useTranslation();
   const { openItem, showItemActions } = useItemNavigation();
-  const { albumId } = track;
+
+  function handlePress(): void {
+    if (track.albumId === null) {
+      showItemActions(track);
+    } else {
+      openItem({ id: track.albumId, type: 'album' });
+    }
+  }
+
   return (
     <View style={styles.row}>
-      <Touchable
-        role="link"
-        onPress={() => (albumId === null ? showItemActions(track) : openItem({ id: albumId, type: 'album' }))}
-        onLongPress={() => showItemActions(track)}
-        style={styles.titles}
-      >
+      <Touchable role="link" onPress={handlePress} onLongPress={() => showItemActions(track)} style={styles.titles}>
         <AppText variant="title" numberOfLines={3}>
           {getItemTitle(t, track)}
         </AppText>

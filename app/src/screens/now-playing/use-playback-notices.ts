@@ -26,25 +26,29 @@ export function usePlaybackNotices(): void {
   const { casting, playback } = useActiveServer();
   const showToast = useShowToast();
   useEffect(() => {
-    let undoOffer: AbortController | undefined;
+    let undoToastController: AbortController | undefined;
     const unsubscribeFromNotices = playback.notices.subscribe((notice) => {
       const message = getNoticeMessage(t, notice);
       if (notice.type === 'undoableEdit') {
-        undoOffer = new AbortController();
+        undoToastController = new AbortController();
         showToast({
           message,
           action: { label: t('common.undo'), onPress: playback.undoEdit },
-          signal: undoOffer.signal,
+          signal: undoToastController.signal,
         });
       } else {
         showToast({ message });
       }
     });
-    const unsubscribeFromState = playback.store.subscribe((state) => state.undoableEdit === null && undoOffer?.abort());
+    const unsubscribeFromState = playback.store.subscribe((state) => {
+      if (state.undoableEdit === null) {
+        undoToastController?.abort();
+      }
+    });
     return () => {
       unsubscribeFromNotices();
       unsubscribeFromState();
-      undoOffer?.abort();
+      undoToastController?.abort();
     };
   }, [playback, showToast, t]);
   useEffect(

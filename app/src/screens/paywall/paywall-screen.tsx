@@ -23,7 +23,7 @@ const BENEFITS = [
   ['private', ShieldCheck],
 ] as const;
 
-/** In a lower window the purchase button comes before the benefits, so that it is in view. */
+/** In a shorter window the purchase button comes before the benefits, so that it is in view. */
 const BENEFITS_FIRST_MIN_HEIGHT = 720;
 
 export function PaywallScreen() {

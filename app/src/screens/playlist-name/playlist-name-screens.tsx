@@ -61,6 +61,9 @@ function PlaylistNameForm({ initialName, hint, submitLabel, onSubmit }: Playlist
   const allowLeaving = useDiscardGuard(name !== initialName && !isSubmitting);
 
   async function submitName(): Promise<void> {
+    if (isSubmitting) {
+      return;
+    }
     setError(null);
     setIsSubmitting(true);
     try {
@@ -86,7 +89,7 @@ function PlaylistNameForm({ initialName, hint, submitLabel, onSubmit }: Playlist
         maxLength={MAX_PLAYLIST_NAME_LENGTH}
         autoCapitalize="sentences"
         enterKeyHint="done"
-        onSubmitEditing={() => void (!isSubmitting && submitName())}
+        onSubmitEditing={() => void submitName()}
       />
       <Button label={submitLabel} isBusy={isSubmitting} onPress={() => void submitName()} />
     </ScrollScreen>

@@ -5,7 +5,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { DialogButton } from '../../adapters/system-ui';
 import type { LibraryItem } from '../../database/library-item';
-import type { DuplicateChoice } from '../../features/playlists/add-tracks';
+import type { DuplicateChoice, DuplicateSummary } from '../../features/playlists/add-tracks';
 import { closeIfFocused } from '../../ui/close-if-focused';
 import { ListRow } from '../../ui/list-row';
 import { useShowToast } from '../../ui/toast';
@@ -27,24 +27,21 @@ export function PlaylistPickerScreen({ navigation, route }: RootScreenProps<'Pla
   const list = useListItems({ type: 'playlist', sort: 'name', isDescending: false, isDownloadedOnly: false });
   const [busyPlaylistId, setBusyPlaylistId] = useState<string | null>(null);
 
+  async function showDuplicatesDialog(name: string, summary: DuplicateSummary): Promise<DuplicateChoice> {
+    const { duplicateCount, newCount, canKeepDuplicates } = summary;
+    const buttons: DialogButton<DuplicateChoice>[] = [{ value: 'cancel', label: t('common.cancel'), style: 'cancel' }];
+    if (canKeepDuplicates) {
+      buttons.push({ value: 'addAll', label: t('playlists.addAll'), style: 'default' });
+    }
+    if (newCount > 0) {
+      buttons.push({ value: 'skipDuplicates', label: t('playlists.skipDuplicates'), style: 'default' });
+    }
+    const message = t('playlists.duplicates', { count: duplicateCount, name });
+    return (await systemUi.showDialog({ title: t('playlists.duplicatesTitle'), message, buttons })) ?? 'cancel';
+  }
+
   async function addTracks({ id, name }: LibraryItem): Promise<void> {
-    const { addedCount } = await playlists.addTracks(
-      id,
-      trackRowIds,
-      async ({ duplicateCount, newCount, canKeepDuplicates }) => {
-        const buttons: DialogButton<DuplicateChoice>[] = [
-          { value: 'cancel', label: t('common.cancel'), style: 'cancel' },
-        ];
-        if (canKeepDuplicates) {
-          buttons.push({ value: 'addAll', label: t('playlists.addAll'), style: 'default' });
-        }
-        if (newCount > 0) {
-          buttons.push({ value: 'skipDuplicates', label: t('playlists.skipDuplicates'), style: 'default' });
-        }
-        const message = t('playlists.duplicates', { count: duplicateCount, name });
-        return (await systemUi.showDialog({ title: t('playlists.duplicatesTitle'), message, buttons })) ?? 'cancel';
-      },
-    );
+    const { addedCount } = await playlists.addTracks(id, trackRowIds, (summary) => showDuplicatesDialog(name, summary));
     if (addedCount > 0) {
       showToast({ message: t('playlists.added', { count: addedCount, name }) });
       closeIfFocused(navigation);

@@ -17,11 +17,11 @@ import { useDatabaseQuery } from '../shared/use-database-query';
 import { QueueToolbar } from './queue-toolbar';
 
 /** The rows that are in memory at once, whatever the queue's length. */
-const WINDOW_SIZE = 200;
+const WINDOW_ROW_COUNT = 200;
 /** Successive windows overlap, so that a track can be dragged from one into the next. */
-const WINDOW_STEP = WINDOW_SIZE - 10;
-/** Played tracks are revealed a screenful at a time, so that the latest ones are in view. */
-const HISTORY_STEP = 8;
+const WINDOW_STEP_ROW_COUNT = WINDOW_ROW_COUNT - 10;
+/** Played tracks are revealed one viewport at a time, so that the latest ones are in view. */
+const HISTORY_STEP_ROW_COUNT = 8;
 
 /** The current and the upcoming tracks. It is the Queue screen, and the tablet's queue pane. */
 export function QueueList() {
@@ -38,8 +38,11 @@ export function QueueList() {
   const isWindowMoved = movedWindow?.firstUid === queue.firstUid && movedWindow.startIndex < queueLength;
   const startIndex = isWindowMoved ? movedWindow.startIndex : queue.currentIndex;
   const earlierStep =
-    startIndex > queue.currentIndex ? Math.min(startIndex - queue.currentIndex, WINDOW_STEP) : HISTORY_STEP;
-  const items = getQueueItems(queue, startIndex, startIndex + WINDOW_SIZE);
+    startIndex > queue.currentIndex
+      ? Math.min(startIndex - queue.currentIndex, WINDOW_STEP_ROW_COUNT)
+      : HISTORY_STEP_ROW_COUNT;
+  const items = getQueueItems(queue, startIndex, startIndex + WINDOW_ROW_COUNT);
+  // Sorted, so that a move keeps the query key.
   const rowIds = items.map((item) => item.trackRowId).sort();
   const tracks = useDatabaseQuery(['queueTracks', rowIds], (connection) => queryItemsByRowId(connection, rowIds), {
     shouldKeepPrevious: true,
@@ -83,8 +86,12 @@ export function QueueList() {
             ) : undefined
           }
           ListFooterComponent={
-            startIndex + WINDOW_SIZE < queueLength ? (
-              <Button variant="text" label={t('playback.showLater')} onPress={() => moveWindow(WINDOW_STEP)} />
+            startIndex + WINDOW_ROW_COUNT < queueLength ? (
+              <Button
+                variant="text"
+                label={t('playback.showLater')}
+                onPress={() => moveWindow(WINDOW_STEP_ROW_COUNT)}
+              />
             ) : undefined
           }
           renderItem={({ item, index }) => {

@@ -57,9 +57,9 @@ export function useServerForm(initialValues: Partial<ServerFormValues> = {}) {
   const [isEdited, setIsEdited] = useState(false);
   const [error, setError] = useState<FormError | null>(null);
   const [isSubmitting, setIsSubmitting] = useState(false);
-  const submission = useRef<AbortController>(null);
+  const submissionController = useRef<AbortController>(null);
   const allowLeaving = useDiscardGuard(isEdited);
-  useEffect(() => () => submission.current?.abort(), []);
+  useEffect(() => () => submissionController.current?.abort(), []);
 
   function updateValues(changes: Partial<ServerFormValues>): void {
     setValues((currentValues) => ({ ...currentValues, ...changes }));
@@ -109,9 +109,9 @@ export function useServerForm(initialValues: Partial<ServerFormValues> = {}) {
     }
     Keyboard.dismiss();
     setIsSubmitting(true);
-    submission.current = new AbortController();
+    submissionController.current = new AbortController();
     try {
-      const result = await save(createContext(submission.current.signal));
+      const result = await save(createContext(submissionController.current.signal));
       allowLeaving();
       await leaveScreen(result);
     } catch (failure) {
@@ -134,7 +134,7 @@ export function useServerForm(initialValues: Partial<ServerFormValues> = {}) {
     updateValues,
     setError,
     submitForm,
-    cancelSubmission: () => submission.current?.abort(),
+    cancelSubmission: () => submissionController.current?.abort(),
     getFieldProps: (field: TextFieldName) => ({
       value: values[field],
       onChangeText: (text: string) => updateValues({ [field]: text }),

@@ -61,6 +61,14 @@ function ServerRow({ server }: { server: SavedServer }) {
   );
   const deleteServer = () => runAction(confirmDeleteServer(server));
 
+  function selectServer(): void {
+    if (server.lastStatus === 'authFailed') {
+      navigation.navigate('SignIn', { serverId });
+    } else {
+      runAction(openServer(serverId));
+    }
+  }
+
   return (
     <SwipeableRow actionLabel={t('common.delete')} onAction={deleteServer} backgroundColor="surface">
       <View style={styles.row}>
@@ -70,11 +78,7 @@ function ServerRow({ server }: { server: SavedServer }) {
           subtitle={joinDetails([SERVER_KIND_NAMES[server.kind], server.userName, t(`servers.${server.lastStatus}`)])}
           aria-selected={isActive}
           screenReaderActions={[{ label: t('common.delete'), onActivate: deleteServer }]}
-          onPress={() =>
-            server.lastStatus === 'authFailed'
-              ? navigation.navigate('SignIn', { serverId })
-              : runAction(openServer(serverId))
-          }
+          onPress={selectServer}
           style={styles.server}
         />
         <IconButton

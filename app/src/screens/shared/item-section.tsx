@@ -22,7 +22,12 @@ export function ItemSection({ title, items, onSeeAll, onSelect }: ItemSectionPro
 
   function selectItem(item: LibraryItem): void {
     onSelect?.();
-    (getPressHandler(item) ?? openItem)(item);
+    const playTrack = getPressHandler(item);
+    if (playTrack) {
+      playTrack();
+    } else {
+      openItem(item);
+    }
   }
 
   return (

@@ -7,6 +7,8 @@ import { ErrorState } from '../../ui/state-view';
 import { ensureRowCountChange, type Row } from './ensure-row-count-change';
 import type { PagedItems } from './use-paged-items';
 
+/** The distance from an edge of the window, in viewport heights, at which the adjacent page is loaded. */
+const PREFETCH_VIEWPORT_COUNT = 2;
 const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 25 };
 
 interface PagedListProps<Item> extends Omit<FlashListProps<Row<Item>>, 'data' | 'renderItem'> {
@@ -60,15 +62,17 @@ export function PagedList<Item>({
       renderItem={renderRow}
       keyExtractor={(row) => String(row.index)}
       initialScrollIndex={initialRowIndex > 0 ? initialRowIndex : undefined}
-      onViewableItemsChanged={({ viewableItems: [firstRow] }) =>
-        firstRow && setFirstVisibleItemIndex(firstRow.item.index * columnCount)
-      }
+      onViewableItemsChanged={({ viewableItems: [firstRow] }) => {
+        if (firstRow) {
+          setFirstVisibleItemIndex(firstRow.item.index * columnCount);
+        }
+      }}
       viewabilityConfig={VIEWABILITY_CONFIG}
       ListEmptyComponent={placeholders[list.status]}
       onStartReached={list.loadPrevious}
-      onStartReachedThreshold={2}
+      onStartReachedThreshold={PREFETCH_VIEWPORT_COUNT}
       onEndReached={list.loadNext}
-      onEndReachedThreshold={2}
+      onEndReachedThreshold={PREFETCH_VIEWPORT_COUNT}
       {...listProps}
     />
   );

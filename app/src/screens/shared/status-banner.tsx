@@ -14,7 +14,7 @@ import { useIsSynced } from './use-server-content';
 
 /**
  * Says why a screen shows less than the server has: the app is offline, or the first sync of `itemType` is incomplete.
- * `itemType` is `null` for a screen whose content is known to be whole.
+ * `itemType` is `null` for a screen whose content is known to be complete.
  */
 export function StatusBanner({ itemType }: { itemType: ItemType | null }) {
   const { t } = useTranslation();

@@ -8,7 +8,7 @@ interface Confirmation {
   cancelLabel?: string;
 }
 
-/** Returns a function that asks, in a system dialog, before something that cannot be taken back. */
+/** Returns a function that confirms an irreversible action in a system dialog. */
 export function useConfirm(): (confirmation: Confirmation) => Promise<boolean> {
   const { t } = useTranslation();
   const { systemUi } = useServices().adapters;

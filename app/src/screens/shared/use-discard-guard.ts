@@ -19,7 +19,11 @@ export function useDiscardGuard(hasUnsavedText: boolean): () => void {
   }
 
   usePreventRemove(hasUnsavedText, ({ data }) => {
-    void confirmLeaving().then((isConfirmed) => isConfirmed && navigation.dispatch(data.action));
+    void confirmLeaving().then((isConfirmed) => {
+      if (isConfirmed) {
+        navigation.dispatch(data.action);
+      }
+    });
   });
 
   return () => {

@@ -25,8 +25,10 @@ export function useItemNavigation() {
     });
   }
 
+  const showDetail = openInColumn ?? pushItem;
   return {
-    openItem: ({ id, type }: ItemKey) => (openInColumn ?? pushItem)({ id, type }),
+    // Callers pass whole items, of which only the key belongs in the route's parameters.
+    openItem: ({ id, type }: ItemKey) => showDetail({ id, type }),
     showItemActions: ({ id }: ItemKey) => {
       systemUi.playHaptic('impact');
       navigation.navigate('ItemActions', { itemId: id });

@@ -10,7 +10,7 @@ import { type PagedItems, usePagedItems } from './use-paged-items';
 import { useRunAction } from './use-run-action';
 
 export interface ListItems extends PagedItems {
-  playAll: (isShuffleEnabled: boolean) => void;
+  playAll: (options: { isShuffleEnabled: boolean }) => void;
   /** Queues the whole list, and plays from `track`. */
   playFromTrack: (track: LibraryItem) => void;
 }
@@ -34,7 +34,7 @@ export function useListItems(query: ListQuery, letter: string | null = null, jum
     ...usePagedItems(['list', query, letter, jumpCount], getFirstPosition(query, letter), (connection, position) =>
       queryWindowPage(connection, query, position),
     ),
-    playAll: (isShuffleEnabled) => runAction(playAll(isShuffleEnabled)),
+    playAll: ({ isShuffleEnabled }) => runAction(playAll(isShuffleEnabled)),
     playFromTrack: (track) => runAction(playback.playFromList(track.rowId, () => queryListTrackRowIds(reader, query))),
   };
 }

@@ -8,16 +8,16 @@ export function useRefresh(): { refreshing: boolean; onRefresh: () => void } {
   const { t } = useTranslation();
   const { sync } = useActiveServer();
   const showToast = useShowToast();
-  const [refreshing, setRefreshing] = useState(false);
+  const [isRefreshing, setIsRefreshing] = useState(false);
 
   async function refreshLibrary(): Promise<void> {
-    setRefreshing(true);
+    setIsRefreshing(true);
     await sync.refreshLibrary();
-    setRefreshing(false);
+    setIsRefreshing(false);
     if (sync.store.getState().activity === 'failed') {
       showToast({ message: t('library.refreshFailed') });
     }
   }
 
-  return { refreshing, onRefresh: () => void refreshLibrary() };
+  return { refreshing: isRefreshing, onRefresh: () => void refreshLibrary() };
 }

@@ -7,10 +7,14 @@ export function useTrackAction() {
   const { t } = useTranslation();
   const runAction = useRunAction();
   const showToast = useShowToast();
-  return (pendingRowIds: Promise<number[]>, action: (trackRowIds: number[]) => unknown) =>
+  return (pendingRowIds: Promise<number[]>, action: (trackRowIds: number[]) => void) =>
     runAction(
-      pendingRowIds.then((rowIds) =>
-        rowIds.length > 0 ? action(rowIds) : showToast({ message: t('playback.nothingToPlay') }),
-      ),
+      pendingRowIds.then((rowIds) => {
+        if (rowIds.length > 0) {
+          action(rowIds);
+        } else {
+          showToast({ message: t('playback.nothingToPlay') });
+        }
+      }),
     );
 }

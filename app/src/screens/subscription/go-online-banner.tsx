@@ -6,14 +6,18 @@ import { getDaysLeftToGoOnline } from '../../features/subscription/offline-grace
 import { Banner } from '../../ui/banner';
 import { useServices } from '../shared/services-context';
 
-/** Warns before the cached entitlement runs out. The time is read again on each return to the foreground. */
+/** Warns before the cached entitlement expires. The time is read again on each return to the foreground. */
 export function GoOnlineBanner() {
   const { t } = useTranslation();
   const services = useServices();
   const { appStateMonitor, clock } = services.adapters;
   const entitlement = useStore(services.entitlement);
-  const count = useSyncExternalStore(appStateMonitor.subscribe, () =>
+  const remainingDayCount = useSyncExternalStore(appStateMonitor.subscribe, () =>
     getDaysLeftToGoOnline(entitlement, clock.getNowMs()),
   );
-  return count !== null && <Banner icon={CalendarClock} message={t('subscription.goOnline', { count })} />;
+  return (
+    remainingDayCount !== null && (
+      <Banner icon={CalendarClock} message={t('subscription.goOnline', { count: remainingDayCount })} />
+    )
+  );
 }

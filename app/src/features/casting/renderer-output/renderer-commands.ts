@@ -12,7 +12,7 @@ import { createStartFailurePolicy } from './start-failure-policy';
 import { startTrack } from './start-track';
 
 /** A renderer has played about this much when its start is confirmed, so an earlier position needs no seek. */
-const TRACK_START_MS = 2000;
+const MIN_SEEK_POSITION_MS = 2000;
 
 export interface RendererCommandContext extends RendererContext {
   requested: RequestedState;
@@ -25,7 +25,7 @@ export interface RendererCommands {
   getCommandStep: () => ControlStep | null;
   /** Records that the renderer plays `stream` for `request`, and reports it to playback. */
   acceptStream: (request: TrackRequest, stream: RendererStream, positionMs: number) => void;
-  /** Gives up the renderer without a Stop, which could end another controller's playback. */
+  /** Releases the renderer without a Stop, which could end another controller's playback. */
   reportLoss: () => void;
 }
 
@@ -50,7 +50,7 @@ export function createRendererCommands(context: RendererCommandContext): Rendere
     if (request.seekPositionMs === positionMs) {
       request.seekPositionMs = null;
     }
-    if (!hasMoved && positionMs >= TRACK_START_MS) {
+    if (!hasMoved && positionMs >= MIN_SEEK_POSITION_MS) {
       onFailure(new CastError('seekUnsupported', `The renderer did not move to positionMs ${positionMs}`));
     }
     return hasMoved;
@@ -69,7 +69,7 @@ export function createRendererCommands(context: RendererCommandContext): Rendere
         request.seekPositionMs = null;
       }
       acceptStream(request, stream, positionMs);
-    } else if (targetMs < TRACK_START_MS) {
+    } else if (targetMs < MIN_SEEK_POSITION_MS) {
       request.seekPositionMs = null;
       acceptStream(request, stream, positionMs);
     } else {
@@ -85,7 +85,7 @@ export function createRendererCommands(context: RendererCommandContext): Rendere
       emitEvent({ type: 'state', listenId: request.listenId, state: 'buffering' });
     } else if (await sendSeek(request, playingStream.stream, positionMs)) {
       playingStream.recordSeek(positionMs);
-    } else if (positionMs < TRACK_START_MS) {
+    } else if (positionMs < MIN_SEEK_POSITION_MS) {
       // A stream that cannot seek can still start again.
       requested.requestTrack(request, null);
     }

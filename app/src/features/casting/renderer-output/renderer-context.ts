@@ -3,7 +3,7 @@ import type { ServerSession } from '../../servers/server-session';
 import type { CastError } from '../cast-error';
 import type { Renderer } from '../upnp/renderer-capabilities';
 
-/** What the parts of one renderer's output share. */
+/** The dependencies that the modules of one `RendererOutput` share. */
 export interface RendererContext {
   session: ServerSession;
   adapters: Pick<Adapters, 'appStateMonitor' | 'clock' | 'fetch' | 'generateId' | 'logError'>;

@@ -43,14 +43,14 @@ export function listRendererFormats(
   rendererMimeTypes: readonly string[],
   canTranscode: boolean,
 ): RendererFormat[] {
-  const acceptsAnyType =
+  const isAnyTypeAccepted =
     rendererMimeTypes.length === 0 || rendererMimeTypes.some((mimeType) => WILDCARD_TYPES.includes(mimeType));
 
   function listSpellings(type: RendererFormat['type'], spellings: string[]): RendererFormat[] {
     const listedTypes = spellings.flatMap(
       (spelling) => rendererMimeTypes.find((mimeType) => mimeType.toLowerCase().split(';')[0] === spelling) ?? [],
     );
-    const mimeTypes = listedTypes.length === 0 && acceptsAnyType ? spellings.slice(0, 1) : listedTypes;
+    const mimeTypes = listedTypes.length === 0 && isAnyTypeAccepted ? spellings.slice(0, 1) : listedTypes;
     return mimeTypes.map((mimeType) => ({ type, mimeType }));
   }
 

@@ -27,7 +27,7 @@ export function createRendererPoller(context: RendererCommandContext, commands: 
     }
   }
 
-  function emitInterruption(playWhenReady: boolean): void {
+  function emitInterruption({ playWhenReady }: { playWhenReady: boolean }): void {
     requested.playWhenReady = playWhenReady;
     emitEvent({ type: 'interruption', playWhenReady });
   }
@@ -37,7 +37,7 @@ export function createRendererPoller(context: RendererCommandContext, commands: 
     emitEvent({ type: 'ended', listenId, positionMs, nextListenId });
   }
 
-  function followHandover(request: TrackRequest, stream: QueuedStream, positionMs: number): void {
+  function applyHandover(request: TrackRequest, stream: QueuedStream, positionMs: number): void {
     const { nextTrack } = requested;
     nextSlot.recordHandover(stream);
     requested.clearTracks();
@@ -83,9 +83,9 @@ export function createRendererPoller(context: RendererCommandContext, commands: 
         return nextSlot.clearStaleStream(requested.nextTrack);
       case 'interruption':
         emitProgress(request, result.positionMs);
-        return emitInterruption(result.isPlaying);
+        return emitInterruption({ playWhenReady: result.isPlaying });
       case 'handover':
-        followHandover(request, result.nextStream, result.positionMs);
+        applyHandover(request, result.nextStream, result.positionMs);
         if (status.state !== 'playing') {
           // During a suspension, the next track was also paused or has also ended.
           await getPollStep()?.();
@@ -93,7 +93,7 @@ export function createRendererPoller(context: RendererCommandContext, commands: 
         return;
       case 'ended':
         if (result.silenceMs > MAX_SILENCE_MS) {
-          emitInterruption(false);
+          emitInterruption({ playWhenReady: false });
         }
         requested.clearTracks();
         return emitEnd(request, null);
@@ -102,6 +102,7 @@ export function createRendererPoller(context: RendererCommandContext, commands: 
       case 'takeover':
         return commands.reportLoss();
       case 'inconclusive':
+        return;
     }
   }
 

@@ -1,5 +1,6 @@
 import type { LibraryItem } from '../../../database/library-item';
 import { ConnectionError } from '../../../media-server/media-server-errors';
+import { PROGRESSIVE_MP3_BITRATE_KBPS } from '../../../media-server/transcode-parameters';
 import { clampNumber } from '../../../utilities/clamp-number';
 import type { StreamInfo } from '../../playback/playback-output';
 import { getTrackMetadata } from '../../playback/track-metadata';
@@ -11,7 +12,6 @@ import type { RendererCapabilities } from '../upnp/renderer-capabilities';
 import type { RendererMedia } from '../upnp/renderer-client';
 import { listRendererFormats, type RendererFormat } from './renderer-formats';
 
-const MP3_BITRATE_KBPS = 320;
 /** Jellyfin moves a later start back to this long before the end. */
 const MIN_TRANSCODE_DURATION_MS = 5000;
 /** The last group of a UUID. A whole one would leave the URL no room for `offsetMs`. */
@@ -120,7 +120,7 @@ async function createStream(
     didlLite: buildDidlLite({ ...metadata, durationMs }, { url, mimeType, isTranscoded }),
     offsetMs,
     durationMs,
-    info: { mode: 'cast', bitrateKbps: type === 'progressiveMp3' ? MP3_BITRATE_KBPS : null, playSessionId },
+    info: { mode: 'cast', bitrateKbps: type === 'progressiveMp3' ? PROGRESSIVE_MP3_BITRATE_KBPS : null, playSessionId },
   };
 }
 

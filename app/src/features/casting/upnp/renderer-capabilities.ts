@@ -23,7 +23,10 @@ export async function fetchRendererCapabilities(
   client: RendererClient,
 ): Promise<RendererCapabilities> {
   async function fetchScpd(service: UpnpService | null): Promise<string> {
-    const xml = service?.scpdUrl && (await fetchDescriptionXml(fetch, service.scpdUrl).catch(ignoreRendererError));
+    if (!service?.scpdUrl) {
+      return '';
+    }
+    const xml = await fetchDescriptionXml(fetch, service.scpdUrl).catch(ignoreRendererError);
     return xml ?? '';
   }
 

@@ -6,7 +6,7 @@ import type { PhoneStream, StreamResolver } from './stream-resolver';
 
 const RETRY_DELAY_MS = 20_000;
 
-/** Keeps the engine's next stream right for the present network, settings and downloads. */
+/** Resolves the engine's next stream again when the network, the settings or the downloads change. */
 export interface NextStreamLoader {
   setNextTrack: (track: OutputTrack | null) => void;
   /** Called after each load of the current track, which clears the engine's next track. */
@@ -22,7 +22,7 @@ export function createNextStreamLoader(
   let latestRequestId = 0;
   let cancelRetry: CancelTimer | undefined;
 
-  /** Until a retry succeeds, the track loads when its turn comes, and recovery applies to it then. */
+  /** Until a retry succeeds, the track loads when it becomes current, and recovery applies to it then. */
   function scheduleRetry(): void {
     cancelRetry?.();
     cancelRetry = adapters.clock.setTimer(updateNextStream, RETRY_DELAY_MS);

@@ -27,16 +27,16 @@ export function createPhoneOutput(context: PlaybackContext, settings: StoreApi<S
   let currentTrack: CurrentTrack | null = null;
   let playWhenReady = false;
   /** The load or the recovery that is in progress. */
-  let operation = new AbortController();
+  let operationController = new AbortController();
 
   function startOperation(runOperation: (signal: AbortSignal) => Promise<void>): void {
-    operation.abort();
-    operation = new AbortController();
-    runOperation(operation.signal).catch(logError);
+    operationController.abort();
+    operationController = new AbortController();
+    runOperation(operationController.signal).catch(logError);
   }
 
   function beginTrack({ listenId, track }: OutputTrack): CurrentTrack {
-    operation.abort();
+    operationController.abort();
     nextStreamLoader.setNextTrack(null);
     currentTrack = { listenId, track, recovery: createStreamRecovery(context, limiter, track), isRecovering: false };
     return currentTrack;
@@ -106,7 +106,7 @@ export function createPhoneOutput(context: PlaybackContext, settings: StoreApi<S
     if (playWhenReady) {
       loadStream(currentTrack);
     } else {
-      operation.abort();
+      operationController.abort();
     }
   }
 
@@ -117,7 +117,7 @@ export function createPhoneOutput(context: PlaybackContext, settings: StoreApi<S
 
   function handleStreamEnd(listenId: string, positionMs: number, nextStream: PhoneStream | null): void {
     if (!nextStream) {
-      operation.abort();
+      operationController.abort();
       events.emit({ type: 'ended', listenId, positionMs, nextListenId: null });
       return;
     }
@@ -133,7 +133,9 @@ export function createPhoneOutput(context: PlaybackContext, settings: StoreApi<S
     }
     const { listenId } = currentTrack;
     if (event.type === 'state') {
-      currentTrack.isRecovering &&= event.state !== 'ready';
+      if (event.state === 'ready') {
+        currentTrack.isRecovering = false;
+      }
       events.emit({ type: 'state', listenId, state: currentTrack.isRecovering ? 'reconnecting' : event.state });
     } else if (event.type === 'progress') {
       events.emit({ type: 'progress', listenId, ...event.progress });
@@ -150,7 +152,7 @@ export function createPhoneOutput(context: PlaybackContext, settings: StoreApi<S
   }
 
   /** Moves a stream off an address that is no longer in use. A fully buffered track needs no address. */
-  function followServerAddress(): void {
+  function reloadAfterAddressChange(): void {
     const streamBaseUrl = player.getActiveStream()?.baseUrl;
     const { bufferedPositionMs, durationMs } = context.progressStore.getState();
     const hasMoved = streamBaseUrl && streamBaseUrl !== context.session.connection.store.getState().address?.baseUrl;
@@ -160,7 +162,7 @@ export function createPhoneOutput(context: PlaybackContext, settings: StoreApi<S
   }
 
   context.addDisposer(player.subscribe(handleStreamEvent));
-  context.addDisposer(subscribeToReconnection(context.session.connection, followServerAddress));
+  context.addDisposer(subscribeToReconnection(context.session.connection, reloadAfterAddressChange));
   context.addDisposer(networkMonitor.subscribe(limiter.removeLimit));
   context.addDisposer(limiter.removeLimit);
   context.addDisposer(
@@ -189,7 +191,7 @@ export function createPhoneOutput(context: PlaybackContext, settings: StoreApi<S
     setPlayWhenReady,
     seekToPosition: player.seekToPosition,
     unloadTracks() {
-      operation.abort();
+      operationController.abort();
       currentTrack = null;
       player.unloadStreams();
       nextStreamLoader.setNextTrack(null);

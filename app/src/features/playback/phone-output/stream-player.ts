@@ -79,7 +79,9 @@ export function createStreamPlayer(context: PlaybackContext): StreamPlayer {
 
   /** An engine that fails before it has opened the stream reports position 0 instead of the requested one. */
   function recordFinalPosition(reportedPositionMs: number): void {
-    positionMs = reportedPositionMs > 0 ? reportedPositionMs : positionMs;
+    if (reportedPositionMs > 0) {
+      positionMs = reportedPositionMs;
+    }
   }
 
   /** Either duration can be an overestimate, so the shorter one counts. Returns `null` when neither is known. */
@@ -112,7 +114,8 @@ export function createStreamPlayer(context: PlaybackContext): StreamPlayer {
 
   function handleActiveStreamEvent(stream: PhoneStream, event: AudioEngineEvent): void {
     if (event.type === 'progress') {
-      ({ positionMs, durationMs: engineDurationMs } = event);
+      positionMs = event.positionMs;
+      engineDurationMs = event.durationMs;
       const progress = { positionMs, durationMs: engineDurationMs, bufferedPositionMs: event.bufferedPositionMs };
       events.emit({ type: 'progress', stream, progress });
     } else if (event.type === 'stall') {

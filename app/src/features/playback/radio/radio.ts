@@ -94,7 +94,9 @@ export function createRadio(
 
   return {
     setRadioEnabled: (isRadioEnabled) => updateState({ isRadioEnabled }),
-    startRadio: (seed, seedTrackRowIds) => void startRadio(seed, seedTrackRowIds).catch(adapters.logError),
+    startRadio(seed, seedTrackRowIds) {
+      startRadio(seed, seedTrackRowIds).catch(adapters.logError);
+    },
   };
 }
 
