@@ -3,7 +3,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import type { Services } from './create-services';
 import { RootNavigator } from './navigation/root-navigator';
-import { ServicesContext } from './screens/shared/services-context';
+import { ServicesContext } from './screens/shared/context/services-context';
 import { ErrorBoundary } from './ui/error-boundary';
 import { ToastProvider } from './ui/toast';
 

@@ -5,7 +5,7 @@ import type { Adapters } from './adapters/adapters';
 import { App } from './app';
 import { type CreateEntitlementService, createServices } from './create-services';
 import { createI18n } from './i18n/create-i18n';
-import { RecoveryScreen } from './ui/error-boundary';
+import { RecoveryScreen } from './ui/recovery-screen';
 
 interface LaunchOptions {
   adapters: Promise<Adapters>;

@@ -3,8 +3,8 @@ import type { NativeStackNavigationOptions } from '@react-navigation/native-stac
 import { Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import type { RootScreenProps } from '../screens/routes';
+import { CloseButton } from '../ui/close-button';
 import { DARK_PALETTE } from '../ui/palette';
-import { CloseButton } from '../ui/sheet';
 import { RADIUS, usePalette } from '../ui/theme';
 
 export function useNavigationTheme(): Theme {

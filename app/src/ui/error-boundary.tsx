@@ -1,9 +1,5 @@
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { Component, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
-import { EmptyState } from './state-view';
-import { usePalette } from './theme';
+import { RecoveryScreen } from './recovery-screen';
 
 interface ErrorBoundaryProps {
   onError: (error: unknown) => void;
@@ -30,26 +26,3 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, { hasError: boo
     );
   }
 }
-
-export function RecoveryScreen({
-  messageKey,
-  onRetry,
-}: {
-  messageKey: 'renderErrorMessage' | 'launchErrorMessage';
-  onRetry: () => void;
-}) {
-  const { t } = useTranslation();
-  const action = { label: t('common.retry'), onPress: onRetry };
-  return (
-    <ScrollView style={{ backgroundColor: usePalette().background }} contentContainerStyle={styles.content}>
-      <EmptyState
-        icon={TriangleAlert}
-        title={t('common.errorTitle')}
-        message={t(`common.${messageKey}`)}
-        action={action}
-      />
-    </ScrollView>
-  );
-}
-
-const styles = StyleSheet.create({ content: { flexGrow: 1 } });

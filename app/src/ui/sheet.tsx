@@ -1,11 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
-import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from './app-text';
-import { IconButton } from './icon-button';
+import { CloseButton } from './close-button';
 import { SPACING, usePalette } from './theme';
 
 interface SheetProps {
@@ -39,12 +36,6 @@ export function Sheet({ header, children }: SheetProps) {
       {children}
     </ScrollView>
   );
-}
-
-export function CloseButton() {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  return <IconButton icon={X} color="secondaryText" label={t('common.close')} onPress={() => navigation.goBack()} />;
 }
 
 export function SheetLabel({ text }: { text: string }) {

@@ -96,3 +96,7 @@ async function queryCreditDownload(connection: ServerConnection, item: LibraryIt
     from downloads where itemId in ${albumIds} having count(*) > 0`.execute(connection);
   return rows[0] ? { ...rows[0], item, hasChanged: rows[0].hasChanged === 1 } : null;
 }
+
+export function isDownloadPending(download: Download | null): boolean {
+  return download?.state === 'queued' || download?.state === 'downloading';
+}

@@ -1,7 +1,4 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { CancelTimer, Clock } from '../../adapters/clock';
-
-const PROGRESS_INTERVAL_MS = 250;
 
 export type DownloadActivity = 'idle' | 'downloading' | 'waitingForWifi' | 'waitingForServer';
 
@@ -31,32 +28,4 @@ export function createDownloadStore(): DownloadStore {
     completedTrackCount: 0,
     transfers: {},
   }));
-}
-
-interface ProgressPublisher {
-  /** Reaches the store after at most `PROGRESS_INTERVAL_MS`. */
-  setProgress: (trackId: string, progress: TransferProgress) => void;
-  removeProgress: (trackId: string) => void;
-}
-
-export function createProgressPublisher(store: DownloadStore, clock: Clock): ProgressPublisher {
-  const transfers = new Map<string, TransferProgress>();
-  let cancelTimer: CancelTimer | undefined;
-
-  function publishTransfers(): void {
-    cancelTimer?.();
-    cancelTimer = undefined;
-    store.setState({ transfers: Object.fromEntries(transfers) });
-  }
-
-  return {
-    setProgress(trackId, progress) {
-      transfers.set(trackId, progress);
-      cancelTimer ??= clock.setTimer(publishTransfers, PROGRESS_INTERVAL_MS);
-    },
-    removeProgress(trackId) {
-      transfers.delete(trackId);
-      publishTransfers();
-    },
-  };
 }

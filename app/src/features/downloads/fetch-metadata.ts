@@ -1,29 +1,15 @@
 import { sql } from 'kysely';
 import type { LibraryItem } from '../../database/library-item';
-import type { ServerConnection } from '../../database/server-database';
 import { isCredit, type ServerItem } from '../../media-server/server-item';
 import { splitIntoBatches } from '../../utilities/split-into-batches';
-import { getCreditAlbumsQuery } from '../library/detail-queries';
-import { planSortedRows } from '../library/list-queries';
 import { fetchAllItems } from '../sync/fetch-pages';
 import { storeItems } from '../sync/store-items';
 import type { SyncService } from '../sync/sync-service';
 import type { DownloadContext } from './download-context';
 import { CURRENT_TRACK_IDS } from './download-sql';
+import { queryDownloadableIds } from './query-downloadable-ids';
 
 const CONCURRENT_ALBUM_COUNT = 4;
-
-/** Returns the ids to download for `item`: an artist's or a genre's albums in screen order, else its own. */
-export async function queryDownloadableIds(connection: ServerConnection, item: LibraryItem): Promise<string[]> {
-  if (!isCredit(item)) {
-    return [item.id];
-  }
-  const albumRows = await planSortedRows(connection, getCreditAlbumsQuery(item, false));
-  const { rows } = await sql<{ id: string }>`
-    select (select id from items where items.rowId = album.rowId) as id from (${albumRows}) as album
-  `.execute(connection);
-  return rows.map(({ id }) => id);
-}
 
 /** Requests and stores the albums and tracks of `item` that an incomplete first sync can lack. */
 export async function fetchMetadata(context: DownloadContext, sync: SyncService, item: LibraryItem): Promise<void> {

@@ -1,5 +1,5 @@
 import { PROGRESSIVE_TRANSCODES } from '../../media-server/transcode-parameters';
-import { logUnexpectedError } from '../connectivity/is-server-failure';
+import { logUnexpectedError } from '../connectivity/log-unexpected-error';
 import { DownloadError } from './download-error';
 import { fetchMediaFile } from './download-files';
 import type { TranscodeType } from './download-format';

@@ -1,5 +1,5 @@
 import type { Adapters } from '../../adapters/adapters';
-import { logUnexpectedError } from '../connectivity/is-server-failure';
+import { logUnexpectedError } from '../connectivity/log-unexpected-error';
 import type { ServerSession } from '../servers/server-session';
 import { refreshPlaylist } from '../sync/sync-playlists';
 import type { SyncService } from '../sync/sync-service';

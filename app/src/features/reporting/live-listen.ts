@@ -3,7 +3,7 @@ import type { CancelTimer } from '../../adapters/clock';
 import type { PlaybackReport } from '../../media-server/media-server-api';
 import { isAbortError } from '../../utilities/abort-error';
 import { createTaskQueue, type EnqueueTask } from '../../utilities/task-queue';
-import { logUnexpectedError } from '../connectivity/is-server-failure';
+import { logUnexpectedError } from '../connectivity/log-unexpected-error';
 import { isOnline } from '../connectivity/online-status';
 import type { ServerSession } from '../servers/server-session';
 import { insertListen, storeCountedPlay } from './local-plays';

@@ -3,7 +3,7 @@ import type { CancelTimer } from '../../adapters/clock';
 import { HttpError } from '../../media-server/media-server-errors';
 import type { UserData } from '../../media-server/server-item';
 import { MINUTE_MS } from '../../utilities/time-units';
-import { logUnexpectedError } from '../connectivity/is-server-failure';
+import { logUnexpectedError } from '../connectivity/log-unexpected-error';
 import { isOnline } from '../connectivity/online-status';
 import type { ServerSession } from '../servers/server-session';
 import { sendFavoriteReport, unlockFavorite } from './favorite-reports';

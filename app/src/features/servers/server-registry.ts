@@ -4,7 +4,7 @@ import type { AppDatabase } from '../../database/app-database';
 import type { SavedServer } from '../../database/schema/server-tables';
 import { getServerDatabaseName } from '../../database/server-database';
 import type { AuthenticationApi, ProbedServer, SignInResult } from '../../media-server/authentication-api';
-import { logUnexpectedError } from '../connectivity/is-server-failure';
+import { logUnexpectedError } from '../connectivity/log-unexpected-error';
 import { loadCredentials, saveCredentials } from '../connectivity/server-credentials';
 import { createServerSession } from './create-server-session';
 import type { ServerSession } from './server-session';

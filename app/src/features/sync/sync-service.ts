@@ -3,7 +3,7 @@ import type { Adapters } from '../../adapters/adapters';
 import { type CancelTimer, waitForDelay } from '../../adapters/clock';
 import { createTaskQueue, type EnqueueTask } from '../../utilities/task-queue';
 import { MINUTE_MS } from '../../utilities/time-units';
-import { logUnexpectedError } from '../connectivity/is-server-failure';
+import { logUnexpectedError } from '../connectivity/log-unexpected-error';
 import { subscribeToOnlineTransition } from '../connectivity/online-status';
 import type { ServerSession } from '../servers/server-session';
 import { type ContentRequest, fetchContent } from './fetch-content';

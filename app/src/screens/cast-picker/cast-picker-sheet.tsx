@@ -9,8 +9,8 @@ import { Button } from '../../ui/button';
 import { OptionRow } from '../../ui/list-row';
 import { Sheet } from '../../ui/sheet';
 import { SPACING, usePalette } from '../../ui/theme';
-import { useActiveServer, useServices } from '../shared/services-context';
-import { useRunAction } from '../shared/use-run-action';
+import { useRunAction } from '../shared/actions/use-run-action';
+import { useActiveServer, useServices } from '../shared/context/services-context';
 import { VolumeSlider } from './volume-slider';
 
 export function CastPickerSheet() {

@@ -6,8 +6,8 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { Banner } from '../../ui/banner';
-import { useActiveServer, useServices } from '../shared/services-context';
-import { StatusBanner } from '../shared/status-banner';
+import { useActiveServer, useServices } from '../shared/context/services-context';
+import { StatusBanner } from '../shared/status/status-banner';
 
 /** Says what the download queue is waiting for. Where the queue needs the app open, it also keeps the display on. */
 export function DownloadBanner() {

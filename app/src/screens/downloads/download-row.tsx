@@ -1,15 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import type { Download } from '../../features/downloads/download-queries';
+import { isDownloadPending, type Download } from '../../features/downloads/download-queries';
 import { formatSize, joinDetails } from '../../i18n/format-values';
 import { AppText } from '../../ui/app-text';
 import { IconButton } from '../../ui/icon-button';
 import { ProgressBar } from '../../ui/progress-bar';
 import { SPACING } from '../../ui/theme';
-import { ItemRow } from '../shared/item-row';
-import { useActiveServer } from '../shared/services-context';
-import { isDownloadPending, useDownloadActions } from './use-download-actions';
+import { useDownloadActions } from '../shared/actions/use-download-actions';
+import { useActiveServer } from '../shared/context/services-context';
+import { ItemRow } from '../shared/items/item-row';
 
 export function DownloadRow({ download, onPress }: { download: Download; onPress?: () => void }) {
   const { t } = useTranslation();

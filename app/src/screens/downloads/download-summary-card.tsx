@@ -6,9 +6,9 @@ import { AppText } from '../../ui/app-text';
 import { Button } from '../../ui/button';
 import { ProgressBar } from '../../ui/progress-bar';
 import { RADIUS, SPACING, usePalette } from '../../ui/theme';
-import { useActiveServer } from '../shared/services-context';
-import { useConfirm } from '../shared/use-confirm';
-import { useRunAction } from '../shared/use-run-action';
+import { useConfirm } from '../shared/actions/use-confirm';
+import { useRunAction } from '../shared/actions/use-run-action';
+import { useActiveServer } from '../shared/context/services-context';
 
 export function DownloadSummaryCard({ summary }: { summary: DownloadSummary }) {
   const { t } = useTranslation();

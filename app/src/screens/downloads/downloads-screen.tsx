@@ -4,10 +4,10 @@ import { queryDownloadPage, queryDownloadSummary } from '../../features/download
 import { PAGE_SIZE } from '../../features/library/list-queries';
 import { createOffsetPage } from '../../features/library/list-window';
 import { EmptyState } from '../../ui/state-view';
-import { PagedList } from '../shared/paged-list';
-import { useDatabaseQuery } from '../shared/use-database-query';
-import { usePagedItems } from '../shared/use-paged-items';
-import { usePlayFromTrack } from '../shared/use-play-from-track';
+import { usePlayFromTrack } from '../shared/actions/use-play-from-track';
+import { PagedList } from '../shared/lists/paged-list';
+import { usePagedItems } from '../shared/lists/use-paged-items';
+import { useDatabaseQuery } from '../shared/queries/use-database-query';
 import { DownloadBanner } from './download-banner';
 import { DownloadRow } from './download-row';
 import { DownloadSummaryCard } from './download-summary-card';

@@ -7,8 +7,8 @@ import { AppText } from '../../ui/app-text';
 import { DragHandle, DragList, useMoveActions } from '../../ui/drag-list';
 import { SwitchRow } from '../../ui/list-row';
 import { MAX_CONTENT_WIDTH, RADIUS, SPACING, usePalette } from '../../ui/theme';
-import { useActiveServer } from '../shared/services-context';
-import { useRunAction } from '../shared/use-run-action';
+import { useRunAction } from '../shared/actions/use-run-action';
+import { useActiveServer } from '../shared/context/services-context';
 
 export function HomeCustomizerScreen() {
   const { t } = useTranslation();

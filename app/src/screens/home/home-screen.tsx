@@ -1,26 +1,25 @@
 import LayoutList from 'lucide-react-native/icons/layout-list';
 import Music from 'lucide-react-native/icons/music';
-import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { queryCarousels } from '../../features/library/home-queries';
-import { IconButton } from '../../ui/icon-button';
 import { SectionHeading } from '../../ui/section-heading';
 import { EmptyState, ErrorState, LoadingState } from '../../ui/state-view';
 import { SPACING } from '../../ui/theme';
 import { useTabScrollRef } from '../../ui/use-tab-scroll-ref';
 import { useAppNavigation } from '../routes';
-import { ItemCarousel } from '../shared/item-carousel';
-import { useActiveServer, useServices } from '../shared/services-context';
-import { NotDownloadedState, StatusBanner } from '../shared/status-banner';
-import { useDatabaseQuery } from '../shared/use-database-query';
-import { useLibraryScope } from '../shared/use-library-scope';
-import { useListCount } from '../shared/use-list-count';
-import { useRefresh } from '../shared/use-refresh';
-import { useIsSynced } from '../shared/use-server-content';
-import { GoOnlineBanner } from '../subscription/go-online-banner';
+import { useActiveServer, useServices } from '../shared/context/services-context';
+import { ItemCarousel } from '../shared/lists/item-carousel';
+import { useRefresh } from '../shared/lists/use-refresh';
+import { useDatabaseQuery } from '../shared/queries/use-database-query';
+import { useLibraryScope } from '../shared/queries/use-library-scope';
+import { useListCount } from '../shared/queries/use-list-count';
+import { GoOnlineBanner } from '../shared/status/go-online-banner';
+import { NotDownloadedState } from '../shared/status/not-downloaded-state';
+import { StatusBanner } from '../shared/status/status-banner';
+import { useIsSynced } from '../shared/status/use-is-synced';
 import { TrackCarousel } from './track-carousel';
 
 export function HomeScreen() {
@@ -61,19 +60,6 @@ export function HomeScreen() {
         </View>
       ))}
     </ScrollView>
-  );
-}
-
-export function CustomizeHomeButton() {
-  const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  return (
-    <IconButton
-      icon={SlidersHorizontal}
-      color="accent"
-      label={t('library.customizeHome')}
-      onPress={() => navigation.navigate('HomeCustomizer')}
-    />
   );
 }
 

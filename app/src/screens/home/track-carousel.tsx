@@ -1,8 +1,8 @@
 import { FlatList, useWindowDimensions, View } from 'react-native';
 import type { LibraryItem } from '../../database/library-item';
 import { splitIntoBatches } from '../../utilities/split-into-batches';
-import { ItemRow } from '../shared/item-row';
-import { usePlayFromTrack } from '../shared/use-play-from-track';
+import { usePlayFromTrack } from '../shared/actions/use-play-from-track';
+import { ItemRow } from '../shared/items/item-row';
 
 const ROWS_PER_COLUMN = 3;
 const MAX_COLUMN_WIDTH = 340;

@@ -16,16 +16,17 @@ import { ListRow } from '../../ui/list-row';
 import { Sheet } from '../../ui/sheet';
 import { SPACING } from '../../ui/theme';
 import { useShowToast } from '../../ui/toast';
-import { useDownload, useDownloadActions } from '../downloads/use-download-actions';
 import { type RootScreenProps, useAppNavigation } from '../routes';
-import { Artwork } from '../shared/artwork';
-import { useFavoriteAction } from '../shared/favorite-button';
-import { useActiveServer } from '../shared/services-context';
-import { useCreditedArtists } from '../shared/use-credited-artists';
-import { useDatabaseQuery } from '../shared/use-database-query';
-import { useItemNavigation } from '../shared/use-item-navigation';
-import { useRequireOnline } from '../shared/use-require-online';
-import { useTrackAction } from '../shared/use-track-action';
+import { useDownloadActions } from '../shared/actions/use-download-actions';
+import { useFavoriteAction } from '../shared/actions/use-favorite-action';
+import { useItemNavigation } from '../shared/actions/use-item-navigation';
+import { useRequireOnline } from '../shared/actions/use-require-online';
+import { useTrackAction } from '../shared/actions/use-track-action';
+import { useActiveServer } from '../shared/context/services-context';
+import { Artwork } from '../shared/items/artwork';
+import { useCreditedArtists } from '../shared/queries/use-credited-artists';
+import { useDatabaseQuery } from '../shared/queries/use-database-query';
+import { useDownload } from '../shared/queries/use-download';
 import { PlaylistActions } from './playlist-actions';
 
 export function ItemActionsSheet({ route }: RootScreenProps<'ItemActions'>) {

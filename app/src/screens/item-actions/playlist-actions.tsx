@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import type { LibraryItem } from '../../database/library-item';
 import { ListRow } from '../../ui/list-row';
 import { useAppNavigation } from '../routes';
-import { useActiveServer } from '../shared/services-context';
-import { useConfirm } from '../shared/use-confirm';
-import { usePlaylistAccess } from '../shared/use-playlist-access';
-import { useRunAction } from '../shared/use-run-action';
+import { useConfirm } from '../shared/actions/use-confirm';
+import { useRunAction } from '../shared/actions/use-run-action';
+import { useActiveServer } from '../shared/context/services-context';
+import { usePlaylistAccess } from '../shared/queries/use-playlist-access';
 
 export function PlaylistActions({ playlist: { id, name } }: { playlist: LibraryItem }) {
   const { t } = useTranslation();

@@ -10,11 +10,14 @@ import { AppText } from '../../ui/app-text';
 import { IconButton } from '../../ui/icon-button';
 import { SPACING } from '../../ui/theme';
 import { useShowToast } from '../../ui/toast';
-import { ItemRow } from '../shared/item-row';
-import { useActiveServer, useIsDownloadedOnly } from '../shared/services-context';
-import { useDatabaseQuery } from '../shared/use-database-query';
-import { usePlayFromTrack } from '../shared/use-play-from-track';
-import { describeTracks, DetailHeader, type DetailProps } from './detail-header';
+import { usePlayFromTrack } from '../shared/actions/use-play-from-track';
+import { useActiveServer } from '../shared/context/services-context';
+import { ItemRow } from '../shared/items/item-row';
+import { useDatabaseQuery } from '../shared/queries/use-database-query';
+import { useIsDownloadedOnly } from '../shared/status/use-is-downloaded-only';
+import { describeTracks } from './describe-tracks';
+import { DetailHeader } from './detail-header';
+import type { DetailProps } from './detail-props';
 import { NoTracksState } from './no-tracks-state';
 
 export function AlbumDetail({ item: album, isFetching, scroll }: DetailProps) {

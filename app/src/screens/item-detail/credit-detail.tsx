@@ -2,14 +2,15 @@ import { useTranslation } from 'react-i18next';
 import { getCreditAlbumsQuery, getCreditTracksQuery, queryCreditOverview } from '../../features/library/detail-queries';
 import { SectionHeading } from '../../ui/section-heading';
 import { useAppNavigation } from '../routes';
-import { ItemCarousel } from '../shared/item-carousel';
-import { ItemList } from '../shared/item-list';
-import { ItemSection } from '../shared/item-section';
-import { useIsDownloadedOnly } from '../shared/services-context';
-import { useDatabaseQuery } from '../shared/use-database-query';
-import { useListCount } from '../shared/use-list-count';
-import { useListItems } from '../shared/use-list-items';
-import { DetailHeader, type DetailProps } from './detail-header';
+import { ItemCarousel } from '../shared/lists/item-carousel';
+import { ItemList } from '../shared/lists/item-list';
+import { ItemSection } from '../shared/lists/item-section';
+import { useListItems } from '../shared/lists/use-list-items';
+import { useDatabaseQuery } from '../shared/queries/use-database-query';
+import { useListCount } from '../shared/queries/use-list-count';
+import { useIsDownloadedOnly } from '../shared/status/use-is-downloaded-only';
+import { DetailHeader } from './detail-header';
+import type { DetailProps } from './detail-props';
 import { NoTracksState } from './no-tracks-state';
 
 /** An artist or a genre. */

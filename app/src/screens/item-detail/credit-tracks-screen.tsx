@@ -1,9 +1,10 @@
 import { getCreditTracksQuery } from '../../features/library/detail-queries';
 import type { BrowseScreenProps } from '../routes';
-import { ItemList } from '../shared/item-list';
-import { useIsDownloadedOnly } from '../shared/services-context';
-import { NotDownloadedState, StatusBanner } from '../shared/status-banner';
-import { useListItems } from '../shared/use-list-items';
+import { ItemList } from '../shared/lists/item-list';
+import { useListItems } from '../shared/lists/use-list-items';
+import { NotDownloadedState } from '../shared/status/not-downloaded-state';
+import { StatusBanner } from '../shared/status/status-banner';
+import { useIsDownloadedOnly } from '../shared/status/use-is-downloaded-only';
 
 /** Every track of an artist or a genre. */
 export function CreditTracksScreen({ route }: BrowseScreenProps<'CreditTracks'>) {

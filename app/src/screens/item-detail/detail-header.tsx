@@ -1,4 +1,3 @@
-import type { TFunction } from 'i18next';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Play from 'lucide-react-native/icons/play';
 import Shuffle from 'lucide-react-native/icons/shuffle';
@@ -7,34 +6,25 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { LibraryItem } from '../../database/library-item';
 import { getItemArtist, getItemTitle } from '../../features/library/item-text';
 import type { PlayOptions } from '../../features/playback/playback-service';
-import { formatDuration, joinDetails } from '../../i18n/format-values';
 import { AppText } from '../../ui/app-text';
 import { Button } from '../../ui/button';
 import { IconButton } from '../../ui/icon-button';
 import { MAX_CONTENT_WIDTH, SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { useWindowLayout } from '../../ui/use-window-layout';
-import { DownloadButton } from '../downloads/download-button';
-import { Artwork } from '../shared/artwork';
-import { FavoriteButton } from '../shared/favorite-button';
-import { useActiveServer } from '../shared/services-context';
-import { useCreditedArtists } from '../shared/use-credited-artists';
-import { useItemNavigation } from '../shared/use-item-navigation';
-import { useTrackAction } from '../shared/use-track-action';
-import type { DetailScroll } from './use-detail-scroll';
+import { useItemNavigation } from '../shared/actions/use-item-navigation';
+import { useTrackAction } from '../shared/actions/use-track-action';
+import { useActiveServer } from '../shared/context/services-context';
+import { Artwork } from '../shared/items/artwork';
+import { DownloadButton } from '../shared/items/download-button';
+import { FavoriteButton } from '../shared/items/favorite-button';
+import { useCreditedArtists } from '../shared/queries/use-credited-artists';
 
 const MAX_ARTWORK_SIZE = 224;
 const LANDSCAPE_ARTWORK_SIZE = 164;
 const ARTWORK_HEIGHT_FRACTION = 0.3;
 const TITLE_HEIGHT = 52;
 const LONG_TITLE_LENGTH = 70;
-
-export interface DetailProps {
-  item: LibraryItem;
-  /** True while the item's content is being requested from the server. */
-  isFetching: boolean;
-  scroll: DetailScroll;
-}
 
 function useArtworkSize(): number {
   const { height } = useWindowDimensions();
@@ -47,15 +37,6 @@ function useArtworkSize(): number {
 export function useTitleBottom(): number {
   const artworkSize = useArtworkSize();
   return TITLE_HEIGHT + (useWindowLayout().isCompactLandscape ? 0 : artworkSize);
-}
-
-/** Returns "12 tracks · 48 min". */
-export function describeTracks(t: TFunction, tracks: LibraryItem[]): string {
-  const durationMs = tracks.reduce((sum, track) => sum + (track.durationMs ?? 0), 0);
-  return joinDetails([
-    t('library.trackCount', { count: tracks.length }),
-    durationMs > 0 && formatDuration(t, durationMs),
-  ]);
 }
 
 interface DetailHeaderProps {

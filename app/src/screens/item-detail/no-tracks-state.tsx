@@ -2,8 +2,8 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import Music from 'lucide-react-native/icons/music';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, ErrorState, LoadingState } from '../../ui/state-view';
-import { useIsDownloadedOnly } from '../shared/services-context';
-import { NotDownloadedState } from '../shared/status-banner';
+import { NotDownloadedState } from '../shared/status/not-downloaded-state';
+import { useIsDownloadedOnly } from '../shared/status/use-is-downloaded-only';
 
 interface NoTracksStateProps {
   query: UseQueryResult;

@@ -6,7 +6,7 @@ import { getAdjustableProps } from '../../ui/adjustable-props';
 import { AppText } from '../../ui/app-text';
 import { RADIUS, SPACING, TEXT_STYLES, usePalette } from '../../ui/theme';
 import { clampNumber } from '../../utilities/clamp-number';
-import { useServices } from '../shared/services-context';
+import { useServices } from '../shared/context/services-context';
 
 const MAX_HEIGHT = 480;
 

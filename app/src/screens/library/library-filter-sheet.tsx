@@ -5,8 +5,8 @@ import { TYPES_WITH_GENRES } from '../../features/library/view-preferences';
 import { Button } from '../../ui/button';
 import { OptionRow, SwitchRow } from '../../ui/list-row';
 import { Sheet, SheetLabel } from '../../ui/sheet';
-import { useDatabaseQuery } from '../shared/use-database-query';
-import { useLibraryScope, useMusicLibraries } from '../shared/use-library-scope';
+import { useDatabaseQuery } from '../shared/queries/use-database-query';
+import { useLibraryScope, useMusicLibraries } from '../shared/queries/use-library-scope';
 import { useCollectionView } from './use-collection-view';
 
 export function LibraryFilterSheet() {

@@ -7,9 +7,9 @@ import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/state-view';
 import { SPACING, usePalette } from '../../ui/theme';
 import { useWindowLayout } from '../../ui/use-window-layout';
-import { ItemDetail } from '../item-detail/item-detail-screen';
+import { ItemDetail } from '../item-detail/item-detail';
 import type { BrowseScreenProps, DetailKey, ItemKey } from '../routes';
-import { OpenItemContext } from '../shared/use-item-navigation';
+import { OpenItemContext } from '../shared/actions/use-item-navigation';
 import { CollectionPane } from './collection-pane';
 
 /** One column on a phone. In a wide window, opened items appear in a second column instead of on the stack. */

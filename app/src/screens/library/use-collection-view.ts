@@ -1,7 +1,7 @@
 import { useStore } from 'zustand';
 import type { CollectionView, ViewPreferences } from '../../features/library/view-preferences';
-import { useActiveServer } from '../shared/services-context';
-import { useRunAction } from '../shared/use-run-action';
+import { useRunAction } from '../shared/actions/use-run-action';
+import { useActiveServer } from '../shared/context/services-context';
 
 /** The type that the Library shows, with its layout, sort and filters. */
 export function useCollectionView() {

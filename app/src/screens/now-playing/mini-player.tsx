@@ -7,9 +7,9 @@ import { ProgressBar } from '../../ui/progress-bar';
 import { RADIUS, SPACING, usePalette } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { useAppNavigation } from '../routes';
-import { Artwork } from '../shared/artwork';
-import { useActiveServer } from '../shared/services-context';
-import { useItemNavigation } from '../shared/use-item-navigation';
+import { useItemNavigation } from '../shared/actions/use-item-navigation';
+import { useActiveServer } from '../shared/context/services-context';
+import { Artwork } from '../shared/items/artwork';
 import { NextButton, PlayButton } from './transport-controls';
 import { useCastLabel } from './use-cast-label';
 

@@ -1,36 +1,30 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StatusBar, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StatusBar, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
-import type { LibraryImage } from '../../database/library-item';
 import { AppText } from '../../ui/app-text';
 import { IconButton } from '../../ui/icon-button';
-import { ARTWORK_PALETTE, ARTWORK_SCRIM, DARK_PALETTE } from '../../ui/palette';
+import { ARTWORK_PALETTE, DARK_PALETTE } from '../../ui/palette';
 import { MAX_CONTENT_WIDTH, PaletteContext, SPACING } from '../../ui/theme';
 import { useToastAtTop } from '../../ui/toast';
 import { useWindowLayout } from '../../ui/use-window-layout';
-import { clampNumber } from '../../utilities/clamp-number';
-import { QueuePane } from '../queue/queue-screen';
+import { QueuePane } from '../queue/queue-pane';
 import type { RootScreenProps } from '../routes';
-import { Artwork, ItemImage } from '../shared/artwork';
-import { useActiveServer } from '../shared/services-context';
-import { useItemNavigation } from '../shared/use-item-navigation';
+import { useItemNavigation } from '../shared/actions/use-item-navigation';
+import { useActiveServer } from '../shared/context/services-context';
+import { Artwork } from '../shared/items/artwork';
+import { Backdrop } from './backdrop';
 import { PlaybackOptions } from './playback-options';
 import { SeekBar } from './seek-bar';
 import { TrackTitles } from './track-titles';
 import { TransportControls } from './transport-controls';
+import { useArtworkSize } from './use-artwork-size';
 import { useCastLabel } from './use-cast-label';
 import { useSwipeToClose } from './use-swipe-to-close';
-
-/** The height of everything but the artwork in portrait, at the default text size. */
-const CONTROLS_HEIGHT = 420;
-const HEADER_HEIGHT = 84;
-const MIN_ARTWORK_SIZE = 140;
-const BACKDROP_IMAGE_SIZE = 32;
 
 export function NowPlayingScreen({ navigation }: RootScreenProps<'NowPlaying'>) {
   const { t } = useTranslation();
@@ -40,12 +34,8 @@ export function NowPlayingScreen({ navigation }: RootScreenProps<'NowPlaying'>) 
   const closeScreen = () => navigation.goBack();
   const swipe = useSwipeToClose(closeScreen);
   const insets = useSafeAreaInsets();
-  const { isCompactLandscape: isLandscape, hasQueuePane, queuePaneWidth } = useWindowLayout();
-  const { width: windowWidth, height } = useWindowDimensions();
-  const width = windowWidth - queuePaneWidth;
-  const availableWidth = Math.min((width - insets.left - insets.right) / (isLandscape ? 2 : 1), MAX_CONTENT_WIDTH);
-  const availableHeight = height - insets.top - insets.bottom - (isLandscape ? HEADER_HEIGHT : CONTROLS_HEIGHT);
-  const artworkSize = clampNumber(availableWidth - 2 * SPACING.xl, MIN_ARTWORK_SIZE, availableHeight);
+  const { isCompactLandscape: isLandscape, hasQueuePane } = useWindowLayout();
+  const artworkSize = useArtworkSize();
   const safeArea = {
     paddingTop: insets.top,
     paddingBottom: insets.bottom,
@@ -113,30 +103,11 @@ export function NowPlayingScreen({ navigation }: RootScreenProps<'NowPlaying'>) 
   );
 }
 
-function Backdrop({ image }: { image: LibraryImage }) {
-  return (
-    <View aria-hidden style={StyleSheet.absoluteFill}>
-      <ItemImage
-        image={image}
-        size={BACKDROP_IMAGE_SIZE}
-        blurRadius={60}
-        transition={400}
-        recyclingKey={null}
-        style={styles.backdrop}
-      />
-      <View style={styles.scrim} />
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   panes: { flex: 1, flexDirection: 'row' },
   screen: { flex: 1, overflow: 'hidden', backgroundColor: ARTWORK_PALETTE.background },
   landscape: { flexDirection: 'row' },
   half: { flex: 1 },
-  // Enlarged, because a blur fades towards the image's edges.
-  backdrop: { flex: 1, transform: [{ scale: 1.5 }] },
-  scrim: { position: 'absolute', inset: 0, backgroundColor: ARTWORK_SCRIM },
   header: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: SPACING.md, paddingTop: SPACING.sm },
   artworkPane: { flexGrow: 1 },
   artwork: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingVertical: SPACING.sm },

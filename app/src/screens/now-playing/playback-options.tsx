@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { IconButton } from '../../ui/icon-button';
 import { useAppNavigation } from '../routes';
-import { useActiveServer } from '../shared/services-context';
+import { useActiveServer } from '../shared/context/services-context';
 
 export function PlaybackOptions() {
   const { t } = useTranslation();

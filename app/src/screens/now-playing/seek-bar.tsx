@@ -6,7 +6,7 @@ import { formatClockTime, joinDetails } from '../../i18n/format-values';
 import { AppText } from '../../ui/app-text';
 import { Slider } from '../../ui/slider';
 import { RADIUS, SPACING, usePalette } from '../../ui/theme';
-import { useActiveServer } from '../shared/services-context';
+import { useActiveServer } from '../shared/context/services-context';
 
 const SCREEN_READER_STEP_MS = 10_000;
 

@@ -6,7 +6,7 @@ import { ListRow, OptionRow } from '../../ui/list-row';
 import { Sheet } from '../../ui/sheet';
 import { MINUTE_MS } from '../../utilities/time-units';
 import type { RootScreenProps } from '../routes';
-import { useActiveServer } from '../shared/services-context';
+import { useActiveServer } from '../shared/context/services-context';
 
 const DURATIONS_MINUTES = [5, 15, 30, 45, 60, 90];
 

@@ -5,8 +5,8 @@ import { getItemArtist, getItemTitle } from '../../features/library/item-text';
 import { AppText } from '../../ui/app-text';
 import { SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
-import { FavoriteButton } from '../shared/favorite-button';
-import { useItemNavigation } from '../shared/use-item-navigation';
+import { useItemNavigation } from '../shared/actions/use-item-navigation';
+import { FavoriteButton } from '../shared/items/favorite-button';
 
 export function TrackTitles({ track }: { track: LibraryItem }) {
   const { t } = useTranslation();

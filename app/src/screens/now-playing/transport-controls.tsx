@@ -10,7 +10,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { IconButton, type IconButtonProps } from '../../ui/icon-button';
 import { RADIUS, SPACING, usePalette } from '../../ui/theme';
-import { useActiveServer } from '../shared/services-context';
+import { useActiveServer } from '../shared/context/services-context';
 
 export function TransportControls() {
   const { t } = useTranslation();

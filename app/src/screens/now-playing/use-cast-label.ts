@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { useActiveServer } from '../shared/services-context';
+import { useActiveServer } from '../shared/context/services-context';
 
 /** Returns "Playing on Kitchen" while casting, and `null` on the phone. */
 export function useCastLabel(): string | null {

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { getItemTitle } from '../../features/library/item-text';
 import type { PlaybackNotice } from '../../features/playback/playback-service';
 import { useShowToast } from '../../ui/toast';
-import { useActiveServer } from '../shared/services-context';
+import { useActiveServer } from '../shared/context/services-context';
 
 function getNoticeMessage(t: TFunction, notice: PlaybackNotice): string {
   switch (notice.type) {

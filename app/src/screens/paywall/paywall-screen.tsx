@@ -13,7 +13,7 @@ import { AppText } from '../../ui/app-text';
 import { ListRow } from '../../ui/list-row';
 import { ScrollScreen } from '../../ui/scroll-screen';
 import { RADIUS, SPACING } from '../../ui/theme';
-import { useServices } from '../shared/services-context';
+import { useServices } from '../shared/context/services-context';
 import { PurchaseControls } from './purchase-controls';
 
 const BENEFITS = [

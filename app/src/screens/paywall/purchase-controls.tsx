@@ -8,8 +8,8 @@ import { AppText } from '../../ui/app-text';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { SPACING } from '../../ui/theme';
-import { useServices } from '../shared/services-context';
-import { useRunAction } from '../shared/use-run-action';
+import { useRunAction } from '../shared/actions/use-run-action';
+import { useServices } from '../shared/context/services-context';
 
 type StoreAction = 'startTrial' | 'restore';
 

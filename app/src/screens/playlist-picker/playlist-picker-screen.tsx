@@ -1,20 +1,19 @@
-import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { DialogButton } from '../../adapters/system-ui';
 import type { LibraryItem } from '../../database/library-item';
 import type { DuplicateChoice, DuplicateSummary } from '../../features/playlists/add-tracks';
 import { closeIfFocused } from '../../ui/close-if-focused';
-import { ListRow } from '../../ui/list-row';
 import { useShowToast } from '../../ui/toast';
 import type { RootScreenProps } from '../routes';
-import { ItemRow } from '../shared/item-row';
-import { PagedList } from '../shared/paged-list';
-import { useActiveServer, useServices } from '../shared/services-context';
-import { useListItems } from '../shared/use-list-items';
-import { useRunAction } from '../shared/use-run-action';
+import { useRunAction } from '../shared/actions/use-run-action';
+import { useActiveServer, useServices } from '../shared/context/services-context';
+import { ItemRow } from '../shared/items/item-row';
+import { NewPlaylistRow } from '../shared/items/new-playlist-row';
+import { PagedList } from '../shared/lists/paged-list';
+import { useListItems } from '../shared/lists/use-list-items';
 
 export function PlaylistPickerScreen({ navigation, route }: RootScreenProps<'PlaylistPicker'>) {
   const { t } = useTranslation();
@@ -71,11 +70,3 @@ export function PlaylistPickerScreen({ navigation, route }: RootScreenProps<'Pla
     />
   );
 }
-
-export function NewPlaylistRow({ onPress }: { onPress: () => void }) {
-  const { t } = useTranslation();
-  return <ListRow icon={Plus} title={t('playlists.newPlaylist')} onPress={onPress} style={styles.newPlaylist} />;
-}
-
-// Aligns the icon and the title with the artwork and the titles of the rows below.
-const styles = StyleSheet.create({ newPlaylist: { paddingLeft: 29, gap: 25 } });

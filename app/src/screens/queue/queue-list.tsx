@@ -11,9 +11,10 @@ import { Button } from '../../ui/button';
 import { DragList } from '../../ui/drag-list';
 import { EmptyState } from '../../ui/state-view';
 import { SPACING } from '../../ui/theme';
-import { EditableTrackRow } from '../shared/editable-track-row';
-import { useActiveServer, useIsDownloadedOnly } from '../shared/services-context';
-import { useDatabaseQuery } from '../shared/use-database-query';
+import { useActiveServer } from '../shared/context/services-context';
+import { EditableTrackRow } from '../shared/items/editable-track-row';
+import { useDatabaseQuery } from '../shared/queries/use-database-query';
+import { useIsDownloadedOnly } from '../shared/status/use-is-downloaded-only';
 import { QueueToolbar } from './queue-toolbar';
 
 /** The rows that are in memory at once, whatever the queue's length. */

@@ -9,8 +9,8 @@ import { IconButton } from '../../ui/icon-button';
 import { SPACING } from '../../ui/theme';
 import { useShowToast } from '../../ui/toast';
 import { useAppNavigation } from '../routes';
-import { useActiveServer } from '../shared/services-context';
-import { useRequireOnline } from '../shared/use-require-online';
+import { useRequireOnline } from '../shared/actions/use-require-online';
+import { useActiveServer } from '../shared/context/services-context';
 
 export function QueueToolbar({ queue }: { queue: Queue }) {
   const { t } = useTranslation();

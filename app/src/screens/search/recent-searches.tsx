@@ -6,8 +6,8 @@ import { Button } from '../../ui/button';
 import { ListRow } from '../../ui/list-row';
 import { SectionHeading } from '../../ui/section-heading';
 import { EmptyState } from '../../ui/state-view';
-import { useActiveServer } from '../shared/services-context';
-import { useRunAction } from '../shared/use-run-action';
+import { useRunAction } from '../shared/actions/use-run-action';
+import { useActiveServer } from '../shared/context/services-context';
 
 export function RecentSearches({ onSelect }: { onSelect: (text: string) => void }) {
   const { t } = useTranslation();

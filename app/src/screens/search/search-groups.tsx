@@ -1,14 +1,15 @@
-import SearchX from 'lucide-react-native/icons/search-x';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { getServerQueries } from '../../features/library/server-queries';
 import { querySearchGroups, SEARCH_TYPES } from '../../features/search/search-queries';
-import { EmptyState, ErrorState, LoadingState } from '../../ui/state-view';
+import { ErrorState, LoadingState } from '../../ui/state-view';
 import { useAppNavigation } from '../routes';
-import { ItemSection } from '../shared/item-section';
-import { useActiveServer, useIsDownloadedOnly } from '../shared/services-context';
-import { useDatabaseQuery } from '../shared/use-database-query';
-import { useServerContent } from '../shared/use-server-content';
+import { useActiveServer } from '../shared/context/services-context';
+import { ItemSection } from '../shared/lists/item-section';
+import { useDatabaseQuery } from '../shared/queries/use-database-query';
+import { useServerContent } from '../shared/queries/use-server-content';
+import { useIsDownloadedOnly } from '../shared/status/use-is-downloaded-only';
+import { NoResultsState } from './no-results-state';
 
 const SERVER_RESULT_COUNT = 50;
 
@@ -47,11 +48,4 @@ export function SearchGroups({ text, onSelect }: { text: string; onSelect: () =>
       />
     );
   });
-}
-
-export function NoResultsState({ text }: { text: string }) {
-  const { t } = useTranslation();
-  return (
-    <EmptyState icon={SearchX} title={t('search.noResultsTitle')} message={t('search.noResultsMessage', { text })} />
-  );
 }

@@ -2,12 +2,12 @@ import { PAGE_SIZE } from '../../features/library/list-queries';
 import { createOffsetPage } from '../../features/library/list-window';
 import { querySearchResults } from '../../features/search/search-queries';
 import type { BrowseScreenProps } from '../routes';
-import { ItemList } from '../shared/item-list';
-import { useIsDownloadedOnly } from '../shared/services-context';
-import { StatusBanner } from '../shared/status-banner';
-import { usePagedItems } from '../shared/use-paged-items';
-import { usePlayFromTrack } from '../shared/use-play-from-track';
-import { NoResultsState } from './search-groups';
+import { usePlayFromTrack } from '../shared/actions/use-play-from-track';
+import { ItemList } from '../shared/lists/item-list';
+import { usePagedItems } from '../shared/lists/use-paged-items';
+import { StatusBanner } from '../shared/status/status-banner';
+import { useIsDownloadedOnly } from '../shared/status/use-is-downloaded-only';
+import { NoResultsState } from './no-results-state';
 
 /** "See all" of one search group. */
 export function SearchResultsScreen({ route }: BrowseScreenProps<'SearchResults'>) {

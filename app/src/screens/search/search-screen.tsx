@@ -9,9 +9,9 @@ import { IconButton } from '../../ui/icon-button';
 import { TextField } from '../../ui/text-field';
 import { SPACING, usePalette } from '../../ui/theme';
 import { useTabScrollRef } from '../../ui/use-tab-scroll-ref';
-import { useActiveServer } from '../shared/services-context';
-import { StatusBanner } from '../shared/status-banner';
-import { useRunAction } from '../shared/use-run-action';
+import { useRunAction } from '../shared/actions/use-run-action';
+import { useActiveServer } from '../shared/context/services-context';
+import { StatusBanner } from '../shared/status/status-banner';
 import { RecentSearches } from './recent-searches';
 import { SearchGroups } from './search-groups';
 

@@ -2,8 +2,9 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { signInToNewServer } from '../../features/servers/sign-in-flows';
 import { ScrollScreen } from '../../ui/scroll-screen';
-import { useServerActions } from '../server-list/use-server-actions';
-import { AddressField, AdvancedFields } from './address-fields';
+import { useServerActions } from '../shared/actions/use-server-actions';
+import { AddressField } from './address-field';
+import { AdvancedFields } from './advanced-fields';
 import { CredentialFields, type TextInputRef } from './credential-fields';
 import { useServerForm } from './use-server-form';
 

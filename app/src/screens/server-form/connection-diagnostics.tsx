@@ -11,8 +11,8 @@ import { loadSyncSummary } from '../../features/sync/sync-summary';
 import { joinDetails } from '../../i18n/format-values';
 import { ListRow } from '../../ui/list-row';
 import { Section } from '../../ui/section';
-import { useServices } from '../shared/services-context';
-import { useRunAction } from '../shared/use-run-action';
+import { useRunAction } from '../shared/actions/use-run-action';
+import { useServices } from '../shared/context/services-context';
 
 export function ConnectionDiagnostics({ server, headerNames }: { server: SavedServer; headerNames: string[] }) {
   const { t } = useTranslation();

@@ -15,10 +15,11 @@ import { Section } from '../../ui/section';
 import { ErrorState, LoadingState } from '../../ui/state-view';
 import { TextField } from '../../ui/text-field';
 import { type RootScreenProps, useAppNavigation } from '../routes';
-import { useServerActions } from '../server-list/use-server-actions';
-import { useServices } from '../shared/services-context';
-import { useRunAction } from '../shared/use-run-action';
-import { AddressField, AdvancedFields } from './address-fields';
+import { useRunAction } from '../shared/actions/use-run-action';
+import { useServerActions } from '../shared/actions/use-server-actions';
+import { useServices } from '../shared/context/services-context';
+import { AddressField } from './address-field';
+import { AdvancedFields } from './advanced-fields';
 import { ConnectionDiagnostics } from './connection-diagnostics';
 import { useServerForm } from './use-server-form';
 

@@ -6,9 +6,9 @@ import { Button } from '../../ui/button';
 import { ErrorText } from '../../ui/error-text';
 import { ScrollScreen } from '../../ui/scroll-screen';
 import type { RootScreenProps } from '../routes';
-import { useServerActions } from '../server-list/use-server-actions';
-import { useServices } from '../shared/services-context';
-import { useRunAction } from '../shared/use-run-action';
+import { useRunAction } from '../shared/actions/use-run-action';
+import { useServerActions } from '../shared/actions/use-server-actions';
+import { useServices } from '../shared/context/services-context';
 import { CredentialFields } from './credential-fields';
 import { useServerForm } from './use-server-form';
 

@@ -11,9 +11,9 @@ import {
 } from '../../features/servers/sign-in-flows';
 import { ConnectionError, type ConnectionErrorReason } from '../../media-server/media-server-errors';
 import { isAbortError } from '../../utilities/abort-error';
-import { useServices } from '../shared/services-context';
-import { useConfirm } from '../shared/use-confirm';
-import { useDiscardGuard } from '../shared/use-discard-guard';
+import { useConfirm } from '../shared/actions/use-confirm';
+import { useDiscardGuard } from '../shared/actions/use-discard-guard';
+import { useServices } from '../shared/context/services-context';
 
 type TextFieldName = 'name' | 'addressText' | 'localAddressText' | 'userName' | 'password';
 type ServerFormValues = Record<TextFieldName, string> & { headers: HeaderField[] };

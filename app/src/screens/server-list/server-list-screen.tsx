@@ -17,9 +17,9 @@ import { EmptyState } from '../../ui/state-view';
 import { SwipeableRow } from '../../ui/swipeable-row';
 import { SPACING } from '../../ui/theme';
 import { useAppNavigation } from '../routes';
-import { useServices } from '../shared/services-context';
-import { useRunAction } from '../shared/use-run-action';
-import { useServerActions } from './use-server-actions';
+import { useRunAction } from '../shared/actions/use-run-action';
+import { useServerActions } from '../shared/actions/use-server-actions';
+import { useServices } from '../shared/context/services-context';
 
 export function ServerListScreen() {
   const { t } = useTranslation();

@@ -9,8 +9,8 @@ import { LinkRow, ListRow, OptionRow, SwitchRow } from '../../ui/list-row';
 import { ScrollScreen } from '../../ui/scroll-screen';
 import { Section } from '../../ui/section';
 import { useAppNavigation } from '../routes';
-import { useActiveServer, useServices } from '../shared/services-context';
-import { useRunAction } from '../shared/use-run-action';
+import { useRunAction } from '../shared/actions/use-run-action';
+import { useActiveServer, useServices } from '../shared/context/services-context';
 
 export function SettingsScreen() {
   const { t } = useTranslation();

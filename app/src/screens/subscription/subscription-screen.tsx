@@ -4,9 +4,9 @@ import { useStore } from 'zustand';
 import { LinkRow, ListRow } from '../../ui/list-row';
 import { ScrollScreen } from '../../ui/scroll-screen';
 import { Section } from '../../ui/section';
-import { useServices } from '../shared/services-context';
-import { useRunAction } from '../shared/use-run-action';
-import { GoOnlineBanner } from './go-online-banner';
+import { useRunAction } from '../shared/actions/use-run-action';
+import { useServices } from '../shared/context/services-context';
+import { GoOnlineBanner } from '../shared/status/go-online-banner';
 
 export function SubscriptionScreen() {
   const { t } = useTranslation();
