@@ -112,7 +112,8 @@ describe('a proxy with a sub-path that demands a header', () => {
 
     const [report] = adapters.systemUi.sharedTexts;
     expect(report).toContain(`Address in use: ${proxy.url}`);
-    expect(report).not.toMatch(new RegExp(`${proxy.headerValue}|${server.state.getSessions()[0]?.accessToken}`));
+    expect(report).not.toContain(proxy.headerValue);
+    expect(report).not.toContain(server.state.getSessions()[0]?.accessToken);
   });
 });
 
@@ -159,10 +160,12 @@ describe('a local address', () => {
 
     await app.playAlbum('Album 1');
 
-    const receivedValues = otherServer.requests.map(({ path, accessToken, headers }) =>
-      [path, accessToken, headers[proxy.headerName]].join(''),
-    );
-    expect(new Set(receivedValues)).toEqual(new Set(['/System/Info/Public']));
+    expect(otherServer.requests).not.toEqual([]);
+    for (const { path, accessToken, headers } of otherServer.requests) {
+      expect(path).toBe('/System/Info/Public');
+      expect(accessToken).toBeFalsy();
+      expect(headers).not.toHaveProperty(proxy.headerName);
+    }
   });
 });
 

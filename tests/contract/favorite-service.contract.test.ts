@@ -45,6 +45,7 @@ describe.each(CONTRACT_TARGETS)('the favorite service on $name', (target) => {
 
   it('removes the favorite from every id of an artist', async () => {
     const artistIds = await fetchArtistAliasIds();
+    expect(artistIds).not.toEqual([]);
     for (const artistId of artistIds) {
       await setFavoriteDuringTest(artistId, true);
     }

@@ -66,11 +66,12 @@ describe.each(CONTRACT_TARGETS)('the library on $name', (target) => {
     expect(getIds(items)).toEqual([server.tracks[0].id]);
   });
 
-  it('gives a track the fields that playback and sync need', () => {
-    const { codec, container, durationMs, dateAddedMs, etag, userData } = server.tracks[0];
-
-    expect([codec, container, durationMs, dateAddedMs, etag, userData]).not.toContain(null);
-  });
+  it.each(['codec', 'container', 'durationMs', 'dateAddedMs', 'etag', 'userData'] as const)(
+    'gives a track its %s',
+    (fieldName) => {
+      expect(server.tracks[0][fieldName]).not.toBeNull();
+    },
+  );
 
   it("lists an album's tracks from all of its discs", async () => {
     const tracks = (await fetchItems(server, { listing: 'tracks' })).filter((track) => track.albumId !== null);
@@ -92,6 +93,7 @@ describe.each(CONTRACT_TARGETS)('the library on $name', (target) => {
     const albums = await fetchItems(server, { listing: 'albums', sort, isDescending: true });
 
     const values = albums.flatMap((album) => album[field] ?? []);
+    expect(values).not.toEqual([]);
     expect(values).toEqual([...values].sort((left, right) => right - left));
   });
 
@@ -100,6 +102,7 @@ describe.each(CONTRACT_TARGETS)('the library on $name', (target) => {
 
     // The servers differ on leading articles, accents and punctuation.
     const initials = tracks.flatMap((track) => /^(?!The |An? )[A-Z]/.exec(track.name)?.[0] ?? []);
+    expect(initials).not.toEqual([]);
     expect(initials).toEqual([...initials].sort());
   });
 

@@ -43,12 +43,19 @@ it('keeps the settings', async () => {
   });
 });
 
-it('keeps the install id and the cached entitlement', async () => {
+it('keeps the install id', async () => {
   const { adapters, appDatabase } = await openFixture();
 
   const cache = await loadEntitlementCache(adapters, appDatabase);
 
   expect(cache.installId).toBe('0a59a141-b188-42b2-879a-74fad50962cd');
+});
+
+it('keeps the cached entitlement', async () => {
+  const { adapters, appDatabase } = await openFixture();
+
+  const cache = await loadEntitlementCache(adapters, appDatabase);
+
   expect(cache.getEntry()).toMatchObject({ active: true, expiresAtMs: Date.UTC(2028, 0, 1) });
 });
 

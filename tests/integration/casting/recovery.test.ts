@@ -106,7 +106,7 @@ describe.each(RENDERER_PROFILES)('after a suspension, with %s', (profile) => {
 
     await suspendApp(20_000);
 
-    expect(renderer.getState().positionMs - getPositionMs()).toBeLessThan(1000);
+    expect(Math.abs(renderer.getState().positionMs - getPositionMs())).toBeLessThan(1000);
   });
 
   it('keeps a track that was skipped to and then paused on the renderer', async () => {
@@ -132,7 +132,7 @@ describe.each(RENDERER_PROFILES)('after a suspension, with %s', (profile) => {
     await suspendApp(TRACK_DURATION_MS + 10_000);
 
     expect(getState()).toMatchObject({ status: 'playing', currentTrack: { name: 'a2' } });
-    expect(renderer.getState().positionMs - getPositionMs()).toBeLessThan(1000);
+    expect(Math.abs(renderer.getState().positionMs - getPositionMs())).toBeLessThan(1000);
     expect(renderer.getState().nextMedia?.title).toBe('a3');
   });
 

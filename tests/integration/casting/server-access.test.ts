@@ -19,7 +19,7 @@ async function createProxiedAccount({ url, userName, password }: FakeMediaServer
   return { url: proxy.url, userName, password, customHeaders: proxy.customHeaders };
 }
 
-/** Launches the whole app and casts the album. The phone alone reaches `serverUrl` through `account.url`. */
+/** Casts the album. The app's requests for `account.url` go to `serverUrl`; the renderer's do not. */
 async function castAlbum(account: TestAccount, serverUrl = account.url) {
   const renderer = await startFakeRenderer({ profile: 'rygel' });
   registerCleanup(renderer.close);

@@ -88,7 +88,7 @@ it('polls the position once a second', async () => {
   await advanceTime(5000);
 
   expect(getActionCount('GetPositionInfo') - initialPollCount).toBe(5);
-  expect(renderer.getState().positionMs - getPositionMs()).toBeLessThan(2000);
+  expect(Math.abs(renderer.getState().positionMs - getPositionMs())).toBeLessThan(2000);
 });
 
 it('seeks while paused', async () => {

@@ -60,7 +60,8 @@ it('sends other reports while one waits for its retry', async () => {
 
   await app.runAction(() => app.favorites.setFavorite(app.getItem('b').id, true));
 
-  expect(['a', 'b'].map((name) => app.getServerUserData(name).isFavorite)).toEqual([false, true]);
+  expect(app.getServerUserData('a').isFavorite).toBe(false);
+  expect(app.getServerUserData('b').isFavorite).toBe(true);
 });
 
 it('counts no attempt during two weeks offline', async () => {
@@ -121,5 +122,6 @@ it('sends a report only to its own server, although another has the same item id
   await createFavoriteService({ ...services, adapters }).setFavorite(trackId, true);
   await adapters.waitForIdle();
 
-  expect([ownServer, otherServer].map(({ state }) => state.getUserData(trackId).isFavorite)).toEqual([true, false]);
+  expect(ownServer.state.getUserData(trackId).isFavorite).toBe(true);
+  expect(otherServer.state.getUserData(trackId).isFavorite).toBe(false);
 });

@@ -94,11 +94,19 @@ it('keeps the URL out of the error', async () => {
 
 describe('with a background session', () => {
   it('returns the response headers that the session omits', async () => {
-    const { config, finishTask, result } = startTransfer(new Response(null, { headers: { 'Content-Length': '7' } }));
+    const { finishTask, result } = startTransfer(new Response(null, { headers: { 'Content-Length': '7' } }));
 
     finishTask(200);
 
     expect((await result).getHeader('content-length')).toBe('7');
+  });
+
+  it('passes the Wi-Fi rule to the session', async () => {
+    const { config, finishTask, result } = startTransfer(new Response(null));
+
+    finishTask(200);
+    await result;
+
     expect(config.mock.lastCall?.[0]).toMatchObject({ IOSBackgroundTask: true, wifiOnly: true });
   });
 

@@ -91,7 +91,10 @@ describe('shuffle', () => {
 
     const groups = [...Map.groupBy(orders, String).values()];
 
-    expect(groups.map((group) => Math.abs(group.length - 1000) < 90)).toEqual(Array(6).fill(true));
+    expect(groups).toHaveLength(6);
+    for (const group of groups) {
+      expect(Math.abs(group.length - 1000)).toBeLessThan(90);
+    }
   });
 
   it('restores the original order with the edits made while shuffled', () => {
