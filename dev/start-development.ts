@@ -14,7 +14,7 @@ function getLanAddress(): string {
   return lanAddress.address;
 }
 
-/** Runs Expo without its interactive menu, which two processes could not share. If it ends, everything ends. */
+/** Runs Expo without its interactive menu, which two processes could not share. This process exits when Expo does. */
 function startBundler(command: string): void {
   const expoOptions = {
     EXPO_NO_TELEMETRY: '1',

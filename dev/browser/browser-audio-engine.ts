@@ -9,8 +9,8 @@ interface LoadedTrack {
   key: string;
   buffer?: AudioBuffer;
   node?: AudioBufferSourceNode;
-  /** The context time, in seconds, that corresponds to position 0. */
-  startTime: number;
+  /** The context time that corresponds to position 0. */
+  startTimeSeconds: number;
 }
 
 /** Decodes each track whole, and schedules the next one for the sample after the current one's last. */
@@ -22,7 +22,7 @@ export function createBrowserAudioEngine(): AudioEngine {
   let requestedPositionMs = 0;
 
   function getPositionMs(): number {
-    return current?.node ? Math.round((context.currentTime - current.startTime) * 1000) : requestedPositionMs;
+    return current?.node ? Math.round((context.currentTime - current.startTimeSeconds) * 1000) : requestedPositionMs;
   }
 
   function stopTrack(track: LoadedTrack | null): void {
@@ -33,18 +33,21 @@ export function createBrowserAudioEngine(): AudioEngine {
     }
   }
 
-  function scheduleTrack(track: LoadedTrack, startTime: number): void {
+  function scheduleTrack(track: LoadedTrack, startTimeSeconds: number): void {
     stopTrack(track);
-    track.startTime = startTime;
+    track.startTimeSeconds = startTimeSeconds;
     track.node = new AudioBufferSourceNode(context, { buffer: track.buffer });
     track.node.onended = () => finishTrack(track);
     track.node.connect(context.destination);
-    track.node.start(Math.max(startTime, context.currentTime), Math.max(context.currentTime - startTime, 0));
+    track.node.start(
+      Math.max(startTimeSeconds, context.currentTime),
+      Math.max(context.currentTime - startTimeSeconds, 0),
+    );
   }
 
   function scheduleNextTrack(): void {
     if (current?.node && current.buffer && next?.buffer) {
-      scheduleTrack(next, current.startTime + current.buffer.duration);
+      scheduleTrack(next, current.startTimeSeconds + current.buffer.duration);
     }
   }
 
@@ -132,7 +135,7 @@ export function createBrowserAudioEngine(): AudioEngine {
     unloadTracks,
     loadTrack(track, positionMs, playWhenReady) {
       void unloadTracks();
-      current = { key: track.key, startTime: 0 };
+      current = { key: track.key, startTimeSeconds: 0 };
       requestedPositionMs = positionMs;
       void decodeTrack(current, track);
       return setPlayWhenReady(playWhenReady);
@@ -142,7 +145,7 @@ export function createBrowserAudioEngine(): AudioEngine {
         stopTrack(next);
         next = null;
         if (track) {
-          next = { key: track.key, startTime: 0 };
+          next = { key: track.key, startTimeSeconds: 0 };
           await decodeTrack(next, track);
         }
       }

@@ -11,7 +11,11 @@ export function createBrowserSqlite(): { openDatabase: OpenDatabase; deleteDatab
     return new Promise((resolve, reject) => {
       port1.onmessage = ({ data }: MessageEvent<{ rows: Row[] } | { errorMessage: string }>) => {
         port1.close();
-        return 'rows' in data ? resolve(data.rows) : reject(new Error(data.errorMessage));
+        if ('rows' in data) {
+          resolve(data.rows);
+        } else {
+          reject(new Error(data.errorMessage));
+        }
       };
     });
   }

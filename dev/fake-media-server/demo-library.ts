@@ -41,7 +41,7 @@ const ALBUM_AUDIO_FILES = [
 
 /** Returns the same library on every call. Its live albums are in a second music library. */
 export function createDemoLibrary(): LibraryDefinition {
-  const random = createSeededRandom(7);
+  const getRandom = createSeededRandom(7);
   const albums = DEMO_ALBUMS.map(([name, artistName, year, genreName, style, palette], index): AlbumDefinition => {
     const trackNames = DEMO_TRACK_NAMES[name]?.split('|') ?? [];
     const tracks = trackNames.map((trackName, trackIndex) => createTrack(name, artistName, trackName, trackIndex));
@@ -55,7 +55,7 @@ export function createDemoLibrary(): LibraryDefinition {
       libraryName: LIVE_ALBUM_NAMES.includes(name) ? 'Live Recordings' : undefined,
       addedAtMs: LATEST_ACTIVITY_MS - (30 + index * 3) * DAY_MS,
       isFavorite: index % 5 === 2,
-      tracks: index % 3 === 1 ? addPlayHistory(random, tracks) : tracks,
+      tracks: index % 3 === 1 ? addPlayHistory(getRandom, tracks) : tracks,
     };
   });
   return {
@@ -66,7 +66,7 @@ export function createDemoLibrary(): LibraryDefinition {
       { name: 'Kitchen Demo', artistNames: ['Juniper Vale'], albumName: 'Unreleased' },
     ].map((track) => ({ ...track, addedAtMs: LATEST_ACTIVITY_MS - 365 * DAY_MS })),
     artists: createArtists(),
-    playlists: createPlaylists(random, albums),
+    playlists: createPlaylists(getRandom, albums),
     audiobooks: [{ name: 'A Short History of Tides', authorName: 'Edmund Sayle' }],
     videoNames: ['Holiday Film'],
   };
@@ -82,12 +82,12 @@ function createTrack(albumName: string, artistName: string, name: string, index:
   return { name: albumName.startsWith('Symphony') ? `${albumName}: ${name}` : name };
 }
 
-function addPlayHistory(random: Random, tracks: TrackDefinition[]): TrackDefinition[] {
-  const albumPlayedAtMs = LATEST_ACTIVITY_MS - pickInteger(random, 1, 28 * 24) * 60 * 60_000;
+function addPlayHistory(getRandom: Random, tracks: TrackDefinition[]): TrackDefinition[] {
+  const albumPlayedAtMs = LATEST_ACTIVITY_MS - pickInteger(getRandom, 1, 28 * 24) * 60 * 60_000;
   return tracks.map((track, index) => ({
     ...track,
-    isFavorite: random() < 0.25,
-    playCount: pickInteger(random, 1, 24),
+    isFavorite: getRandom() < 0.25,
+    playCount: pickInteger(getRandom, 1, 24),
     lastPlayedAtMs: albumPlayedAtMs + index * 60_000,
   }));
 }
@@ -106,11 +106,11 @@ function createArtists(): ArtistDefinition[] {
   }));
 }
 
-function createPlaylists(random: Random, albums: AlbumDefinition[]): PlaylistDefinition[] {
+function createPlaylists(getRandom: Random, albums: AlbumDefinition[]): PlaylistDefinition[] {
   function createPlaylist(name: string, genreNames: string[], artwork: Omit<Artwork, 'seed'>): PlaylistDefinition {
     const genreAlbums = albums.filter((album) => album.genreNames?.some((genreName) => genreNames.includes(genreName)));
     const trackNames = genreAlbums.flatMap((album) => album.tracks.map((track) => track.name));
-    const itemNames = pickSample(random, trackNames, pickInteger(random, 10, 18));
+    const itemNames = pickSample(getRandom, trackNames, pickInteger(getRandom, 10, 18));
     return { name, itemNames, artwork: { ...artwork, seed: name.length } };
   }
 

@@ -23,85 +23,88 @@ const ALBUM_AUDIO_FILES = [AUDIO_FILES.flac, AUDIO_FILES.mp3, AUDIO_FILES.aac, A
 
 /** Returns one music library of exactly `trackCount` tracks, in which a few artists, genres and words dominate. */
 export function generateLibrary({ trackCount, seed }: { trackCount: number; seed: number }): LibraryDefinition {
-  const random = createSeededRandom(seed);
-  const artistNames = generateArtistNames(random, Math.ceil(trackCount / TRACKS_PER_ARTIST));
+  const getRandom = createSeededRandom(seed);
+  const artistNames = generateArtistNames(getRandom, Math.ceil(trackCount / TRACKS_PER_ARTIST));
   const albums: AlbumDefinition[] = [];
   let remainingCount = trackCount;
   while (remainingCount > 0) {
-    const albumTrackCount = Math.min(pickAlbumTrackCount(random), remainingCount);
-    albums.push(generateAlbum(random, artistNames, albumTrackCount));
+    const albumTrackCount = Math.min(pickAlbumTrackCount(getRandom), remainingCount);
+    albums.push(generateAlbum(getRandom, artistNames, albumTrackCount));
     remainingCount -= albumTrackCount;
   }
   const playlistCount = Math.min(Math.ceil(albums.length / 20), MAX_PLAYLIST_COUNT);
   return {
     albums,
     artists: artistNames
-      .filter(() => random() < 0.6)
-      .map((name) => ({ name, artwork: generateArtwork(random, 'portrait') })),
-    playlists: Array.from({ length: playlistCount }, () => generatePlaylist(random, albums)),
+      .filter(() => getRandom() < 0.6)
+      .map((name) => ({ name, artwork: generateArtwork(getRandom, 'portrait') })),
+    playlists: Array.from({ length: playlistCount }, () => generatePlaylist(getRandom, albums)),
   };
 }
 
-function pickAlbumTrackCount(random: Random): number {
-  const percentile = random();
+function pickAlbumTrackCount(getRandom: Random): number {
+  const percentile = getRandom();
   if (percentile < 0.1) {
-    return pickInteger(random, 1, 4);
+    return pickInteger(getRandom, 1, 4);
   }
-  return percentile < 0.95 ? pickInteger(random, 8, TRACKS_PER_DISC) : pickInteger(random, 20, 44);
+  return percentile < 0.95 ? pickInteger(getRandom, 8, TRACKS_PER_DISC) : pickInteger(getRandom, 20, 44);
 }
 
-function pickPastTimeMs(random: Random): number {
-  return LATEST_ACTIVITY_MS - pickInteger(random, 0, HISTORY_SECONDS) * 1000;
+function pickPastTimeMs(getRandom: Random): number {
+  return LATEST_ACTIVITY_MS - pickInteger(getRandom, 0, HISTORY_SECONDS) * 1000;
 }
 
-function generateArtwork(random: Random, style: ArtworkStyle): Artwork {
-  return { style, palette: pickElement(random, PALETTE_NAMES), seed: pickInteger(random, 0, 1_000_000) };
+function generateArtwork(getRandom: Random, style: ArtworkStyle): Artwork {
+  return { style, palette: pickElement(getRandom, PALETTE_NAMES), seed: pickInteger(getRandom, 0, 1_000_000) };
 }
 
-function generateAlbum(random: Random, artistNames: string[], trackCount: number): AlbumDefinition {
-  const isCompilation = random() < 0.05;
-  const albumArtistName = isCompilation ? 'Various Artists' : pickSkewedElement(random, artistNames);
-  const isPlayed = random() < 0.2;
+function generateAlbum(getRandom: Random, artistNames: string[], trackCount: number): AlbumDefinition {
+  const isCompilation = getRandom() < 0.05;
+  const albumArtistName = isCompilation ? 'Various Artists' : pickSkewedElement(getRandom, artistNames);
+  const isPlayed = getRandom() < 0.2;
 
   function generateTrack(index: number): TrackDefinition {
     const track: TrackDefinition = {
-      name: generateTitle(random),
+      name: generateTitle(getRandom),
       discNumber: Math.floor(index / TRACKS_PER_DISC) + 1,
       trackNumber: (index % TRACKS_PER_DISC) + 1,
     };
     if (isCompilation) {
-      track.artistNames = [pickElement(random, artistNames)];
-    } else if (random() < 0.05) {
-      track.artistNames = [...new Set([albumArtistName, pickElement(random, artistNames)])];
+      track.artistNames = [pickElement(getRandom, artistNames)];
+    } else if (getRandom() < 0.05) {
+      track.artistNames = [...new Set([albumArtistName, pickElement(getRandom, artistNames)])];
     }
     if (isPlayed) {
-      track.playCount = 1 + Math.floor(random() ** 4 * 60);
-      track.lastPlayedAtMs = pickPastTimeMs(random);
-      track.isFavorite = random() < 0.05;
+      track.playCount = 1 + Math.floor(getRandom() ** 4 * 60);
+      track.lastPlayedAtMs = pickPastTimeMs(getRandom);
+      track.isFavorite = getRandom() < 0.05;
     }
     return track;
   }
 
   return {
-    name: random() < 0.01 ? 'Greatest Hits' : generateTitle(random),
+    name: getRandom() < 0.01 ? 'Greatest Hits' : generateTitle(getRandom),
     artistNames: [albumArtistName],
     genreNames: [
-      ...new Set(Array.from({ length: pickInteger(random, 1, 2) }, () => pickSkewedElement(random, GENRE_NAMES))),
+      ...new Set(Array.from({ length: pickInteger(getRandom, 1, 2) }, () => pickSkewedElement(getRandom, GENRE_NAMES))),
     ],
-    year: random() < 0.97 ? 2023 - Math.floor(random() ** 2 * 65) : undefined,
-    artwork: random() < 0.95 ? generateArtwork(random, pickElement(random, STYLES)) : undefined,
-    audioFile: pickSkewedElement(random, ALBUM_AUDIO_FILES),
-    addedAtMs: pickPastTimeMs(random),
-    isFavorite: random() < 0.02,
+    year: getRandom() < 0.97 ? 2023 - Math.floor(getRandom() ** 2 * 65) : undefined,
+    artwork: getRandom() < 0.95 ? generateArtwork(getRandom, pickElement(getRandom, STYLES)) : undefined,
+    audioFile: pickSkewedElement(getRandom, ALBUM_AUDIO_FILES),
+    addedAtMs: pickPastTimeMs(getRandom),
+    isFavorite: getRandom() < 0.02,
     tracks: Array.from({ length: trackCount }, (_, index) => generateTrack(index)),
   };
 }
 
-function generatePlaylist(random: Random, albums: AlbumDefinition[]): PlaylistDefinition {
-  const entryCount = 5 + Math.floor(random() ** 4 * Math.min(albums.length, 1000));
+function generatePlaylist(getRandom: Random, albums: AlbumDefinition[]): PlaylistDefinition {
+  const entryCount = 5 + Math.floor(getRandom() ** 4 * Math.min(albums.length, 1000));
   return {
-    name: generateTitle(random),
-    artwork: generateArtwork(random, 'tiles'),
-    itemNames: Array.from({ length: entryCount }, () => pickElement(random, pickElement(random, albums).tracks).name),
+    name: generateTitle(getRandom),
+    artwork: generateArtwork(getRandom, 'tiles'),
+    itemNames: Array.from(
+      { length: entryCount },
+      () => pickElement(getRandom, pickElement(getRandom, albums).tracks).name,
+    ),
   };
 }

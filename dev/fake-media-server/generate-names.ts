@@ -28,44 +28,45 @@ const SYLLABLES = splitWords(
 const TITLE_SUFFIXES = [' (Live)', ' (Remastered)', ' (Acoustic)', ' (Radio Edit)', ', Pt. 2', ' [Demo]'];
 
 /** Invents a proper noun. These give the vocabulary the long tail that a search index meets in a real library. */
-function generateProperNoun(random: Random): string {
+function generateProperNoun(getRandom: Random): string {
   let word = '';
-  for (let count = pickInteger(random, 2, 3); count > 0; count -= 1) {
-    word += pickElement(random, SYLLABLES);
+  for (let count = pickInteger(getRandom, 2, 3); count > 0; count -= 1) {
+    word += pickElement(getRandom, SYLLABLES);
   }
   return word.charAt(0).toUpperCase() + word.slice(1);
 }
 
-const TITLE_PATTERNS: ((random: Random) => string)[] = [
-  (random) => `${pickSkewedElement(random, ADJECTIVES)} ${pickSkewedElement(random, NOUNS)}`,
-  (random) => `${pickElement(random, NOUNS)} ${pickElement(random, NOUNS)}`,
-  (random) => `The ${pickSkewedElement(random, NOUNS)} of ${generateProperNoun(random)}`,
-  (random) =>
-    `${pickSkewedElement(random, VERBS)} the ${pickElement(random, ADJECTIVES)} ${pickSkewedElement(random, NOUNS)}`,
-  (random) => `Don’t ${pickElement(random, VERBS)} My ${pickElement(random, NOUNS)}`,
-  (random) => `${pickSkewedElement(random, NOUNS)} in ${generateProperNoun(random)}`,
-  (random) => `${generateProperNoun(random)} ${pickElement(random, NOUNS)}`,
-  (random) => `${pickElement(random, FOREIGN_WORDS)} ${generateProperNoun(random)}`,
-  (random) => `${pickInteger(random, 2, 99)} ${pickElement(random, NOUNS)}s`,
+const TITLE_PATTERNS: ((getRandom: Random) => string)[] = [
+  (getRandom) => `${pickSkewedElement(getRandom, ADJECTIVES)} ${pickSkewedElement(getRandom, NOUNS)}`,
+  (getRandom) => `${pickElement(getRandom, NOUNS)} ${pickElement(getRandom, NOUNS)}`,
+  (getRandom) => `The ${pickSkewedElement(getRandom, NOUNS)} of ${generateProperNoun(getRandom)}`,
+  (getRandom) =>
+    `${pickSkewedElement(getRandom, VERBS)} the ${pickElement(getRandom, ADJECTIVES)} ${pickSkewedElement(getRandom, NOUNS)}`,
+  (getRandom) => `Don’t ${pickElement(getRandom, VERBS)} My ${pickElement(getRandom, NOUNS)}`,
+  (getRandom) => `${pickSkewedElement(getRandom, NOUNS)} in ${generateProperNoun(getRandom)}`,
+  (getRandom) => `${generateProperNoun(getRandom)} ${pickElement(getRandom, NOUNS)}`,
+  (getRandom) => `${pickElement(getRandom, FOREIGN_WORDS)} ${generateProperNoun(getRandom)}`,
+  (getRandom) => `${pickInteger(getRandom, 2, 99)} ${pickElement(getRandom, NOUNS)}s`,
   generateProperNoun,
 ];
 
-const ARTIST_PATTERNS: ((random: Random) => string)[] = [
-  (random) => `${pickElement(random, FIRST_NAMES)} ${generateProperNoun(random)}`,
-  (random) => `The ${pickElement(random, ADJECTIVES)} ${pickElement(random, NOUNS)}s`,
-  (random) => `${generateProperNoun(random)} ${pickElement(random, ['Trio', 'Quartet', 'Orchestra', '& Sons'])}`,
+const ARTIST_PATTERNS: ((getRandom: Random) => string)[] = [
+  (getRandom) => `${pickElement(getRandom, FIRST_NAMES)} ${generateProperNoun(getRandom)}`,
+  (getRandom) => `The ${pickElement(getRandom, ADJECTIVES)} ${pickElement(getRandom, NOUNS)}s`,
+  (getRandom) =>
+    `${generateProperNoun(getRandom)} ${pickElement(getRandom, ['Trio', 'Quartet', 'Orchestra', '& Sons'])}`,
   generateProperNoun,
 ];
 
-export function generateTitle(random: Random): string {
-  const title = pickElement(random, TITLE_PATTERNS)(random);
-  return random() < 0.08 ? title + pickElement(random, TITLE_SUFFIXES) : title;
+export function generateTitle(getRandom: Random): string {
+  const title = pickElement(getRandom, TITLE_PATTERNS)(getRandom);
+  return getRandom() < 0.08 ? title + pickElement(getRandom, TITLE_SUFFIXES) : title;
 }
 
-export function generateArtistNames(random: Random, count: number): string[] {
+export function generateArtistNames(getRandom: Random, count: number): string[] {
   const names = new Set<string>();
   while (names.size < count) {
-    names.add(pickElement(random, ARTIST_PATTERNS)(random));
+    names.add(pickElement(getRandom, ARTIST_PATTERNS)(getRandom));
   }
   return Array.from(names);
 }

@@ -38,7 +38,7 @@ describe('state', () => {
     expect(await api.fetchItemsByIds('artist', [artist.id])).toEqual([]);
   });
 
-  it('reverts a rename made straight after a create', async () => {
+  it('reverts a rename made immediately after a create', async () => {
     const clock = createTestClock({ isFrozen: true });
     const { api, state } = await startSession({ clock });
     const playlistId = await api.createPlaylist('Road Mix');
@@ -49,7 +49,7 @@ describe('state', () => {
     expect(state.getPlaylist(playlistId).name).toBe('Road Mix');
   });
 
-  it('reverts a replace made straight after a create', async () => {
+  it('reverts a replace made immediately after a create', async () => {
     const clock = createTestClock({ isFrozen: true });
     const { api, state, track } = await startSession({ clock });
     const playlistId = await api.createPlaylist('Road Mix');
@@ -119,7 +119,7 @@ describe('faults', () => {
     ['dropRequest', false],
     ['stopped', false],
     ['dropResponse', true],
-  ] as const)('leaves a write that meets %s with isFavorite %s', async (type, isFavorite) => {
+  ] as const)('fails a favorite write under the fault %s, and isFavorite is then %s', async (type, isFavorite) => {
     const { api, state, faults, track } = await startSession();
     faults.add({ type });
 

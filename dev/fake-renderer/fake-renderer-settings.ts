@@ -7,7 +7,7 @@ export const RENDERER_PROFILES = ['gmediarender', 'rygel'] as const;
 export interface FakeRendererSettings {
   name: string;
   udn: string;
-  /** The real renderer whose behaviour the fake has. */
+  /** The real renderer whose behavior the fake has. */
   profile: (typeof RENDERER_PROFILES)[number];
   /** Drives the position. */
   clock: Clock;

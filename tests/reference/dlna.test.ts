@@ -8,7 +8,7 @@ import { createRendererClient, type RendererClient } from '../../app/src/feature
 import { sendAction } from '../../app/src/features/casting/upnp/soap';
 import { parseLocationUrl } from '../../app/src/features/casting/upnp/ssdp-messages';
 
-/** Only parsed: every response comes from a file. */
+/** No request goes to this address, because every response comes from a file. */
 const DEVICE_ORIGIN = 'http://192.0.2.10:49152';
 const CAPTURE_ADDRESS = '10.77.0.2';
 const LG_PATH = '00000000-0000-4000-8000-000006000000/control.xml';

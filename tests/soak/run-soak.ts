@@ -38,17 +38,17 @@ const PHASES: Phase[] = [
 ];
 
 /** Yields every value once before it repeats one, so that a short run has them all. */
-function* generateShuffledValues<Value>(random: Random, values: Value[]): Generator<Value, never> {
+function* generateShuffledValues<Value>(getRandom: Random, values: Value[]): Generator<Value, never> {
   for (;;) {
-    yield* pickSample(random, values, values.length);
+    yield* pickSample(getRandom, values, values.length);
   }
 }
 
 async function runPhase(simulation: Simulation, phase: Phase, durationMs: number): Promise<void> {
   const { context, faults } = simulation;
-  const { getElapsedMs, phone, random, recordEvent } = context;
-  const actionNames = generateShuffledValues(random, phase.actionNames);
-  const interruptionNames = generateShuffledValues(random, phase.interruptionNames);
+  const { getElapsedMs, phone, getRandom, recordEvent } = context;
+  const actionNames = generateShuffledValues(getRandom, phase.actionNames);
+  const interruptionNames = generateShuffledValues(getRandom, phase.interruptionNames);
   const endsAtMs = getElapsedMs() + durationMs;
   let nextActionAtMs = 0;
   let actionCount = 0;
@@ -66,10 +66,10 @@ async function runPhase(simulation: Simulation, phase: Phase, durationMs: number
   function startDueAction(): void {
     if (getElapsedMs() >= nextActionAtMs) {
       const name = actionNames.next().value;
-      nextActionAtMs = getElapsedMs() + pickInteger(random, 0, MAX_ACTION_INTERVAL_MS);
+      nextActionAtMs = getElapsedMs() + pickInteger(getRandom, 0, MAX_ACTION_INTERVAL_MS);
       actionCount += 1;
       if (actionCount % ACTIONS_PER_INTERRUPTION === 0) {
-        phone.interruptAfterStatements(pickInteger(random, 0, MAX_INTERRUPTION_STATEMENT_COUNT), interruptApp);
+        phone.interruptAfterStatements(pickInteger(getRandom, 0, MAX_INTERRUPTION_STATEMENT_COUNT), interruptApp);
       }
       recordEvent(name);
       simulation.startAction(() => USER_ACTIONS[name](context));

@@ -9,7 +9,7 @@ import type { ReportViolation } from './violations';
 export interface SoakContext {
   network: SoakNetwork;
   phone: SoakPhone;
-  random: Random;
+  getRandom: Random;
   listens: ListenModel;
   /** Keyed by track name. `null` after a toggle that a kill interrupted. */
   expectedFavorites: Map<string, boolean | null>;

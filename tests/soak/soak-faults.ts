@@ -47,13 +47,13 @@ const runCallbacks = (callbacks: (() => void)[]) => callbacks.forEach((callback)
 const FAULTS = {
   stopServer: (context) => failActiveServer(context, { type: 'stopped' }, 'network'),
   answerServerErrors(context) {
-    const status = pickElement(context.random, [500, 502, 503]);
+    const status = pickElement(context.getRandom, [500, 502, 503]);
     return failActiveServer(context, { type: 'status', status }, status);
   },
   failSomeRequests(context) {
     // The order of concurrent requests varies, so they do not draw from the simulation's own sequence.
-    const random = createSeededRandom(context.getElapsedMs());
-    const matches = () => random() < REQUEST_FAULT_PROBABILITY;
+    const getRandom = createSeededRandom(context.getElapsedMs());
+    const matches = () => getRandom() < REQUEST_FAULT_PROBABILITY;
     const endCallbacks = REQUEST_FAULTS.map((fault) => getActiveFakeServer(context).faults.add({ ...fault, matches }));
     return { endFault: () => runCallbacks(endCallbacks) };
   },
@@ -109,7 +109,7 @@ export function createFaultSchedule(context: SoakContext) {
     startFault(name: FaultName) {
       (NETWORK_FAULT_NAMES.includes(name) ? NETWORK_FAULT_NAMES : [name]).forEach(endFault);
       context.recordEvent(name);
-      const durationMs = pickInteger(context.random, MIN_FAULT_DURATION_MS, MAX_FAULT_DURATION_MS);
+      const durationMs = pickInteger(context.getRandom, MIN_FAULT_DURATION_MS, MAX_FAULT_DURATION_MS);
       activeFaults.set(name, { ...FAULTS[name](context), endsAtMs: context.getElapsedMs() + durationMs });
     },
     endDueFaults() {

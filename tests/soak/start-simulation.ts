@@ -54,7 +54,7 @@ export async function startSimulation(seed: number) {
   const context: SoakContext = {
     network,
     phone,
-    random: createSeededRandom(seed),
+    getRandom: createSeededRandom(seed),
     listens: createListenModel(reportViolation),
     expectedFavorites: new Map(),
     getElapsedMs: () => elapsedMs,

@@ -22,7 +22,7 @@ const getActiveServer = ({ phone }: SoakContext) => phone.getApp().getActiveServ
 async function pickShownItems(context: SoakContext, type: ItemType, count: number): Promise<LibraryItem[]> {
   const { library, session } = getActiveServer(context);
   const query = { type, sort: 'name', isDescending: false, isDownloadedOnly: library.isDownloadedOnly() } as const;
-  return pickSample(context.random, await queryFirstItems(session.database.reader, query, MAX_LISTED_COUNT), count);
+  return pickSample(context.getRandom, await queryFirstItems(session.database.reader, query, MAX_LISTED_COUNT), count);
 }
 
 /** Runs a command that replaces the current track unless it is refused. */
@@ -48,7 +48,7 @@ export const USER_ACTIONS = {
   },
   skipTrack: (context) => runTrackCommand(context, (playback) => playback.skipToNext()),
   seekInTrack(context) {
-    const positionMs = pickInteger(context.random, 0, MAX_SEEK_POSITION_MS);
+    const positionMs = pickInteger(context.getRandom, 0, MAX_SEEK_POSITION_MS);
     const { playback } = getActiveServer(context);
     const { currentTrack, status } = playback.store.getState();
     // Around a change of track, the seek could reach another track than the one that the user last heard.
@@ -61,8 +61,8 @@ export const USER_ACTIONS = {
   pausePlayback: (context) => getActiveServer(context).playback.pause(),
   changePlayModes(context) {
     const { playback } = getActiveServer(context);
-    playback.setShuffleEnabled(context.random() < 0.5);
-    playback.setRadioEnabled(context.random() < 0.5);
+    playback.setShuffleEnabled(context.getRandom() < 0.5);
+    playback.setRadioEnabled(context.getRandom() < 0.5);
   },
   async toggleFavorite(context) {
     for (const { id, name, isFavorite } of await pickShownItems(context, 'track', 1)) {
@@ -72,19 +72,19 @@ export const USER_ACTIONS = {
     }
   },
   async downloadItem(context) {
-    const { phone, random } = context;
+    const { phone, getRandom } = context;
     await phone.getApp().services.settings.updateValues({
-      downloadQuality: pickElement(random, ['original', 'original', 'aac256'] as const),
-      isDownloadWifiOnly: random() < 0.5,
+      downloadQuality: pickElement(getRandom, ['original', 'original', 'aac256'] as const),
+      isDownloadWifiOnly: getRandom() < 0.5,
     });
-    for (const item of await pickShownItems(context, random() < 0.8 ? 'album' : 'playlist', 2)) {
+    for (const item of await pickShownItems(context, getRandom() < 0.8 ? 'album' : 'playlist', 2)) {
       await getActiveServer(context).downloads.downloadItem(item);
     }
   },
   async deleteDownloads(context) {
     const { downloads, session } = getActiveServer(context);
     const page = await queryDownloadPage(session.database.reader, { offset: 0, limit: MAX_LISTED_COUNT });
-    for (const { item } of pickSample(context.random, page, page.length / 4)) {
+    for (const { item } of pickSample(context.getRandom, page, page.length / 4)) {
       await downloads.deleteDownload(item.id);
     }
   },
@@ -92,7 +92,7 @@ export const USER_ACTIONS = {
   async refreshChangedLibrary(context) {
     const { state } = getActiveFakeServer(context);
     const albumNumber = FIRST_ADDED_ALBUM_NUMBER + context.getElapsedMs() / 1000;
-    state.updateItem(pickElement(context.random, state.getItems('album')).id, { name: `Renamed ${albumNumber}` });
+    state.updateItem(pickElement(context.getRandom, state.getItems('album')).id, { name: `Renamed ${albumNumber}` });
     state.addAlbum(createSoakAlbum(albumNumber));
     await getActiveServer(context).sync.refreshLibrary();
   },

@@ -45,7 +45,7 @@ export interface FakeAudioEngine extends AudioEngine {
   failTrack: (failure: FakeEngineFailure) => void;
   failNextTrack: (failure: FakeEngineFailure) => void;
   /** Pauses or resumes as the system does for unplugged headphones or a call. */
-  interruptPlayback: (playWhenReady: boolean) => void;
+  interruptPlayback: (interruption: { playWhenReady: boolean }) => void;
   sendRemoteCommand: (command: RemoteCommand) => void;
   /** Queues events, as a busy JavaScript thread does, until the returned function delivers them. */
   deferEvents: () => () => void;
@@ -177,7 +177,7 @@ export function createFakeAudioEngine(): FakeAudioEngine {
       engine.nextTrack = null;
       emitError(failedTrack, failure, 0);
     },
-    interruptPlayback(playWhenReady) {
+    interruptPlayback({ playWhenReady }) {
       engine.playWhenReady = playWhenReady;
       emitEvent({ type: 'interruption', playWhenReady });
     },

@@ -19,22 +19,22 @@ const TILE_PATHS = [
   'M.15 .5A.35 .35 0 0 0 .85 .5A.35 .35 0 0 0 .15 .5Z',
 ];
 
-export const drawTiles: DrawArtwork = (palette, random) => {
-  const gridSize = pickInteger(random, 3, 4);
+export const drawTiles: DrawArtwork = (palette, getRandom) => {
+  const gridSize = pickInteger(getRandom, 3, 4);
   return [
     repeatInGrid(gridSize, (column, row) => {
-      const colorIndex = pickInteger(random, 0, 4);
+      const colorIndex = pickInteger(getRandom, 0, 4);
       const tile = drawRectangle(0, 0, 1.01, 1.01, getCyclicElement(palette, colorIndex));
-      const rotation = `transform="rotate(${90 * pickInteger(random, 0, 3)} .5 .5)"`;
-      const shape = drawPath(pickElement(random, TILE_PATHS), getCyclicElement(palette, colorIndex + 2), rotation);
+      const rotation = `transform="rotate(${90 * pickInteger(getRandom, 0, 3)} .5 .5)"`;
+      const shape = drawPath(pickElement(getRandom, TILE_PATHS), getCyclicElement(palette, colorIndex + 2), rotation);
       return `<g transform="scale(${100 / gridSize}) translate(${column} ${row})">${tile}${shape}</g>`;
     }),
   ];
 };
 
-export const drawArches: DrawArtwork = (palette, random) => {
-  const centerX = pickElement(random, [36, 50, 64]);
-  const centerY = pickInteger(random, 52, 66);
+export const drawArches: DrawArtwork = (palette, getRandom) => {
+  const centerX = pickElement(getRandom, [36, 50, 64]);
+  const centerY = pickInteger(getRandom, 52, 66);
   return [
     drawCircle(centerX > 50 ? 18 : 83, 16, 7, palette[2]),
     repeatShape(5, (index) => {
@@ -45,21 +45,21 @@ export const drawArches: DrawArtwork = (palette, random) => {
   ];
 };
 
-export const drawBars: DrawArtwork = (palette, random) => {
-  const rotation = `transform="rotate(${pickElement(random, [0, -18, 35])} 50 50)"`;
+export const drawBars: DrawArtwork = (palette, getRandom) => {
+  const rotation = `transform="rotate(${pickElement(getRandom, [0, -18, 35])} 50 50)"`;
   return [
     repeatShape(9, (index) => {
-      const height = pickInteger(random, 26, 62);
-      const y = 50 - height / 2 + pickInteger(random, -10, 10);
+      const height = pickInteger(getRandom, 26, 62);
+      const y = 50 - height / 2 + pickInteger(getRandom, -10, 10);
       return drawRectangle(12 + index * 8.6, y, 7, height, getCyclicElement(palette.slice(1), index), rotation);
     }),
   ];
 };
 
-export const drawHalftone: DrawArtwork = (palette, random) =>
+export const drawHalftone: DrawArtwork = (palette, getRandom) =>
   [palette[2], palette[4]].map((color, layerIndex) => {
     const centerX = 32 + layerIndex * 34;
-    const centerY = pickInteger(random, 25, 75);
+    const centerY = pickInteger(getRandom, 25, 75);
     return repeatInGrid(21, (column, row) => {
       const x = column * 5 + layerIndex * 2.5;
       const y = row * 5 + layerIndex * 2.5;
@@ -68,8 +68,8 @@ export const drawHalftone: DrawArtwork = (palette, random) =>
     });
   });
 
-export const drawPetals: DrawArtwork = (palette, random) => {
-  const petalCount = pickElement(random, [8, 12, 16]);
+export const drawPetals: DrawArtwork = (palette, getRandom) => {
+  const petalCount = pickElement(getRandom, [8, 12, 16]);
   const layers = [46, 35, 23].map((length, layerIndex) =>
     repeatShape(petalCount, (index) => {
       const angle = ((index + layerIndex / 2) * 360) / petalCount;
@@ -81,9 +81,9 @@ export const drawPetals: DrawArtwork = (palette, random) => {
   return [...layers, drawCircle(50, 50, 5, palette[4])];
 };
 
-export const drawRays: DrawArtwork = (palette, random) => {
-  const x = pickInteger(random, 25, 75);
-  const y = pickInteger(random, 40, 80);
+export const drawRays: DrawArtwork = (palette, getRandom) => {
+  const x = pickInteger(getRandom, 25, 75);
+  const y = pickInteger(getRandom, 40, 80);
   return [
     repeatShape(18, (index) =>
       drawPath(
@@ -98,9 +98,9 @@ export const drawRays: DrawArtwork = (palette, random) => {
   ];
 };
 
-export const drawRibbons: DrawArtwork = (palette, random) => {
-  const phase = random() * 6;
-  const wavelength = pickInteger(random, 11, 20);
+export const drawRibbons: DrawArtwork = (palette, getRandom) => {
+  const phase = getRandom() * 6;
+  const wavelength = pickInteger(getRandom, 11, 20);
   return [
     repeatShape(19, (index) => {
       const curve = traceCurve((x) => index * 8 - 14 - x / 5 + 9 * Math.sin(x / wavelength + phase + index * 0.32));
@@ -109,12 +109,12 @@ export const drawRibbons: DrawArtwork = (palette, random) => {
   ];
 };
 
-export const drawRings: DrawArtwork = (palette, random) => [
+export const drawRings: DrawArtwork = (palette, getRandom) => [
   repeatShape(11, (index) => {
     const radius = 7 + index * 3.5;
-    const arcLength = 2 * Math.PI * radius * (0.45 + random() * 0.45);
+    const arcLength = 2 * Math.PI * radius * (0.45 + getRandom() * 0.45);
     const stroke = formatStroke(getCyclicElement(palette.slice(1), index), 2.3);
-    const arc = `stroke-dasharray="${arcLength} 999" stroke-linecap="round" transform="rotate(${random() * 360} 50 50)"`;
+    const arc = `stroke-dasharray="${arcLength} 999" stroke-linecap="round" transform="rotate(${getRandom() * 360} 50 50)"`;
     return drawCircle(50, 50, radius, 'none', `${stroke} ${arc}`);
   }),
   drawCircle(50, 50, 3, palette[4]),

@@ -2,7 +2,7 @@ import type { Random } from '../random-values';
 import type { Palette } from './palettes';
 
 /** Returns SVG elements for a canvas of 100 by 100 units that is already filled with the palette's background. */
-export type DrawArtwork = (palette: Palette, random: Random) => string[];
+export type DrawArtwork = (palette: Palette, getRandom: Random) => string[];
 
 export function drawRectangle(
   x: number,

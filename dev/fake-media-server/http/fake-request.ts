@@ -16,7 +16,7 @@ export interface FakeRequest {
   body: unknown;
   /** The decoded fields of the Authorization header, such as `Device`. */
   authorization: StringRecord;
-  /** The token, from any of the places where this kind of server accepts it. */
+  /** The token, from the Authorization header or from this server kind's query parameter. */
   accessToken: string | undefined;
 }
 

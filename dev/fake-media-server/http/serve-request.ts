@@ -4,7 +4,7 @@ import type { FakeRequest } from './fake-request';
 import type { FakeResponse } from './fake-response';
 import type { FaultRegistry } from './faults';
 
-const TICK_MS = 20;
+const POLL_INTERVAL_MS = 20;
 
 interface Exchange {
   request: FakeRequest;
@@ -35,7 +35,7 @@ async function delayRequest({ request, faults }: Exchange): Promise<void> {
     await waitForTimeout(latency.delayMs, undefined, { ref: false });
   }
   while (hang && faults.isActive(hang)) {
-    await waitForTimeout(TICK_MS);
+    await waitForTimeout(POLL_INTERVAL_MS);
   }
 }
 
@@ -74,7 +74,7 @@ async function writeContent({ request, output, faults }: Exchange, content: Buff
   const startedAtMs = Date.now();
   let offset = 0;
   while (throttle && faults.isActive(throttle) && offset < content.length) {
-    await waitForTimeout(TICK_MS);
+    await waitForTimeout(POLL_INTERVAL_MS);
     if (output.destroyed || faults.takeFault('stopped', request)) {
       output.destroy();
       return;

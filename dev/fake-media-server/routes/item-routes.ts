@@ -19,13 +19,13 @@ export function createItemRoutes(state: FakeServerState): Routes {
   const isJellyfin = state.kind === 'jellyfin';
   const itemsPath = isJellyfin ? '/Items' : '/Users/:userId/Items';
   const selector = createItemSelector(state);
-  const random = createSeededRandom(1);
+  const getRandom = createSeededRandom(1);
 
   function respondWithItems(request: FakeRequest, user: FakeUser, items: FakeItem[]): FakeResponse {
     const context = createListContext(state, request, user);
     const endIndex =
       (getIntegerParameter(request, 'StartIndex') ?? 0) + (getIntegerParameter(request, 'Limit') ?? Infinity);
-    const orderedItems = getParameter(request, 'SortBy') === 'Random' ? pickSample(random, items, endIndex) : items;
+    const orderedItems = getParameter(request, 'SortBy') === 'Random' ? pickSample(getRandom, items, endIndex) : items;
     return createListResponse(request, orderedItems, (item) => serializeItem(context, item), items.length);
   }
 
@@ -44,7 +44,7 @@ export function createItemRoutes(state: FakeServerState): Routes {
     const candidates = state
       .getItems('track')
       .filter((track) => track !== seed && isRelated(track) && canSeeItem(state, user, track));
-    const tracks = pickSample(random, candidates, MAX_MIX_TRACK_COUNT);
+    const tracks = pickSample(getRandom, candidates, MAX_MIX_TRACK_COUNT);
     return seed.type === 'track' ? [seed, ...tracks] : tracks;
   }
 

@@ -54,8 +54,8 @@ export function createCatalog(
     const {
       audioFile = album?.audioFile ?? AUDIO_FILES.flac,
       durationMs = audioFile.durationMs,
-      discNumber = album && 1,
-      trackNumber = albumTracks && albumTracks.size + 1,
+      discNumber = album ? 1 : null,
+      trackNumber = albumTracks ? albumTracks.size + 1 : null,
     } = track;
     const item = insertItem({
       type: 'track',

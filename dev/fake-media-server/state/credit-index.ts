@@ -4,7 +4,7 @@ import type { ItemStore } from './item-store';
 
 export type CreditType = 'artist' | 'genre';
 
-/** Holds the artist and genre items that tags bring into being. They are served only while some item credits them. */
+/** Holds the artist and genre items that are derived from tags. They are served only while some item credits them. */
 export interface CreditIndex {
   registerCredits: (item: FakeItem) => void;
   /** Without `libraryId`, returns the first item of that name, which is the one that tracks refer to. */

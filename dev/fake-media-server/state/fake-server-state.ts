@@ -34,7 +34,7 @@ export interface FakeServerState extends ItemReader, Catalog, PlaylistStore, Use
   readonly clock: Clock;
   name: string;
   systemId: string;
-  /** Changes only what the server reports. Use `overrideRoute` for an older version's behaviour. */
+  /** Changes only what the server reports. Use `overrideRoute` for an older version's behavior. */
   version: string;
   isStarting: boolean;
   isQuickConnectEnabled: boolean;

@@ -11,13 +11,16 @@ export function hashToId(...parts: (string | number)[]): string {
 export function createIdGenerator(kind: ServerKind): () => string {
   if (kind === 'emby') {
     let rowId = 0;
-    return () => String((rowId += 1));
+    return () => {
+      rowId += 1;
+      return String(rowId);
+    };
   }
-  const random = createSeededRandom(1);
+  const getRandom = createSeededRandom(1);
   const bytes = Buffer.alloc(16);
   return () => {
     for (let offset = 0; offset < bytes.length; offset += 4) {
-      bytes.writeUInt32BE(random() * 2 ** 32, offset);
+      bytes.writeUInt32BE(getRandom() * 2 ** 32, offset);
     }
     return bytes.toString('hex');
   };

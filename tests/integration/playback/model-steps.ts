@@ -145,7 +145,7 @@ export const ENVIRONMENT_STEPS = {
     finishItem(model);
   }),
   unplugHeadphones: createAudibleStep(({ app, model }) => {
-    app.engine.interruptPlayback(false);
+    app.engine.interruptPlayback({ playWhenReady: false });
     model.phase = 'paused';
   }),
   stallThreeTimes: createAudibleStep(({ app }) => app.stallRepeatedly(3)),

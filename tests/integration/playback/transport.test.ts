@@ -74,7 +74,7 @@ it('stays silent when pause follows a tap before the track has loaded', async ()
   expect(getState().status).toBe('paused');
 });
 
-it('updates only the progress store on a position tick', async () => {
+it('updates only the progress store on a progress event', async () => {
   const { engine, getState, playback, playTracks, runAction } = await startPlaybackTest();
   await playTracks(['a1']);
   const initialState = getState();
@@ -89,12 +89,11 @@ it('follows the system pausing and resuming the engine', async () => {
   const { engine, getState, playTracks } = await startPlaybackTest();
   await playTracks(['a1']);
 
-  const statuses = [false, true].map((playWhenReady) => {
-    engine.interruptPlayback(playWhenReady);
-    return getState().status;
-  });
+  engine.interruptPlayback({ playWhenReady: false });
+  expect(getState().status).toBe('paused');
 
-  expect(statuses).toEqual(['paused', 'playing']);
+  engine.interruptPlayback({ playWhenReady: true });
+  expect(getState().status).toBe('playing');
 });
 
 describe('sleep timer', () => {
