@@ -1,110 +1,22 @@
-import { createFakePurchaseStore, type StoreAccount } from '../../../../tests/backend/support/fake-purchase-store';
-import { launchEntitlementService } from '../../../../tests/backend/support/launch-entitlement-service';
-import {
-  createTestAdapters,
-  type DeviceStorage,
-  NO_NETWORK,
-  WIFI,
-} from '../../../../tests/support/create-test-adapters';
+import { WIFI } from '../../../../tests/support/create-test-adapters';
 import { HOUR_MS } from '../../../../tests/support/durations';
-import { type HttpResponse, NetworkError } from '../../adapters/fetch';
+import {
+  type FakeBackend,
+  launchOfflineApp,
+  launchSubscribedApp,
+  launchSubscriptionApp,
+  launchUnreachableApp,
+  relaunchApp,
+  resumeApp,
+  START_MS,
+} from '../../../../tests/support/launch-subscription-app';
 import type { StoreResult } from '../../adapters/purchase-store';
 import { DAY_MS } from '../../utilities/time-units';
 import { getDaysLeftToGoOnline, isAwaitingConfirmation } from './offline-grace';
 
-const START_MS = Date.UTC(2027, 0, 1);
-
-interface FakeBackend {
-  mode: 'online' | 'unreachable' | 'hanging' | 'captivePortal';
-  active: boolean;
-  willRenew: boolean;
-  expiresAtMs: number;
-  requestCount: number;
-}
-
-interface LaunchOptions {
-  backend?: Partial<FakeBackend>;
-  purchaseState?: StoreAccount['purchaseState'];
-  storage?: DeviceStorage;
-  /** What the phone's clock shows at launch, in days after `START_MS`. */
-  clockDay?: number;
-}
-
-async function launchApp({ purchaseState = 'none', storage, clockDay = 0, ...options }: LaunchOptions = {}) {
-  const adapters = createTestAdapters({ storage, isClockFrozen: true });
-  const { clock } = adapters;
-  clock.shiftWallClock(START_MS + clockDay * DAY_MS - clock.getNowMs());
-  const backend: FakeBackend = {
-    mode: 'online',
-    active: true,
-    willRenew: true,
-    expiresAtMs: START_MS + 365 * DAY_MS,
-    requestCount: 0,
-    ...options.backend,
-  };
-
-  function fetchFromBackend(): Promise<HttpResponse> {
-    backend.requestCount += 1;
-    const confirmation = { ...backend, inTrial: false, checkedAtMs: START_MS + clock.getMonotonicMs() };
-    switch (backend.mode) {
-      case 'online':
-        return Promise.resolve({ status: 200, getHeader: () => null, body: JSON.stringify(confirmation) });
-      case 'captivePortal':
-        return Promise.resolve({ status: 200, getHeader: () => null, body: '<html>' });
-      case 'unreachable':
-        return Promise.reject(new NetworkError('unreachable', 'The backend is unreachable'));
-      case 'hanging':
-        return new Promise(() => undefined);
-    }
-  }
-
-  const purchaseStore = createFakePurchaseStore({ storeName: 'apple', receipt: 'receipt', purchaseState });
-  const app = await launchEntitlementService(
-    { ...adapters, fetch: fetchFromBackend },
-    purchaseStore,
-    'https://backend.example',
-  );
-  await adapters.waitForIdle();
-  return { ...app, backend, clock, purchaseStore };
-}
-
-type TestApp = Awaited<ReturnType<typeof launchApp>>;
-
-function launchSubscribedApp(options?: LaunchOptions): Promise<TestApp> {
-  return launchApp({ purchaseState: 'finished', ...options });
-}
-
-/** Returns an app whose backend became unreachable just after it confirmed the subscription. */
-async function launchUnreachableApp(options?: LaunchOptions): Promise<TestApp> {
-  const app = await launchSubscribedApp(options);
-  app.backend.mode = 'unreachable';
-  return app;
-}
-
-/** Like `launchUnreachableApp`, in airplane mode. */
-async function launchOfflineApp(options?: LaunchOptions): Promise<TestApp> {
-  const app = await launchUnreachableApp(options);
-  app.adapters.networkMonitor.setState(NO_NETWORK);
-  await app.adapters.waitForIdle();
-  return app;
-}
-
-async function relaunchApp({ adapters, backend }: TestApp, clockDay: number): Promise<TestApp> {
-  await adapters.killProcess();
-  return launchSubscribedApp({ storage: adapters.storage, backend, clockDay });
-}
-
-/** Returns to the foreground after a suspension, during which only the wall clock moved. */
-async function resumeApp({ adapters }: TestApp, clockStepMs: number): Promise<void> {
-  adapters.appStateMonitor.setState('background');
-  adapters.clock.shiftWallClock(clockStepMs);
-  adapters.appStateMonitor.setState('foreground');
-  await adapters.waitForIdle();
-}
-
 describe('purchases', () => {
   it('does not contact the backend before a purchase', async () => {
-    expect((await launchApp()).backend.requestCount).toBe(0);
+    expect((await launchSubscriptionApp()).backend.requestCount).toBe(0);
   });
 
   it.each<StoreResult>([
@@ -113,14 +25,14 @@ describe('purchases', () => {
     { type: 'storeUnavailable' },
     { type: 'refused', storeMessage: 'Your card was declined.' },
   ])("returns the store's result $type", async (result) => {
-    const app = await launchApp();
+    const app = await launchSubscriptionApp();
     app.purchaseStore.requestPurchase = () => Promise.resolve(result);
 
     expect(await app.service.startTrial()).toEqual(result);
   });
 
   it('grants access when a pending payment is approved', async () => {
-    const app = await launchApp();
+    const app = await launchSubscriptionApp();
 
     app.purchaseStore.approvePurchase();
     await app.adapters.waitForIdle();
@@ -129,7 +41,7 @@ describe('purchases', () => {
   });
 
   it('retries the verification of a purchase', async () => {
-    const app = await launchApp({ backend: { mode: 'unreachable' } });
+    const app = await launchSubscriptionApp({ backend: { mode: 'unreachable' } });
     await app.service.startTrial();
     await app.adapters.waitForIdle();
 
@@ -140,7 +52,7 @@ describe('purchases', () => {
   });
 
   it('has nothing to restore for an account without purchases', async () => {
-    expect(await (await launchApp()).service.restore()).toEqual({ type: 'nothingToRestore' });
+    expect(await (await launchSubscriptionApp()).service.restore()).toEqual({ type: 'nothingToRestore' });
   });
 
   it('reports an outage instead of nothing to restore', async () => {
