@@ -95,7 +95,8 @@ async function queryAppearances(
     .where(
       sql<SqlBool>`items.id in (
           select albumId from items
-          where rowId in (${links} and itemType = 'track' and kind = 'artist') and ${getAvailabilityCondition(isDownloadedOnly)})
+          where rowId in (${links} and itemType = 'track' and kind = 'artist')
+            and ${getAvailabilityCondition(isDownloadedOnly)})
         and items.rowId not in (${links} and itemType = 'album' and kind = 'albumArtist')`,
     )
     .orderBy('items.yearSortKey', 'desc')
