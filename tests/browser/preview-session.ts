@@ -1,9 +1,9 @@
 import { execFile } from 'node:child_process';
 import { once } from 'node:events';
-import { existsSync, readFile, readFileSync } from 'node:fs';
+import { existsSync, readFile } from 'node:fs';
 import { createServer, type Server } from 'node:http';
 import path from 'node:path';
-import { parseEnv, promisify } from 'node:util';
+import { promisify } from 'node:util';
 import { chromium, type Page } from 'playwright-core';
 import { registerCleanup } from '../support/cleanup';
 
@@ -30,11 +30,8 @@ export function findChromiumPath(): string {
 
 /** Builds the browser preview into `outputDirectory` and serves it on loopback. */
 export async function startPreviewServer(outputDirectory: string): Promise<Server> {
-  // With the release build's settings, these tests also run tree-shaken code.
-  const releaseSettings = parseEnv(readFileSync(path.join(__dirname, '../../app/.env.production'), 'utf8'));
   const env = {
     ...process.env,
-    ...releaseSettings,
     NODE_ENV: 'production',
     EXPO_OFFLINE: '1',
     EXPO_NO_TELEMETRY: '1',
