@@ -1,5 +1,6 @@
 import type { Selectable } from 'kysely';
 import type { ServerItem } from '../media-server/server-item';
+import { memoizeLast } from '../utilities/memoize-last';
 import type { ItemsTable, LinkKind } from './schema/library-tables';
 import { getIndexTerms } from './search-terms';
 import { getLinkKey, getSortKey } from './sort-key';
@@ -17,6 +18,11 @@ const ALBUM_ID_SUFFIX_LENGTH = 6;
 /** Sorts above every name, so that items without an artist come last. */
 const MISSING_ARTIST_KEY = '\u{10FFFD}';
 
+// Consecutive tracks of a sync page usually have the same album and artist.
+const getAlbumSortKey = memoizeLast(getSortKey);
+const getArtistSortKey = memoizeLast(getSortKey);
+const getTrackContextTerms = memoizeLast((text) => getIndexTerms('track', text));
+
 export function toItemRow(item: ServerItem): ItemRow {
   const performerName = joinNames(item.artistNames);
   const albumArtistName = joinNames(item.albumArtistNames);
@@ -24,8 +30,11 @@ export function toItemRow(item: ServerItem): ItemRow {
   const nameSortKey = getSortKey(item.name);
   const releaseKey = item.type === 'track' ? getTrackOrderKey(item) : nameSortKey;
   const yearSortKey = padNumber(item.year) + releaseKey;
-  const artistKey = artistName === null ? MISSING_ARTIST_KEY : getSortKey(artistName);
-  const contextNames = item.type === 'track' ? [artistName, albumArtistName, item.albumName] : [artistName];
+  const artistKey = artistName === null ? MISSING_ARTIST_KEY : getArtistSortKey(artistName);
+  const contextTerms =
+    item.type === 'track'
+      ? getTrackContextTerms([artistName, albumArtistName, item.albumName].join(' '))
+      : getIndexTerms(item.type, artistName ?? '');
 
   return {
     id: item.id,
@@ -53,7 +62,7 @@ export function toItemRow(item: ServerItem): ItemRow {
     artistSortKey: item.type === 'artist' ? nameSortKey : artistKey + KEY_SEPARATOR + releaseKey,
     yearSortKey,
     nameTerms: getIndexTerms(item.type, item.name),
-    contextTerms: getIndexTerms(item.type, [...new Set(contextNames)].join(' ')),
+    contextTerms,
     links: JSON.stringify([
       ...getLinks('artist', item.artistNames),
       ...getLinks('albumArtist', item.albumArtistNames),
@@ -69,7 +78,7 @@ function joinNames(names: string[]): string | null {
 /** Keeps an album's tracks together and in order when a list is sorted by year or artist. */
 function getTrackOrderKey(track: ServerItem): string {
   const albumIdSuffix = track.albumId?.slice(-ALBUM_ID_SUFFIX_LENGTH) ?? '';
-  const albumKey = getSortKey(track.albumName ?? track.name) + KEY_SEPARATOR + albumIdSuffix;
+  const albumKey = getAlbumSortKey(track.albumName ?? track.name) + KEY_SEPARATOR + albumIdSuffix;
   return albumKey + KEY_SEPARATOR + padNumber(track.discNumber ?? 1) + padNumber(track.trackNumber);
 }
 

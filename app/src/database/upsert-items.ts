@@ -6,7 +6,7 @@ import type { ServerSchema } from './server-database';
 import { toSqlList } from './sql-values';
 
 /** The number of items whose conversion keeps one JavaScript task well under 50 ms. */
-export const UPSERT_BATCH_SIZE = 250;
+export const UPSERT_BATCH_SIZE = 500;
 
 /** The columns that the phone also changes, each with the column that locks it against older responses. */
 const USER_DATA_LOCK_COLUMNS = {
@@ -40,10 +40,13 @@ export async function upsertItems(
   );
 
   // One JSON parameter is much faster to compile and bind than one parameter for each value.
+  // `parsedRows` parses each row once instead of once for each column.
   const { rows } = await sql<{ id: string; rowId: number }>`
+    with parsedRows as materialized (
+      select jsonb(value) as value from json_each(${JSON.stringify(itemRows.map((row) => Object.values(row)))}))
     insert into items (${sql.raw(columns.join(', '))})
     select ${sql.raw(columns.map((_column, index) => `value ->> ${index}`).join(', '))}
-    from json_each(${JSON.stringify(itemRows.map((row) => Object.values(row)))}) where true
+    from parsedRows where true
     on conflict (id) do update set
       ${sql.raw(overwrittenColumns.map((column) => `${column} = excluded.${column}`).join(', '))},
       removedAtMs = null,
