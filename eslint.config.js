@@ -64,6 +64,10 @@ module.exports = defineConfig([
     },
   },
   {
+    files: ['app/**/*.test.*'],
+    rules: { 'import/no-restricted-paths': ['error', { zones: [{ target: './app', from: './dev' }] }] },
+  },
+  {
     files: ['app/index.ts', 'app/src/**', 'app/modules/**'],
     ignores: ['**/*.test.*'],
     rules: {

@@ -106,7 +106,7 @@ describe.each(CONTRACT_TARGETS)('the library on $name', (target) => {
     expect(initials).toEqual([...initials].sort());
   });
 
-  it.each(['artist', 'playCount', 'random'] as const)('returns distinct tracks when sorting by %s', async (sort) => {
+  it.each(['artist', 'playCount'] as const)('returns distinct tracks when sorting by %s', async (sort) => {
     const tracks = await fetchItems(server, { listing: 'tracks', sort, limit: 4 });
 
     expect(new Set(getIds(tracks)).size).toBe(4);

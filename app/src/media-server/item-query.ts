@@ -2,7 +2,7 @@
 export type ItemListing = 'albums' | 'tracks' | 'artists' | 'albumArtists' | 'genres' | 'playlists';
 
 /** `stable` is the fastest deterministic order for a full pass. No server breaks ties by id. */
-export type ItemSort = 'stable' | 'name' | 'dateAdded' | 'year' | 'artist' | 'lastPlayed' | 'playCount' | 'random';
+export type ItemSort = 'stable' | 'name' | 'dateAdded' | 'year' | 'artist' | 'lastPlayed' | 'playCount';
 
 export interface ItemQuery {
   listing: ItemListing;

@@ -21,7 +21,6 @@ const SORT_KEYS: Record<ItemSort, string> = {
   artist: 'AlbumArtist,Album,SortName',
   lastPlayed: 'DatePlayed,SortName',
   playCount: 'PlayCount,SortName',
-  random: 'Random',
 };
 
 /** Returns the parameters that make a list of `type` carry every field that `parseItem` reads. */

@@ -1,4 +1,4 @@
-import { createSeededRandom } from '../../../../../dev/seeded-random';
+import { createSeededRandom } from '../../../../../tests/support/seeded-random';
 import { createQueue, findItemIndex, getQueueItem, getQueueItems, type Queue } from './queue';
 import { appendTracks, insertNextTracks, moveQueueItem, removeOtherItems, removeQueueItem } from './queue-edits';
 import { disableShuffle, enableShuffle, shuffleWholeQueue } from './queue-shuffle';

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import type { Fault } from '../../../dev/fake-media-server/http/faults';
-import { createApiSession } from '../../../tests/support/api-session';
-import { SERVER_KINDS, startTestServer } from '../../../tests/support/test-server';
-import { waitUntil } from '../../../tests/support/wait-until';
-import type { ServerKind } from './server-endpoint';
+import type { ServerKind } from '../../app/src/media-server/server-endpoint';
+import type { Fault } from '../../dev/fake-media-server/http/faults';
+import { createApiSession } from '../support/api-session';
+import { SERVER_KINDS, startTestServer } from '../support/test-server';
+import { waitUntil } from '../support/wait-until';
 
 const TRACK = { id: 'f'.repeat(32), container: 'flac' };
 
