@@ -5,7 +5,7 @@ import { type ItemRow, toItemRow } from './item-row';
 import type { ServerSchema } from './server-database';
 import { toSqlList } from './sql-values';
 
-/** The number of items whose conversion keeps one JavaScript task well under 50 ms. */
+/** The number of items whose conversion keeps one JavaScript task under 50 ms. */
 export const UPSERT_BATCH_SIZE = 500;
 
 /** The columns that the phone also changes, each with the column that locks it against older responses. */

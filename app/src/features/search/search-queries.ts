@@ -38,8 +38,8 @@ function getTierExpressions(wordExpressions: string[]): string[] {
 
 /**
  * Returns the items that have every word in their name, artist or album, in four tiers: names that equal or start with
- * the text, and names that contain all, some and none of its words. SQLite stops at `limit`, so a common word costs no
- * more than a rare one.
+ * the text, and names that contain all, some and none of its words. SQLite stops at `limit` instead of ranking every
+ * match.
  */
 export async function querySearchResults(
   connection: ServerConnection,
